@@ -1,0 +1,1 @@
+"""Turns the bytes of a syllabus into a course, without a language model."""

@@ -1,0 +1,1 @@
+"""Stage 2: pages to lines, paragraphs and tables."""

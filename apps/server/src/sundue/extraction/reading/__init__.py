@@ -1,0 +1,1 @@
+"""Stage 1: file bytes to pages of positioned words and ruling lines."""
