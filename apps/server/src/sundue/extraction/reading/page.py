@@ -3,8 +3,12 @@
 Coordinates are points (1/72 inch) on the upright page, with the origin at its top left corner.
 """
 
+from collections.abc import Callable
 from dataclasses import dataclass
 from typing import NamedTuple
+
+ProgressCallback = Callable[[int, int], None]
+"""Receives the completed page count and the total page count."""
 
 
 class Word(NamedTuple):

@@ -1,0 +1,53 @@
+"""Runs the extraction stages in order."""
+
+from collections.abc import Sequence
+from datetime import date
+from zoneinfo import ZoneInfo
+
+from sundue.extraction.assignments.finder import find_assignments
+from sundue.extraction.dates.course_calendar import build_course_calendar
+from sundue.extraction.errors import NoCourseContentError
+from sundue.extraction.layout.builder import build_document
+from sundue.extraction.reading.files import read_files
+from sundue.extraction.reading.page import ProgressCallback
+from sundue.extraction.schemas import ExtractedClassSession, ExtractedCourse, ExtractedSyllabus
+
+
+def extract_syllabus(
+    files: Sequence[bytes],
+    *,
+    upload_date: date,
+    time_zone: ZoneInfo,
+    report_progress: ProgressCallback = lambda completed_page_count, page_count: None,
+) -> ExtractedSyllabus:
+    """Extract a course from `files`, which are one PDF or photos in page order.
+
+    Raises `UnreadableFileError` or `NoCourseContentError`. Not thread-safe, as PDFium is not.
+    """
+    document = build_document(read_files(files, report_progress))
+    calendar = build_course_calendar(document, upload_date=upload_date, time_zone=time_zone)
+    sessions: list[ExtractedClassSession] = []
+    syllabus = ExtractedSyllabus(
+        course=ExtractedCourse(
+            term=calendar.term_name,
+            start_date=calendar.start_date,
+            end_date=calendar.end_date,
+            confidence=0.7,
+            source_page=1,
+            source_text="",
+        ),
+        sessions=sessions,
+        assignments=find_assignments(document, calendar, sessions, time_zone),
+        modules=[],
+        resources=[],
+    )
+    if not _has_course_content(syllabus):
+        raise NoCourseContentError(f"no course found in page_count={len(document.pages)}")
+    return syllabus
+
+
+def _has_course_content(syllabus: ExtractedSyllabus) -> bool:
+    """Any document has a title and links, so a name or resources alone do not count."""
+    course = syllabus.course
+    field_count = sum(field is not None for field in (course.code, course.instructor, course.term))
+    return bool(syllabus.assignments) or field_count + bool(syllabus.sessions) >= 2

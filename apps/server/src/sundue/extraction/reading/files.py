@@ -1,0 +1,21 @@
+"""Chooses the reader for the uploaded files by their content."""
+
+from collections.abc import Sequence
+
+from sundue.extraction.errors import UnreadableCause, UnreadableFileError
+from sundue.extraction.reading.page import Page, ProgressCallback
+from sundue.extraction.reading.pdf import read_pdf
+
+PDF_SIGNATURE = b"%PDF-"
+# PDF readers accept the signature anywhere in the first kilobyte.
+PDF_SIGNATURE_WINDOW = 1024
+
+
+def read_files(files: Sequence[bytes], report_progress: ProgressCallback) -> list[Page]:
+    if len(files) == 1 and is_pdf(files[0]):
+        return read_pdf(files[0], report_progress)
+    raise UnreadableFileError(UnreadableCause.UNSUPPORTED_TYPE, "files is not a single PDF")
+
+
+def is_pdf(content: bytes) -> bool:
+    return PDF_SIGNATURE in content[:PDF_SIGNATURE_WINDOW]

@@ -1,0 +1,59 @@
+"""Opens a PDF and reads its pages."""
+
+from contextlib import closing
+
+import pypdfium2 as pdfium
+import pypdfium2.raw as pdfium_c
+
+from sundue.extraction.errors import UnreadableCause, UnreadableFileError
+from sundue.extraction.reading.page import Page, ProgressCallback
+from sundue.extraction.reading.pdf_geometry import build_upright_matrix, detect_text_rotation
+from sundue.extraction.reading.pdf_links import read_links
+from sundue.extraction.reading.pdf_ruling_lines import read_ruling_lines
+from sundue.extraction.reading.pdf_words import read_words
+
+MAX_PAGE_COUNT = 100
+ENCRYPTION_ERROR_CODES = (pdfium_c.FPDF_ERR_PASSWORD, pdfium_c.FPDF_ERR_SECURITY)
+
+
+def read_pdf(content: bytes, report_progress: ProgressCallback) -> list[Page]:
+    try:
+        with pdfium.PdfDocument(content) as pdf:
+            return _read_pages(pdf, report_progress)
+    except pdfium.PdfiumError as error:
+        is_encrypted = error.err_code in ENCRYPTION_ERROR_CODES
+        cause = UnreadableCause.ENCRYPTED if is_encrypted else UnreadableCause.DAMAGED
+        raise UnreadableFileError(cause, f"PDFium failed with err_code={error.err_code}") from error
+
+
+def _read_pages(pdf: pdfium.PdfDocument, report_progress: ProgressCallback) -> list[Page]:
+    page_count = len(pdf)
+    if page_count > MAX_PAGE_COUNT:
+        raise UnreadableFileError(
+            UnreadableCause.TOO_MANY_PAGES, f"{page_count=} exceeds {MAX_PAGE_COUNT=}"
+        )
+    pages = []
+    report_progress(0, page_count)
+    for page_number in range(1, page_count + 1):
+        with closing(pdf[page_number - 1]) as pdf_page:
+            pages.append(_read_text_layer(pdf_page, page_number))
+        report_progress(page_number, page_count)
+    return pages
+
+
+def _read_text_layer(pdf_page: pdfium.PdfPage, page_number: int) -> Page:
+    text_page = pdf_page.get_textpage()
+    rotation = detect_text_rotation(text_page)
+    if text_page.count_chars() and rotation != pdf_page.get_rotation():
+        # PDFium infers spaces and line breaks in the page's display orientation.
+        pdf_page.set_rotation(rotation)
+        text_page = pdf_page.get_textpage()
+    upright_matrix = build_upright_matrix(pdf_page)
+    return Page(
+        number=page_number,
+        width=pdf_page.get_width(),
+        height=pdf_page.get_height(),
+        words=tuple(read_words(text_page, upright_matrix)),
+        ruling_lines=tuple(read_ruling_lines(pdf_page, upright_matrix)),
+        links=tuple(read_links(pdf_page, upright_matrix)),
+    )
