@@ -1,0 +1,19 @@
+from pathlib import Path
+
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
+
+
+class DevSettings(BaseSettings):
+    """Each field is read from the environment variable of the same name in upper case."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True)
+
+    database_url: str = "postgresql://127.0.0.1:5432/sundue_dev"
+    # None selects Celery's SQLAlchemy transport on `database_url`.
+    celery_broker_url: str | None = None
+    api_host: str = "127.0.0.1"
+    api_port: int = 8000
+    api_reload: bool = True
+    data_directory: Path = SERVER_DIRECTORY / ".data"

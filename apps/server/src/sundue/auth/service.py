@@ -1,0 +1,64 @@
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import and_, delete, select, update
+from sqlalchemy.orm import Session
+
+from sundue.auth.models import SignIn
+from sundue.auth.passwords import verify_password
+from sundue.auth.tokens import TokenClaims, decode_token, encode_token
+from sundue.clock import get_current_time
+from sundue.database import Database
+from sundue.errors import AccountDeletedError, ErrorCode, UnauthorizedError
+from sundue.revisions.notifications import SignInsRevoked, publish_notification
+from sundue.services import Services
+from sundue.users.models import User
+
+SIGN_IN_IDLE_TIMEOUT = timedelta(days=90)
+# Recording every use would turn each read into a write.
+LAST_USE_RESOLUTION = timedelta(hours=1)
+
+
+def verify_credentials(database: Database, *, email: str, password: str) -> User:
+    with database.begin() as session:
+        user = session.scalar(
+            select(User).where(User.email == email, User.deletion_requested_at.is_(None))
+        )
+    # Hashing is slow by design, so it runs without a database connection.
+    is_valid = verify_password(password, user.password_hash if user else None)
+    if user is None or not is_valid:
+        raise UnauthorizedError(ErrorCode.INVALID_CREDENTIALS, "email or password is incorrect")
+    return user
+
+
+def create_sign_in(session: Session, *, user_id: UUID, token_secret: str) -> str:
+    """Store a sign-in record and return its bearer token."""
+    sign_in = SignIn(user_id=user_id)
+    session.add(sign_in)
+    session.flush()
+    return encode_token(TokenClaims(user_id=user_id, sign_in_id=sign_in.id), token_secret)
+
+
+def delete_sign_in(session: Session, claims: TokenClaims) -> None:
+    session.execute(delete(SignIn).where(SignIn.id == claims.sign_in_id))
+    publish_notification(session, claims.user_id, SignInsRevoked())
+
+
+def authenticate_token(services: Services, token: str) -> TokenClaims:
+    """Check `token` against its sign-in record. Raises UnauthorizedError."""
+    claims = decode_token(token, services.token_secret)
+    is_token_sign_in = and_(SignIn.id == claims.sign_in_id, SignIn.user_id == claims.user_id)
+    now = get_current_time()
+    with services.database.begin() as session:
+        record = session.execute(
+            select(User.id, SignIn.last_used_at)
+            .outerjoin(SignIn, is_token_sign_in)
+            .where(User.id == claims.user_id, User.deletion_requested_at.is_(None))
+        ).one_or_none()
+        if record is None:
+            raise AccountDeletedError(claims.user_id)
+        if record.last_used_at is None or now - record.last_used_at > SIGN_IN_IDLE_TIMEOUT:
+            raise UnauthorizedError(ErrorCode.UNAUTHORIZED, "the sign-in is revoked or expired")
+        if now - record.last_used_at > LAST_USE_RESOLUTION:
+            session.execute(update(SignIn).where(is_token_sign_in).values(last_used_at=now))
+    return claims

@@ -1,0 +1,30 @@
+from typing import Any
+
+from celery import Celery
+
+import sundue.models  # noqa: F401 (foreign keys resolve only against imported tables)
+from sundue.services import Services, set_worker_services
+from sundue.task_queue import Broker
+
+TASK_MODULES: list[str] = []
+
+BEAT_SCHEDULE: dict[str, dict[str, Any]] = {}
+
+
+def create_celery_app(services: Services, broker: Broker, *, entry_module: str) -> Celery:
+    """Build the app for `celery worker` and `celery beat`. Pass `__name__` as `entry_module`.
+
+    A pool process that is spawned rather than forked, as on macOS, inherits no services. It
+    imports `entry_module` to build its own.
+    """
+    set_worker_services(services)
+    app = Celery("sundue", broker=broker.url, include=[entry_module, *TASK_MODULES])
+    app.conf.update(
+        beat_schedule=BEAT_SCHEDULE,
+        broker_transport_options=broker.transport_options,
+        broker_connection_max_retries=None,
+        task_ignore_result=True,
+        # A long extraction must not hold back tasks that an idle worker could run.
+        worker_prefetch_multiplier=1,
+    )
+    return app

@@ -1,0 +1,12 @@
+"""Imports every model module, so that `Base.metadata` describes the whole schema."""
+
+import sundue.assignments.models
+import sundue.auth.models
+import sundue.courses.models
+import sundue.events.models
+import sundue.revisions.models
+import sundue.rewards.models
+import sundue.users.models
+from sundue.database import Base
+
+metadata = Base.metadata
