@@ -5,12 +5,14 @@ from datetime import date
 from zoneinfo import ZoneInfo
 
 from sundue.extraction.assignments.finder import find_assignments
+from sundue.extraction.course.finder import find_course
 from sundue.extraction.dates.course_calendar import build_course_calendar
 from sundue.extraction.errors import NoCourseContentError
 from sundue.extraction.layout.builder import build_document
 from sundue.extraction.reading.files import read_files
 from sundue.extraction.reading.page import ProgressCallback
-from sundue.extraction.schemas import ExtractedClassSession, ExtractedCourse, ExtractedSyllabus
+from sundue.extraction.schemas import ExtractedSyllabus
+from sundue.extraction.sessions.finder import find_class_sessions
 
 
 def extract_syllabus(
@@ -26,16 +28,9 @@ def extract_syllabus(
     """
     document = build_document(read_files(files, report_progress))
     calendar = build_course_calendar(document, upload_date=upload_date, time_zone=time_zone)
-    sessions: list[ExtractedClassSession] = []
+    sessions = find_class_sessions(document, calendar, upload_date)
     syllabus = ExtractedSyllabus(
-        course=ExtractedCourse(
-            term=calendar.term_name,
-            start_date=calendar.start_date,
-            end_date=calendar.end_date,
-            confidence=0.7,
-            source_page=1,
-            source_text="",
-        ),
+        course=find_course(document, calendar),
         sessions=sessions,
         assignments=find_assignments(document, calendar, sessions, time_zone),
         modules=[],

@@ -1,0 +1,1 @@
+"""The course's name, code, instructor and grading notes."""

@@ -1,0 +1,91 @@
+"""Finds the instructor: by a label, by a title such as "Dr.", or by a matching email address."""
+
+import re
+from collections.abc import Iterator, Sequence
+from itertools import chain
+
+from sundue.extraction.casing import normalize_capitals
+from sundue.extraction.labels import compile_label_pattern, find_labelled_values
+from sundue.extraction.layout.document import Line
+
+LABEL_LINE_COUNT = 150
+UNLABELLED_LINE_COUNT = 40
+MAX_NAME_WORD_COUNT = 5
+MIN_EMAIL_MATCH_LENGTH = 4
+
+HONORIFIC = r"(?:dr|prof|professor|mr|mrs|ms|mx|rev)\b\.?"
+ROLE = r"instructor|professor|lecturer|teacher|faculty|co-?ordinator|conven[eo]r|director|leader"
+NOT_A_NAME = (
+    rf"{ROLE}|office|hours?|e-?mail|phone|contact|info\w*|name|details|course|class|lectures?"
+    r"|section|schedule|room|hall|building|department|university|college|school|syllabus|time"
+    r"|teaching|assistants?|associate|tba|tbd|staff|location|website|sciences?|studies|pronouns"
+    r"|the|of|and|is|are|by|to|in|for|on|with|this|your|you|be|fall|spring"
+)
+
+INSTRUCTOR_LABEL_PATTERN = compile_label_pattern(
+    rf"(?:(?:course|unit|module|lead|primary|your|the|lecture|about) )*(?:{ROLE})"
+    r"(?:(?:['\u2019]s)? (?:name|of record|(?:contact )?info(?:rmation)?|details))?|taught by"
+)
+NAME_LABEL_PATTERN = compile_label_pattern("name")
+HONORIFIC_PATTERN = re.compile(rf"(?:{HONORIFIC} ?)+", re.IGNORECASE)
+ROLE_PREFIX_PATTERN = re.compile(r"(?:instructor|lecturer) (.+)", re.IGNORECASE)
+NICKNAME_PATTERN = re.compile(r" [(\"\u201c]\w+[)\"\u201d](?= \w)")
+NAME_END_PATTERN = re.compile(
+    r"[,;(\[<|/&\u00b7\u2022\u2013\u2014]| - |\S+@|\s(?:and|ph\.? ?d|e-?mail|office|phone)\b|\S+:",
+    re.IGNORECASE,
+)
+NAME_WORD_PATTERN = re.compile(r"[^\W\d_](?:[^\W\d_]|['\u2019.-])*")
+NOT_A_NAME_PATTERN = re.compile(rf"\b(?:{NOT_A_NAME})s?\b", re.IGNORECASE)
+INVERTED_NAME_PATTERN = re.compile(r"^([\w'-]+), ([\w'-]{3,}(?: \w\.)?)$")
+EMAIL_USER_PATTERN = re.compile(r"([\w.+-]+)@\w")
+
+
+def find_instructor(lines: Sequence[Line]) -> str | None:
+    first_lines = lines[:UNLABELLED_LINE_COUNT]
+    candidates = chain(
+        _iterate_labelled_texts(first_lines, INSTRUCTOR_LABEL_PATTERN),
+        _iterate_titled_texts(first_lines),
+        _iterate_labelled_texts(lines[:LABEL_LINE_COUNT], INSTRUCTOR_LABEL_PATTERN),
+        _iterate_labelled_texts(lines[:LABEL_LINE_COUNT], NAME_LABEL_PATTERN),
+        _iterate_email_owners(first_lines),
+    )
+    return next(filter(None, map(_parse_person_name, candidates)), None)
+
+
+def _iterate_labelled_texts(lines: Sequence[Line], pattern: re.Pattern[str]) -> Iterator[str]:
+    for value in find_labelled_values(lines, pattern):
+        yield NAME_LABEL_PATTERN.sub("", value.text)
+
+
+def _iterate_titled_texts(lines: Sequence[Line]) -> Iterator[str]:
+    for span in (span for line in lines for span in line.spans):
+        if HONORIFIC_PATTERN.match(span.text):
+            yield span.text
+        elif match := ROLE_PREFIX_PATTERN.match(span.text):
+            yield match[1]
+
+
+def _iterate_email_owners(lines: Sequence[Line]) -> Iterator[str]:
+    email_users = " ".join(user for line in lines for user in EMAIL_USER_PATTERN.findall(line.text))
+    for span in (span for line in lines for span in line.spans):
+        name_words = (_parse_person_name(span.text) or "").lower().split()
+        long_words = [word for word in name_words if len(word) >= MIN_EMAIL_MATCH_LENGTH]
+        if any(word in email_users.lower() for word in long_words):
+            yield span.text
+
+
+def _parse_person_name(text: str) -> str | None:
+    """Return the name that starts `text`, with its title but without degrees or pronouns."""
+    text = INVERTED_NAME_PATTERN.sub(r"\2 \1", NICKNAME_PATTERN.sub("", text))
+    titled_name = NAME_END_PATTERN.split(text, maxsplit=1)[0].strip(" .")
+    honorific = HONORIFIC_PATTERN.match(titled_name)
+    name = titled_name[honorific.end() :] if honorific else titled_name
+    words = name.split()
+    min_word_count = 1 if honorific else 2
+    is_name = (
+        min_word_count <= len(words) <= MAX_NAME_WORD_COUNT
+        and all(map(NAME_WORD_PATTERN.fullmatch, words))
+        and words[0].islower() == words[-1].islower()
+        and not NOT_A_NAME_PATTERN.search(name)
+    )
+    return normalize_capitals(titled_name) if is_name else None

@@ -1,0 +1,132 @@
+"""Decides whether a weekly time is a class, office hours, or nothing for the calendar."""
+
+import re
+from dataclasses import dataclass
+from datetime import time
+
+from sundue.extraction.sessions.context import (
+    get_sentence_after,
+    get_sentence_before,
+    is_prose,
+    list_labels_above,
+    list_row_labels,
+)
+from sundue.extraction.sessions.meeting_times import MeetingTime
+from sundue.kinds import ClassSessionKind
+
+LABELLED_CONFIDENCE = 0.95
+UNDER_HEADING_CONFIDENCE = 0.85
+TITLE_BLOCK_CONFIDENCE = 0.75
+UNLABELLED_CONFIDENCE = 0.5
+HEADING_LINE_COUNT = 10
+TITLE_BLOCK_LINE_COUNT = 25
+MAX_CLASS_HOURS = 5
+
+OFFICE_HOURS = (
+    r"(?:office|student|drop[- ]?in|walk[- ]?in|consult\w+|visiting|conference)\s?(?:h(?:ou)?rs?|times?)"
+    r"|office(?= ?:|$)|oh|consultations?|open (?:meeting|door)|availability|my office"
+)
+LAB = r"(?<!computer )lab(?:s|orator(?:y|ies))?|practicals?"
+DISCUSSION = (
+    r"discussions?|recitations?|tutorials?|precepts?|problem[- ](?:solving )?sessions?"
+    r"|quiz sections?"
+)
+LECTURE = (
+    r"lectures?(?: ?(?:/|&|and) ?(?:lab\w*|discussions?))?|lec|seminars?|studio"
+    r"|(?<!after )(?<!before )(?<!of )class(?:es)?|course (?:meet\w*|times?|days?|hours|schedule)"
+)
+# These words say that something meets, but a more specific word nearby says what.
+MEETING = r"meet(?:s|ings?)?|times?|days?|when|schedule|sections?|sessions?|course|location"
+ONE_OFF_EVENT = r"exam\w*|midterms?|finals?|tests?|quiz(?:zes)?|due|deadlines?|submit\w*|review"
+SERVICE = (
+    r"tutoring|counsel\w+|help ?(?:desk|room|center|line)|hotline|support|services|business hours"
+    r"|(?:writing|health|success|resource|testing) cent(?:er|re)|(?:is|are) open|respon[ds]\w*"
+    r"|supplemental instruction|hours of operation|pantry"
+)
+
+KIND_PATTERN = re.compile(
+    rf"\b(?:(?P<office_hours>{OFFICE_HOURS})|(?P<lecture>{LECTURE})|(?P<lab>{LAB})"
+    rf"|(?P<discussion>{DISCUSSION})|(?P<excluded>{ONE_OFF_EVENT}|{SERVICE}))\b",
+    re.IGNORECASE,
+)
+MEETING_PATTERN = re.compile(rf"\b(?:{MEETING})\b", re.IGNORECASE)
+MEETING_VERB_PATTERN = re.compile(r"\b(?:meets?|held|convenes?|takes? place)\b", re.IGNORECASE)
+EXCLUDED_SENTENCE_PATTERN = re.compile(rf"\b(?:due|deadlines?|submit\w*|{SERVICE})\b", re.I)
+TRAILING_LABEL_PATTERN = re.compile(r"[^()\d]*\(([^()\d]{2,25})\)|[\s:,-]+([a-z ]+)$", re.I)
+
+
+@dataclass(frozen=True)
+class Classification:
+    kind: ClassSessionKind
+    confidence: float
+
+
+def classify_meeting_time(meeting_time: MeetingTime) -> Classification | None:
+    """Let the nearest telling word decide; return None for deadlines, exams and services."""
+    sentence_before = get_sentence_before(meeting_time)
+    if _is_business_hours(meeting_time) or EXCLUDED_SENTENCE_PATTERN.search(sentence_before):
+        return None
+    own_texts = [
+        _get_trailing_label(meeting_time),
+        sentence_before,
+        *list_row_labels(meeting_time.cursor),
+    ]
+    sentence = f"{sentence_before} {get_sentence_after(meeting_time)}"
+    has_meeting_verb = MEETING_VERB_PATTERN.search(sentence) is not None
+    if is_prose(sentence) and meeting_time.end_time is None and not has_meeting_verb:
+        return None
+    if group := _find_kind_group(own_texts):
+        return _build_classification(group, LABELLED_CONFIDENCE)
+    if is_prose(sentence_before) and not has_meeting_verb:
+        return None
+    headings = list_labels_above(meeting_time.cursor, HEADING_LINE_COUNT)
+    if group := _find_kind_group(_filter_headings(own_texts, headings)):
+        return _build_classification(group, UNDER_HEADING_CONFIDENCE)
+    return _classify_by_form(meeting_time, own_texts + headings[:1])
+
+
+def _filter_headings(own_texts: list[str], headings: list[str]) -> list[str]:
+    """A field such as "Meeting time" is a sibling of the "Office hours" field above it."""
+    has_meeting_label = any(map(MEETING_PATTERN.search, own_texts))
+    applicable_headings = []
+    for heading in headings:
+        if not (has_meeting_label and _find_kind_group([heading]) == ClassSessionKind.OFFICE_HOURS):
+            applicable_headings.append(heading)
+    return applicable_headings
+
+
+def _classify_by_form(meeting_time: MeetingTime, labels: list[str]) -> Classification | None:
+    if any(map(MEETING_PATTERN.search, labels)):
+        return Classification(ClassSessionKind.LECTURE, UNDER_HEADING_CONFIDENCE)
+    has_several_weekdays = len(meeting_time.weekdays) > 1
+    is_explicit_range = meeting_time.is_explicit and meeting_time.end_time is not None
+    is_in_title_block = meeting_time.cursor.line_index < TITLE_BLOCK_LINE_COUNT
+    if is_in_title_block and (has_several_weekdays or is_explicit_range):
+        return Classification(ClassSessionKind.LECTURE, TITLE_BLOCK_CONFIDENCE)
+    if has_several_weekdays and is_explicit_range:
+        return Classification(ClassSessionKind.LECTURE, UNLABELLED_CONFIDENCE)
+    return None
+
+
+def _find_kind_group(texts: list[str]) -> str | None:
+    """Return the KIND_PATTERN group of the last telling word in the first text that has one."""
+    for text in texts:
+        if matches := list(KIND_PATTERN.finditer(text)):
+            return matches[-1].lastgroup
+    return None
+
+
+def _build_classification(group: str, confidence: float) -> Classification | None:
+    return None if group == "excluded" else Classification(ClassSessionKind(group), confidence)
+
+
+def _get_trailing_label(meeting_time: MeetingTime) -> str:
+    """Return the "lab" of "Fri 1-4 (lab)"."""
+    match = TRAILING_LABEL_PATTERN.match(meeting_time.text_after.partition("\t")[0])
+    label = (match[1] or match[2]) if match else ""
+    return label if KIND_PATTERN.fullmatch(label) else ""
+
+
+def _is_business_hours(meeting_time: MeetingTime) -> bool:
+    hour_count = (meeting_time.end_time or time.min).hour - meeting_time.start_time.hour
+    return hour_count > MAX_CLASS_HOURS
