@@ -1,0 +1,20 @@
+import { BackHandler, TextInput } from "react-native";
+import { createMMKV } from "react-native-mmkv";
+
+import type { Services } from "@/services/Services";
+
+import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
+
+/** Builds the stand-ins that let the app run in the browser preview. */
+export function createBrowserServices(apiUrl: string): Services {
+  // BottomSheetTextInput calls this method, which react-native-web does not implement.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+  // A browser has no hardware Back button, and react-native-web logs an error for each listener.
+  BackHandler.addEventListener = () => ({ remove: () => undefined });
+
+  return {
+    apiUrl,
+    storage: createMMKV({ id: "sundue" }),
+    DateTimePicker: BrowserDateTimePicker,
+  };
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from "react";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+
+import { radius, space, type ToneName, useTheme } from "@/theme";
+
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+import { TextButton, type TextButtonProps } from "./TextButton";
+
+interface BannerProps {
+  tone: Exclude<ToneName, "neutral">;
+  /** An icon's name, or a drawing such as `SunMark`. */
+  icon: IconName | ReactElement;
+  title: string;
+  message?: string;
+  actions?: TextButtonProps[];
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Banner({ tone, icon, title, message, actions, style }: BannerProps): ReactElement {
+  const { foreground, fill } = useTheme().tones[tone];
+
+  return (
+    <View style={[styles.banner, actions && styles.withActions, { backgroundColor: fill }, style]}>
+      {typeof icon === "string" ? <Icon name={icon} color={foreground} /> : icon}
+      <View style={styles.body}>
+        <Text role={tone === "danger" ? "alert" : undefined} variant="rowTitle" color={tone}>
+          {title}
+        </Text>
+        {message ? (
+          <Text variant="caption" color={tone}>
+            {message}
+          </Text>
+        ) : null}
+        {actions && (
+          <View style={styles.actions}>
+            {actions.map((action) => (
+              <TextButton key={action.label} color={tone} {...action} />
+            ))}
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.card,
+  },
+  withActions: { alignItems: "flex-start", paddingBottom: 0 },
+  body: { flex: 1 },
+  actions: { flexDirection: "row", flexWrap: "wrap", columnGap: space.xl },
+});

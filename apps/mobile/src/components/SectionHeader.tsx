@@ -1,0 +1,37 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { type ColorRole, size, space } from "@/theme";
+
+import { Text } from "./Text";
+import { TextButton, type TextButtonProps } from "./TextButton";
+
+interface SectionHeaderProps {
+  title: string;
+  color?: ColorRole;
+  action?: TextButtonProps;
+}
+
+/** A section's title. It includes the spacing above and below it. */
+export function SectionHeader({ title, color, action }: SectionHeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      <Text role="heading" variant="heading" color={color} style={styles.title}>
+        {title}
+      </Text>
+      {action && <TextButton {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: size.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    marginTop: space.sm,
+    paddingHorizontal: space.xs,
+  },
+  title: { flex: 1 },
+});

@@ -1,0 +1,26 @@
+import type { ReactElement } from "react";
+import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+
+import { type ColorRole, type TextVariant, typography, useTheme } from "@/theme";
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorRole;
+  align?: "center" | "right";
+}
+
+export function Text({
+  variant = "body",
+  color = "text",
+  align,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { type PropsWithChildren, type ReactElement, useState } from "react";
+import { StyleSheet } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+
+import { space } from "@/theme";
+
+import { Screen } from "../layout/Screen";
+import { ScreenFooter } from "../layout/ScreenFooter";
+import { ScreenHeader } from "../layout/ScreenHeader";
+import { Text } from "../Text";
+import { confirmDiscard } from "./confirmDiscard";
+import { SubmitButton } from "./SubmitButton";
+import type { Form } from "./useForm";
+
+interface FormScreenProps<Values> extends PropsWithChildren {
+  title: string;
+  form: Form<Values>;
+  submitLabel?: string;
+  submitVariant?: "primary" | "danger";
+}
+
+/** A form as a stacked screen. Leaving it with changes asks first. */
+export function FormScreen<Values>({
+  title,
+  form,
+  submitLabel = "Save",
+  submitVariant,
+  children,
+}: FormScreenProps<Values>): ReactElement {
+  const navigation = useNavigation();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  usePreventRemove(form.isDirty && !form.isSubmitting, async ({ data }) => {
+    if (await confirmDiscard()) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  return (
+    <Screen>
+      <ScreenHeader title={title} />
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + space.xxl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.fields}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+        {form.hasFieldErrors && (
+          <Text variant="caption" color="danger" align="center">
+            Check the fields marked above.
+          </Text>
+        )}
+        <SubmitButton form={form} label={submitLabel} variant={submitVariant} />
+      </ScreenFooter>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: space.lg, padding: space.lg, paddingTop: space.sm },
+});

@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+import type { ViewProps } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+
+import { makeStyles, space } from "@/theme";
+
+import { useBottomMargin } from "./bottomInsets";
+
+/** Holds a screen's main buttons above the home bar, or above the keyboard while it is open. */
+export function ScreenFooter({
+  style,
+  ...props
+}: Pick<ViewProps, "children" | "style" | "onLayout">): ReactElement {
+  const styles = useStyles();
+  const paddingBottom = useBottomMargin();
+  return (
+    <KeyboardStickyView
+      offset={{ opened: paddingBottom - space.md }}
+      style={[styles.footer, { paddingBottom }, style]}
+      {...props}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  footer: {
+    gap: 10,
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,9 @@
+/** "1 task", "3 tasks". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** Joins the parts that are present with a middle dot: "BIO 101 · Hale 204". */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(" · ");
+}

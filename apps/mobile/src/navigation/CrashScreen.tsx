@@ -1,0 +1,21 @@
+import type { ErrorBoundaryProps } from "expo-router";
+import type { ReactElement } from "react";
+
+import { Screen } from "@/components/layout/Screen";
+import { ErrorState } from "@/components/states/ErrorState";
+import { ThemeProvider } from "@/theme";
+
+/** The error boundary's screen. It replaces the root layout, so it provides its own theme. */
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+  return (
+    <ThemeProvider>
+      <Screen>
+        <ErrorState
+          title="Something went wrong"
+          message="Sundue couldn't show this screen. Your courses and changes are safe."
+          onRetry={retry}
+        />
+      </Screen>
+    </ThemeProvider>
+  );
+}

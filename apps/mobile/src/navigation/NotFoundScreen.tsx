@@ -1,0 +1,18 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+
+import { Screen } from "@/components/layout/Screen";
+import { EmptyState } from "@/components/states/EmptyState";
+
+export function NotFoundScreen(): ReactElement {
+  return (
+    <Screen>
+      <EmptyState
+        icon="compass"
+        title="Nothing here"
+        message="That link doesn't lead anywhere in Sundue."
+        action={{ label: "Go to Home", onPress: () => router.replace("/") }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import { useFonts } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
+import { type ReactElement, useEffect } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+
+import { ConfirmationOutlet } from "@/components/overlays/confirmation";
+import { ToastOutlet } from "@/components/overlays/toast";
+import { ClockProvider } from "@/lib/ClockProvider";
+import { ThemeProvider } from "@/theme";
+import { FONT_ASSETS } from "@/theme/fonts";
+
+import { RootStack } from "./RootStack";
+
+void SplashScreen.preventAutoHideAsync();
+
+export function RootLayout(): ReactElement | null {
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const isReady = areFontsLoaded || fontError !== null;
+
+  useEffect(() => {
+    if (isReady) {
+      SplashScreen.hide();
+    }
+  }, [isReady]);
+
+  if (!isReady) {
+    return null;
+  }
+
+  // Sheets render at BottomSheetModalProvider, so each context that they read is provided above it.
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <ThemeProvider>
+          <ClockProvider timeZone="UTC">
+            <BottomSheetModalProvider>
+              <RootStack />
+            </BottomSheetModalProvider>
+          </ClockProvider>
+          <ConfirmationOutlet />
+          <ToastOutlet />
+        </ThemeProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

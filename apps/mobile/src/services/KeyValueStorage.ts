@@ -1,0 +1,7 @@
+import type { MMKV } from "react-native-mmkv";
+
+/** Synchronous persistent storage. */
+export type KeyValueStorage = Pick<
+  MMKV,
+  "getString" | "set" | "remove" | "getAllKeys" | "clearAll"
+>;
