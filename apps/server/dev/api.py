@@ -1,0 +1,22 @@
+"""The API with stand-in services, the browser preview's CORS policy and dev-only routes."""
+
+from fastapi.middleware.cors import CORSMiddleware
+
+from dev.account_router import router as account_router
+from dev.services import create_dev_services
+from dev.settings import DevSettings
+from sundue.app import create_app
+from sundue.user_scope import SYNC_REVISION_HEADER
+
+LOOPBACK_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
+
+settings = DevSettings()
+app = create_app(create_dev_services(settings))
+app.include_router(account_router)
+app.add_middleware(
+    CORSMiddleware,
+    allow_origin_regex=LOOPBACK_ORIGIN_PATTERN,
+    allow_methods=["*"],
+    allow_headers=["*"],
+    expose_headers=[SYNC_REVISION_HEADER, "Retry-After"],
+)

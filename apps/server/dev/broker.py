@@ -1,0 +1,26 @@
+from celery import Celery
+from kombu.transport.sqlalchemy import Transport
+from sqlalchemy import NullPool, make_url
+
+from dev.settings import DevSettings
+from sundue.task_queue import Broker
+
+# As a transport option, `polling_interval` would be passed to `create_engine`, which rejects it.
+Transport.polling_interval = 0.1
+
+
+def create_dev_broker(settings: DevSettings) -> Broker:
+    """Use CELERY_BROKER_URL if it is set, and otherwise tables in the dev database."""
+    if settings.celery_broker_url:
+        return Broker(settings.celery_broker_url)
+    url = make_url(settings.database_url).set(drivername="sqla+postgresql+psycopg")
+    # Forked processes would share pooled connections and lose messages.
+    return Broker(url.render_as_string(hide_password=False), {"poolclass": NullPool})
+
+
+def declare_default_queue(broker: Broker) -> None:
+    """Create the broker's tables once, since processes that start together race to do it."""
+    app = Celery(broker=broker.url, set_as_current=False)
+    with app.connection_for_write(transport_options=broker.transport_options) as connection:
+        connection.ensure_connection(max_retries=0)
+        connection.SimpleQueue(app.conf.task_default_queue).close()
