@@ -3,11 +3,12 @@ from fastapi.testclient import TestClient
 from hypothesis import HealthCheck, settings
 
 from dev.databases import create_temporary_database, migrate_database
+from dev.file_storage import DirectoryFileStorage
 from sundue.app import create_app
 from sundue.database import Database
 from sundue.models import metadata
 from sundue.services import Services, set_worker_services
-from tests.builders import create_signed_in_client, create_user
+from tests.builders import create_course, create_signed_in_client, create_user
 
 TOKEN_SECRET = "test-token-secret-of-at-least-32-bytes"
 
@@ -58,9 +59,15 @@ def task_queue():
 
 
 @pytest.fixture
-def services(database, task_queue):
+def file_storage(tmp_path):
+    return DirectoryFileStorage(tmp_path / "files")
+
+
+@pytest.fixture
+def services(database, file_storage, task_queue):
     return Services(
         database=database,
+        file_storage=file_storage,
         task_queue=task_queue,
         token_secret=TOKEN_SECRET,
     )
@@ -107,3 +114,8 @@ def other_user(database):
 @pytest.fixture
 def other_client(app, other_user):
     return create_signed_in_client(app, other_user)
+
+
+@pytest.fixture
+def course(client):
+    return create_course(client)

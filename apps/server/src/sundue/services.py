@@ -5,6 +5,7 @@ from fastapi import Depends
 from fastapi.requests import HTTPConnection
 
 from sundue.database import Database
+from sundue.integrations.file_storage import FileStorage
 from sundue.task_queue import TaskQueue
 
 
@@ -13,6 +14,7 @@ class Services:
     """Everything outside the process. Each entry point builds one and passes it in."""
 
     database: Database
+    file_storage: FileStorage
     task_queue: TaskQueue
     token_secret: str = field(repr=False)
 
