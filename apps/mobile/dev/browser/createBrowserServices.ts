@@ -1,9 +1,11 @@
 import { BackHandler, TextInput } from "react-native";
 import { createMMKV } from "react-native-mmkv";
 
+import { createFileService } from "@/services/device/createFileService";
 import type { Services } from "@/services/Services";
 
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
+import { browserFileAccess } from "./browserFileAccess";
 
 /** Builds the stand-ins that let the app run in the browser preview. */
 export function createBrowserServices(apiUrl: string): Services {
@@ -15,6 +17,7 @@ export function createBrowserServices(apiUrl: string): Services {
   return {
     apiUrl,
     storage: createMMKV({ id: "sundue" }),
+    files: createFileService(browserFileAccess),
     DateTimePicker: BrowserDateTimePicker,
   };
 }

@@ -1,0 +1,13 @@
+import type { FileAccess } from "@/services/FileService";
+
+/** In a browser, the pickers return `blob:` and `data:` URIs. */
+export const browserFileAccess: FileAccess = {
+  getSizeBytes: async (uri) => (await readBlob(uri)).size,
+  appendFilePart: async (form, fieldName, file) => {
+    form.append(fieldName, await readBlob(file.uri), file.name);
+  },
+};
+
+async function readBlob(uri: string): Promise<Blob> {
+  return (await fetch(uri)).blob();
+}

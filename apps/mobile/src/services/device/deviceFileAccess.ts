@@ -1,0 +1,14 @@
+import { File } from "expo-file-system";
+
+import type { FileAccess } from "../FileService";
+
+export const deviceFileAccess: FileAccess = {
+  getSizeBytes: async (uri) => new File(uri).size,
+
+  appendFilePart: async (form, fieldName, { uri, name, mimeType }) => {
+    // React Native streams such a part from disk, and Android rejects one without a type.
+    const part = { uri, name, type: mimeType ?? "application/octet-stream" };
+    // The DOM's declaration of FormData does not list this kind of part.
+    form.append(fieldName, part as unknown as Blob);
+  },
+};
