@@ -3,6 +3,8 @@
 from collections.abc import Sequence
 
 from sundue.extraction.errors import UnreadableCause, UnreadableFileError
+from sundue.extraction.ocr.images import is_photo
+from sundue.extraction.ocr.photos import read_photos
 from sundue.extraction.reading.page import Page, ProgressCallback
 from sundue.extraction.reading.pdf import read_pdf
 
@@ -12,9 +14,11 @@ PDF_SIGNATURE_WINDOW = 1024
 
 
 def read_files(files: Sequence[bytes], report_progress: ProgressCallback) -> list[Page]:
+    if files and all(map(is_photo, files)):
+        return read_photos(files, report_progress)
     if len(files) == 1 and is_pdf(files[0]):
         return read_pdf(files[0], report_progress)
-    raise UnreadableFileError(UnreadableCause.UNSUPPORTED_TYPE, "files is not a single PDF")
+    raise UnreadableFileError(UnreadableCause.UNSUPPORTED_TYPE, "files is not one PDF or photos")
 
 
 def is_pdf(content: bytes) -> bool:

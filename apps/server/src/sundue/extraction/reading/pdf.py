@@ -1,11 +1,13 @@
 """Opens a PDF and reads its pages."""
 
+from collections.abc import Iterator
 from contextlib import closing
 
 import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_c
 
 from sundue.extraction.errors import UnreadableCause, UnreadableFileError
+from sundue.extraction.ocr.scans import is_scanned_page, read_scanned_pages
 from sundue.extraction.reading.page import Page, ProgressCallback
 from sundue.extraction.reading.pdf_geometry import build_upright_matrix, detect_text_rotation
 from sundue.extraction.reading.pdf_links import read_links
@@ -34,11 +36,23 @@ def _read_pages(pdf: pdfium.PdfDocument, report_progress: ProgressCallback) -> l
         )
     pages = []
     report_progress(0, page_count)
-    for page_number in range(1, page_count + 1):
+    for page in _iterate_pages(pdf):
+        pages.append(page)
+        report_progress(len(pages), page_count)
+    return sorted(pages, key=lambda page: page.number)
+
+
+def _iterate_pages(pdf: pdfium.PdfDocument) -> Iterator[Page]:
+    """Yield the scanned pages last, so that too many of them fail before any OCR."""
+    scanned_pages = []
+    for page_number in range(1, len(pdf) + 1):
         with closing(pdf[page_number - 1]) as pdf_page:
-            pages.append(_read_text_layer(pdf_page, page_number))
-        report_progress(page_number, page_count)
-    return pages
+            page = _read_text_layer(pdf_page, page_number)
+            if is_scanned_page(pdf_page, page):
+                scanned_pages.append(page)
+                continue
+        yield page
+    yield from read_scanned_pages(pdf, scanned_pages)
 
 
 def _read_text_layer(pdf_page: pdfium.PdfPage, page_number: int) -> Page:
