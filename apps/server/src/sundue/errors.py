@@ -18,10 +18,16 @@ class ErrorCode(StrEnum):
     NOT_FOUND = "not_found"
     INTERNAL_ERROR = "internal_error"
     SERVICE_UNAVAILABLE = "service_unavailable"
+    RATE_LIMITED = "rate_limited"
 
     UNAUTHORIZED = "unauthorized"
     INVALID_CREDENTIALS = "invalid_credentials"
     ACCOUNT_DELETED = "account_deleted"
+    INVALID_EMAIL_CODE = "invalid_email_code"
+    EMAIL_CODE_EXPIRED = "email_code_expired"
+    EMAIL_TAKEN = "email_taken"
+    ACCOUNT_NOT_FOUND = "account_not_found"
+    PROVIDER_SIGN_IN_FAILED = "provider_sign_in_failed"
 
     ROW_DELETED = "row_deleted"
     COURSE_NAME_TAKEN = "course_name_taken"
