@@ -15,6 +15,7 @@ from sqlalchemy import make_url
 from dev.broker import create_dev_broker, declare_default_queue
 from dev.databases import create_database_if_missing, drop_database, migrate_database
 from dev.processes import build_api_command, build_beat_command, build_worker_command, run_module
+from dev.sample_syllabus.document import write_sample_syllabus
 from dev.seed.accounts import seed_missing_logins
 from dev.settings import DevSettings
 from sundue.database import Database
@@ -32,6 +33,7 @@ def main() -> None:
     prepare_database(settings.database_url, reset=arguments.reset)
     prepare_broker(settings)
     settings.data_directory.mkdir(parents=True, exist_ok=True)
+    print(f"Sample syllabus: {write_sample_syllabus(settings.data_directory)}", flush=True)
     if shutil.which("tesseract") is None:
         print(
             "Warning: Tesseract is not on PATH, so photo import will fail. Install it with"

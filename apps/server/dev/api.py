@@ -3,6 +3,7 @@
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev.account_router import router as account_router
+from dev.sample_syllabus.router import router as sample_syllabus_router
 from dev.services import create_dev_services
 from dev.settings import DevSettings
 from sundue.app import create_app
@@ -13,6 +14,7 @@ LOOPBACK_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
 settings = DevSettings()
 app = create_app(create_dev_services(settings))
 app.include_router(account_router)
+app.include_router(sample_syllabus_router)
 app.add_middleware(
     CORSMiddleware,
     allow_origin_regex=LOOPBACK_ORIGIN_PATTERN,

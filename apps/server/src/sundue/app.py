@@ -16,6 +16,7 @@ from sundue.error_handlers import register_error_handlers
 from sundue.errors import ErrorResponse, declare_errors
 from sundue.events.router import router as events_router
 from sundue.health import router as health_router
+from sundue.imports.router import router as imports_router
 from sundue.rewards.router import router as rewards_router
 from sundue.services import Services
 from sundue.sync.listener import NotificationListener
@@ -25,6 +26,10 @@ from sundue.sync.schemas import AuthenticateFrame, ServerFrame
 MAX_BODY_BYTES = 1024 * 1024
 GZIP_LEVEL = 5
 
+COMMON_RESPONSES = declare_errors(400, 413, 422, 503)
+# Starlette refuses an excessive Content-Length in plain text, outside the error handlers.
+COMMON_RESPONSES[413]["content"]["text/plain"] = {"schema": {"type": "string"}}
+
 ROUTERS = [
     auth_router,
     accounts_router,
@@ -33,6 +38,7 @@ ROUTERS = [
     assignments_router,
     events_router,
     rewards_router,
+    imports_router,
     sync_router,
     health_router,
 ]
@@ -79,7 +85,7 @@ def _create_api() -> FastAPI:
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     register_error_handlers(app)
     for router in ROUTERS:
-        app.include_router(router, responses=declare_errors(400, 413, 422, 503))
+        app.include_router(router, responses=COMMON_RESPONSES)
     return app
 
 

@@ -6,9 +6,15 @@ import sundue.models  # noqa: F401 (foreign keys resolve only against imported t
 from sundue.services import Services, set_worker_services
 from sundue.task_queue import Broker
 
-TASK_MODULES: list[str] = []
+TASK_MODULES: list[str] = [
+    "sundue.imports.tasks",
+    # Loaded at start-up, so that the first job does not wait for it.
+    "sundue.extraction.pipeline",
+]
 
-BEAT_SCHEDULE: dict[str, dict[str, Any]] = {}
+BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
+    "sweep-imports": {"task": "imports.sweep", "schedule": 15, "options": {"expires": 15}},
+}
 
 
 def create_celery_app(services: Services, broker: Broker, *, entry_module: str) -> Celery:

@@ -32,6 +32,10 @@ class ErrorCode(StrEnum):
     ROW_DELETED = "row_deleted"
     COURSE_NAME_TAKEN = "course_name_taken"
 
+    UNSUPPORTED_FILE_TYPE = "unsupported_file_type"
+    TOO_MANY_IMPORTS = "too_many_imports"
+    IMPORT_NOT_READY = "import_not_ready"
+
 
 class FieldError(ApiModel):
     field: str

@@ -5,6 +5,7 @@ import sundue.assignments.models
 import sundue.auth.models
 import sundue.courses.models
 import sundue.events.models
+import sundue.imports.models
 import sundue.rate_limits.models
 import sundue.revisions.models
 import sundue.rewards.models

@@ -1,0 +1,85 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from sundue.assignments.schemas import AssignmentFields
+from sundue.courses.models import Source
+from sundue.courses.schemas import (
+    ClassSessionFields,
+    CourseFields,
+    CourseModuleFields,
+    CourseUpdate,
+    ResourceFields,
+)
+from sundue.extraction.errors import UnreadableCause
+from sundue.extraction.schemas import ExtractedSyllabus
+from sundue.field_types import Instant
+from sundue.imports.limits import MAX_SAVED_ITEM_COUNT
+from sundue.imports.models import ImportFailure, ImportStatus
+from sundue.schemas import ApiModel
+
+ItemListField = Field(default_factory=list, max_length=MAX_SAVED_ITEM_COUNT)
+
+
+class SyllabusImportSummary(ApiModel):
+    id: UUID
+    course_id: UUID | None
+    """The course that the student chose before uploading."""
+    file_name: str
+    file_count: int
+    mime_type: str
+    size_bytes: int
+    status: ImportStatus
+    page_count: int | None
+    completed_page_count: int
+    error: ImportFailure | None
+    unreadable_cause: UnreadableCause | None
+    created_at: datetime
+
+
+class SyllabusImport(SyllabusImportSummary):
+    extracted: ExtractedSyllabus | None
+    """Set exactly when `status` is ready."""
+
+
+class ImportedClassSession(ClassSessionFields):
+    id: UUID
+
+
+class ImportedAssignment(AssignmentFields):
+    id: UUID
+    confidence: Annotated[float, Field(ge=0, le=1)] | None = None
+    due_at_source: Source = Source.IMPORT
+    """Manual when the student changed the date in review."""
+    is_done: bool = False
+    """Saves the assignment as done, without awarding sunsets."""
+
+
+class ImportedCourseModule(CourseModuleFields):
+    id: UUID
+
+
+class ImportedResource(ResourceFields):
+    id: UUID
+
+
+class MovedAssignment(ApiModel):
+    id: UUID
+    due_at: Instant
+    due_at_source: Source = Source.IMPORT
+
+
+class ImportSave(ApiModel):
+    """The items that the student checked in review."""
+
+    course_id: UUID
+    new_course: CourseFields | None = None
+    """Creates the course with `courseId`. Without it, that course must exist."""
+    course_update: CourseUpdate | None = None
+    sessions: Annotated[list[ImportedClassSession], ItemListField]
+    assignments: Annotated[list[ImportedAssignment], ItemListField]
+    moved_assignments: Annotated[list[MovedAssignment], ItemListField]
+    modules: Annotated[list[ImportedCourseModule], ItemListField]
+    resources: Annotated[list[ImportedResource], ItemListField]
