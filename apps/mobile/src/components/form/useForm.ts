@@ -20,7 +20,8 @@ export interface FormConfig<Values, Output> {
 /** The props that connect a field component to a form. */
 export interface FieldBinding<Value> {
   value: Value;
-  onChange: (value: Value) => void;
+  // Method syntax keeps this covariant, so a form with extra fields fits a smaller form's fields.
+  onChange(value: Value): void;
   error?: string;
 }
 
