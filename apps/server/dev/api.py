@@ -3,17 +3,19 @@
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev.account_router import router as account_router
+from dev.mailer import router as mailer_router
+from dev.oidc_provider import OidcProvider, create_oidc_app
 from dev.sample_syllabus.router import router as sample_syllabus_router
 from dev.services import create_dev_services
-from dev.settings import DevSettings
+from dev.settings import LOOPBACK_ORIGIN_PATTERN, OIDC_PATH, DevSettings
 from sundue.app import create_app
 from sundue.user_scope import SYNC_REVISION_HEADER
-
-LOOPBACK_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
 
 settings = DevSettings()
 app = create_app(create_dev_services(settings))
 app.include_router(account_router)
+app.include_router(mailer_router)
+app.mount(OIDC_PATH, create_oidc_app(OidcProvider(issuer_url=settings.api_url + OIDC_PATH)))
 app.include_router(sample_syllabus_router)
 app.add_middleware(
     CORSMiddleware,

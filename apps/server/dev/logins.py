@@ -1,4 +1,4 @@
-"""The test logins. All of them have the password DEV_PASSWORD."""
+"""The test logins. The seeded ones have the password DEV_PASSWORD."""
 
 from functools import cache
 
@@ -12,6 +12,8 @@ STUDENT_EMAIL = "student@example.com"
 EMPTY_EMAIL = "empty@example.com"
 # 60 courses and 3,000 assignments.
 LARGE_EMAIL = "large@example.com"
+# The user behind "Continue with campus account". It has no password and is not seeded.
+PROVIDER_EMAIL = "campus@example.com"
 
 
 @cache

@@ -3,6 +3,8 @@ from pathlib import Path
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
+LOOPBACK_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
+OIDC_PATH = "/dev/oidc"
 
 
 class DevSettings(BaseSettings):
@@ -16,4 +18,10 @@ class DevSettings(BaseSettings):
     api_host: str = "127.0.0.1"
     api_port: int = 8000
     api_reload: bool = True
+    # The API's address as a phone on the LAN reaches it. Only provider sign-in needs it.
+    public_url: str | None = None
     data_directory: Path = SERVER_DIRECTORY / ".data"
+
+    @property
+    def api_url(self) -> str:
+        return self.public_url or f"http://127.0.0.1:{self.api_port}"

@@ -5,6 +5,7 @@ from hypothesis import HealthCheck, settings
 from dev.databases import create_temporary_database, migrate_database
 from dev.file_storage import DirectoryFileStorage
 from sundue.app import create_app
+from sundue.auth.provider_service import APP_REDIRECT_URI
 from sundue.database import Database
 from sundue.models import metadata
 from sundue.services import Services, set_worker_services
@@ -28,6 +29,14 @@ class RecordingTaskQueue:
 
     def enqueue(self, task, *arguments):
         self.pending_tasks.append((task, arguments))
+
+
+class RecordingMailer:
+    def __init__(self):
+        self.sent_emails = []
+
+    def send_email(self, email):
+        self.sent_emails.append(email)
 
 
 @pytest.fixture(scope="session")
@@ -64,11 +73,24 @@ def file_storage(tmp_path):
 
 
 @pytest.fixture
-def services(database, file_storage, task_queue):
+def mailer():
+    return RecordingMailer()
+
+
+@pytest.fixture
+def identity_providers():
+    return {}
+
+
+@pytest.fixture
+def services(database, file_storage, task_queue, identity_providers, mailer):
     return Services(
         database=database,
         file_storage=file_storage,
+        identity_providers=identity_providers,
+        mailer=mailer,
         task_queue=task_queue,
+        app_redirect_pattern=APP_REDIRECT_URI,
         token_secret=TOKEN_SECRET,
     )
 

@@ -9,6 +9,7 @@ from pydantic.json_schema import models_json_schema
 
 from sundue.accounts.router import router as accounts_router
 from sundue.assignments.router import router as assignments_router
+from sundue.auth.provider_router import router as provider_router
 from sundue.auth.router import router as auth_router
 from sundue.courses.item_router import router as course_items_router
 from sundue.courses.router import router as courses_router
@@ -32,6 +33,7 @@ COMMON_RESPONSES[413]["content"]["text/plain"] = {"schema": {"type": "string"}}
 
 ROUTERS = [
     auth_router,
+    provider_router,
     accounts_router,
     courses_router,
     course_items_router,

@@ -1,3 +1,4 @@
+from datetime import timedelta
 from typing import Any
 
 from celery import Celery
@@ -7,12 +8,16 @@ from sundue.services import Services, set_worker_services
 from sundue.task_queue import Broker
 
 TASK_MODULES: list[str] = [
+    "sundue.accounts.tasks",
+    "sundue.auth.tasks",
     "sundue.imports.tasks",
     # Loaded at start-up, so that the first job does not wait for it.
     "sundue.extraction.pipeline",
 ]
 
 BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
+    "delete-expired-rows": {"task": "auth.delete_expired_rows", "schedule": timedelta(minutes=10)},
+    "repeat-purges": {"task": "accounts.repeat_purges", "schedule": timedelta(hours=1)},
     "sweep-imports": {"task": "imports.sweep", "schedule": 15, "options": {"expires": 15}},
 }
 

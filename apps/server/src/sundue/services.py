@@ -1,3 +1,4 @@
+from collections.abc import Mapping
 from dataclasses import dataclass, field
 from typing import Annotated
 
@@ -6,6 +7,8 @@ from fastapi.requests import HTTPConnection
 
 from sundue.database import Database
 from sundue.integrations.file_storage import FileStorage
+from sundue.integrations.identity_provider import IdentityProvider
+from sundue.integrations.mailer import Mailer
 from sundue.task_queue import TaskQueue
 
 
@@ -15,7 +18,11 @@ class Services:
 
     database: Database
     file_storage: FileStorage
+    identity_providers: Mapping[str, IdentityProvider]
+    mailer: Mailer
     task_queue: TaskQueue
+    # A regular expression for the addresses to which a provider sign-in may return.
+    app_redirect_pattern: str
     token_secret: str = field(repr=False)
 
 

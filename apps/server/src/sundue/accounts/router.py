@@ -1,10 +1,15 @@
+from contextlib import suppress
 from http import HTTPStatus
 
 from fastapi import APIRouter
 
+from sundue.accounts.deletion import request_deletion
 from sundue.accounts.schemas import PushTokenUpdate, UserUpdate
+from sundue.accounts.tasks import purge_account
 from sundue.errors import declare_errors
 from sundue.revisions.merge import merge_fields
+from sundue.services import ServicesDep
+from sundue.task_queue import TaskQueueUnavailableError
 from sundue.user_scope import UserScopeDep
 from sundue.users.schemas import User
 from sundue.users.service import get_user, lock_user
@@ -29,3 +34,13 @@ def update_profile(body: UserUpdate, scope: UserScopeDep) -> User:
 def set_push_token(body: PushTokenUpdate, scope: UserScopeDep) -> None:
     with scope.begin() as session:
         lock_user(session, scope.user_id).push_token = body.push_token
+
+
+@router.delete("/account", status_code=HTTPStatus.NO_CONTENT)
+def delete_account(scope: UserScopeDep, services: ServicesDep) -> None:
+    """Revokes every token at once. A worker then purges the rows and files."""
+    with scope.begin() as session:
+        request_deletion(session, scope.user_id)
+    # The deletion is committed, and `repeat_purges` enqueues the purge when the broker is back.
+    with suppress(TaskQueueUnavailableError):
+        services.task_queue.enqueue(purge_account, str(scope.user_id))

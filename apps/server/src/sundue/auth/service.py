@@ -1,11 +1,11 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import and_, delete, select, update
+from sqlalchemy import Select, and_, delete, select, update
 from sqlalchemy.orm import Session
 
 from sundue.auth.models import SignIn
-from sundue.auth.passwords import verify_password
+from sundue.auth.schemas import SignInResponse
 from sundue.auth.tokens import TokenClaims, decode_token, encode_token
 from sundue.clock import get_current_time
 from sundue.database import Database
@@ -19,16 +19,13 @@ SIGN_IN_IDLE_TIMEOUT = timedelta(days=90)
 LAST_USE_RESOLUTION = timedelta(hours=1)
 
 
-def verify_credentials(database: Database, *, email: str, password: str) -> User:
-    with database.begin() as session:
-        user = session.scalar(
-            select(User).where(User.email == email, User.deletion_requested_at.is_(None))
-        )
-    # Hashing is slow by design, so it runs without a database connection.
-    is_valid = verify_password(password, user.password_hash if user else None)
-    if user is None or not is_valid:
-        raise UnauthorizedError(ErrorCode.INVALID_CREDENTIALS, "email or password is incorrect")
-    return user
+def select_user_by_email(email: str) -> Select[User]:
+    return select(User).where(User.email == email, User.deletion_requested_at.is_(None))
+
+
+def sign_in_user(session: Session, user: User, *, token_secret: str) -> SignInResponse:
+    token = create_sign_in(session, user_id=user.id, token_secret=token_secret)
+    return SignInResponse.model_validate({"token": token, "user": user})
 
 
 def create_sign_in(session: Session, *, user_id: UUID, token_secret: str) -> str:
@@ -42,6 +39,11 @@ def create_sign_in(session: Session, *, user_id: UUID, token_secret: str) -> str
 def delete_sign_in(session: Session, claims: TokenClaims) -> None:
     session.execute(delete(SignIn).where(SignIn.id == claims.sign_in_id))
     publish_notification(session, claims.user_id, SignInsRevoked())
+
+
+def delete_all_sign_ins(session: Session, user_id: UUID) -> None:
+    session.execute(delete(SignIn).where(SignIn.user_id == user_id))
+    publish_notification(session, user_id, SignInsRevoked())
 
 
 def authenticate_token(services: Services, token: str) -> TokenClaims:

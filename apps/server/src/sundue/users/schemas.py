@@ -7,9 +7,10 @@ from pydantic import Field
 from sundue.field_types import Text
 from sundue.schemas import ApiModel
 
+MAX_DISPLAY_NAME_LENGTH = 80
 MAX_REMINDER_LEAD_HOURS = 30 * 24
 
-DisplayName = Annotated[Text, Field(min_length=1, max_length=80)]
+DisplayName = Annotated[Text, Field(min_length=1, max_length=MAX_DISPLAY_NAME_LENGTH)]
 SchoolName = Annotated[Text, Field(max_length=120)]
 LeadHours = Annotated[int, Field(ge=0, le=MAX_REMINDER_LEAD_HOURS)]
 
