@@ -9,10 +9,14 @@ from sundue.extraction.course.finder import find_course
 from sundue.extraction.dates.course_calendar import build_course_calendar
 from sundue.extraction.errors import NoCourseContentError
 from sundue.extraction.layout.builder import build_document
+from sundue.extraction.modules.finder import find_modules
 from sundue.extraction.reading.files import read_files
 from sundue.extraction.reading.page import ProgressCallback
+from sundue.extraction.resources.finder import find_resources
+from sundue.extraction.schedule.builder import build_segments
 from sundue.extraction.schemas import ExtractedSyllabus
 from sundue.extraction.sessions.finder import find_class_sessions
+from sundue.extraction.sessions.no_class_days import find_no_class_days
 
 
 def extract_syllabus(
@@ -28,13 +32,23 @@ def extract_syllabus(
     """
     document = build_document(read_files(files, report_progress))
     calendar = build_course_calendar(document, upload_date=upload_date, time_zone=time_zone)
-    sessions = find_class_sessions(document, calendar, upload_date)
+    segments = build_segments(document, calendar)
+    no_class_days = find_no_class_days(segments)
+    sessions = find_class_sessions(document, calendar, no_class_days, upload_date)
+    assignments = find_assignments(
+        document,
+        segments,
+        calendar=calendar,
+        sessions=sessions,
+        no_class_dates=no_class_days,
+        time_zone=time_zone,
+    )
     syllabus = ExtractedSyllabus(
         course=find_course(document, calendar),
         sessions=sessions,
-        assignments=find_assignments(document, calendar, sessions, time_zone),
-        modules=[],
-        resources=[],
+        assignments=assignments,
+        modules=find_modules(segments),
+        resources=find_resources(document),
     )
     if not _has_course_content(syllabus):
         raise NoCourseContentError(f"no course found in page_count={len(document.pages)}")

@@ -1,1 +1,1 @@
-"""Stage 4: assignments with their titles, kinds, due times, weights and confidence."""
+"""Stage 5: assignments with their titles, kinds, due times, weights and confidence."""

@@ -1,37 +1,21 @@
 """Resolves written dates with what the whole syllabus says about its year and date order."""
 
-from collections.abc import Callable, Sequence
+from collections.abc import Callable
 from dataclasses import dataclass, replace
-from datetime import date, timedelta
+from datetime import date
 from functools import cache
 from zoneinfo import ZoneInfo
 
 from sundue.extraction.dates.date_order import DateOrder, choose_date_order
+from sundue.extraction.dates.mention import DateMention
 from sundue.extraction.dates.scanner import DateToken, WrittenDate, scan_dates
 from sundue.extraction.dates.term import find_term
+from sundue.extraction.dates.term_dates import find_term_dates
 from sundue.extraction.dates.years import LEAP_YEAR, YearWindow, build_date, choose_year_window
 from sundue.extraction.layout.document import Document
 
 # A year that is further off belongs to a citation, not to last year's copy of the syllabus.
 MAX_STALE_YEAR_COUNT = 2
-MAX_GAP_WITHIN_TERM = timedelta(days=45)
-MIN_SCHEDULE_DATE_COUNT = 8
-
-
-@dataclass(frozen=True, slots=True)
-class DateMention:
-    """A date or a date range at `text[start:end]`."""
-
-    start: int
-    end: int
-    first_date: date
-    last_date: date
-    has_weekday_mismatch: bool = False
-    has_ambiguous_order: bool = False
-
-    @property
-    def is_range(self) -> bool:
-        return self.first_date != self.last_date
 
 
 @dataclass(frozen=True)
@@ -42,11 +26,13 @@ class CourseCalendar:
     scan_dates: Callable[[str], list[DateToken]]
     start_date: date | None = None
     end_date: date | None = None
+    is_start_stated: bool = False
 
     def find_dates(self, text: str) -> list[DateMention]:
-        return [mention for token in self.scan_dates(text) if (mention := self._resolve(token))]
+        mentions = (self._resolve_token(token, text) for token in self.scan_dates(text))
+        return [mention for mention in mentions if mention]
 
-    def _resolve(self, token: DateToken) -> DateMention | None:
+    def _resolve_token(self, token: DateToken, text: str) -> DateMention | None:
         first_date = self._resolve_written_date(token.first)
         if first_date is None:
             return None
@@ -54,6 +40,7 @@ class CourseCalendar:
         return DateMention(
             token.start,
             token.end,
+            text[token.start : token.end],
             first_date,
             max(first_date, last_date or first_date),
             has_weekday_mismatch=token.first.weekday not in (None, first_date.isoweekday()),
@@ -93,20 +80,5 @@ def build_course_calendar(
         date_order=date_order,
         scan_dates=scan_dates_once,
     )
-    schedule = _find_schedule_dates(
-        [found for text in texts for found in calendar.find_dates(text)]
-    )
-    if len(schedule) < MIN_SCHEDULE_DATE_COUNT:
-        return calendar
-    return replace(calendar, start_date=schedule[0], end_date=schedule[-1])
-
-
-def _find_schedule_dates(mentions: Sequence[DateMention]) -> list[date]:
-    """Return the longest run of dates without a long gap, in order."""
-    dates = {day for mention in mentions for day in (mention.first_date, mention.last_date)}
-    runs: list[list[date]] = []
-    for day in sorted(dates):
-        if not runs or day - runs[-1][-1] > MAX_GAP_WITHIN_TERM:
-            runs.append([])
-        runs[-1].append(day)
-    return max(runs, key=len, default=[])
+    term_dates = find_term_dates({text: calendar.find_dates(text) for text in texts})
+    return replace(calendar, **term_dates._asdict())

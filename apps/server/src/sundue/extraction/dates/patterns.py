@@ -45,6 +45,7 @@ LIST_SEPARATOR = r" ?(?:,? ?(?:&|and\b)|[,/+]) ?"
 WEEKDAY_PREFIX = rf"(?<![\w'\u2019.])(?P<weekday>{WEEKDAY}|{WEEKDAY_CODE})[\s.,:(-]{{0,3}}(?:the )?"
 WEEK_LABEL = r"\b(?:week|wk)\.? ?#?(?P<week_number>\d\d?)(?![\d/])"
 
+DIGIT_PATTERN = re.compile(r"\d")
 DATE_PATTERN = re.compile(DATE, re.IGNORECASE)
 MONTH_PATTERN = re.compile(rf"\b{MONTH}", re.IGNORECASE)
 WEEKDAY_PATTERN = re.compile(rf"\b{WEEKDAY}", re.IGNORECASE)

@@ -13,7 +13,6 @@ BARE_DAY = rf"(?P<day>{patterns.DAY}){patterns.NOT_A_QUANTITY}{patterns.ORDINAL_
 SEPARATOR = rf"(?:(?P<range>{patterns.RANGE_SEPARATOR})|{patterns.LIST_SEPARATOR})"
 NOT_A_TIME_RANGE = rf"(?!{patterns.RANGE_SEPARATOR}(?:noon|\d\d?(?:[:.]\d| ?[ap]\.?m\b)))"
 
-DIGIT_PATTERN = re.compile(r"\d")
 WEEKDAY_BEFORE_PATTERN = re.compile(rf"{patterns.WEEKDAY_PREFIX}$", re.IGNORECASE)
 WEEKDAY_AFTER_PATTERN = re.compile(
     rf" ?\((?P<enclosed>{patterns.WEEKDAY}|{patterns.WEEKDAY_CODE})\.?\)"
@@ -66,7 +65,7 @@ class DateToken:
 
 
 def scan_dates(text: str) -> list[DateToken]:
-    if not DIGIT_PATTERN.search(text):
+    if not patterns.DIGIT_PATTERN.search(text):
         return []
     full_dates = [
         _attach_weekday(text, DateToken(*match.span(), written_date))

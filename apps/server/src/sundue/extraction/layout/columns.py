@@ -1,55 +1,63 @@
 """Finds the vertical gutters between whitespace-aligned columns."""
 
 from collections.abc import Sequence
-from itertools import groupby
-
-import numpy as np
+from itertools import accumulate, groupby, pairwise
 
 from sundue.extraction.layout.document import Line
 
 MIN_GUTTER_WIDTH = 4
 # Banners such as "Spring break" may cross a gutter.
-MAX_CROSSING_SHARE = 0.15
+MAX_CROSSING_SHARE = 0.1
 MIN_SEPARATED_LINE_COUNT = 2
-MAX_TABLE_WIDTH = 5000
+MAX_PAGE_WIDTH = 3000
 
 
-def find_column_edges(lines: Sequence[Line]) -> list[float]:
-    """Return the left edge of `lines`, a position in each gutter, and their right edge."""
-    left = min(line.box.left for line in lines)
-    right = max(line.box.right for line in lines)
-    text_counts = np.zeros(min(int(right - left) + 1, MAX_TABLE_WIDTH), dtype=int)
-    line_counts = np.zeros_like(text_counts)
-    for line in lines:
-        line_counts[int(line.box.left - left) : int(line.box.right - left) + 1] += 1
-        for span in line.spans:
-            text_counts[int(span.left - left) : int(span.right - left) + 1] += 1
-    gap_counts = line_counts - text_counts
-    is_gutter = (
-        (text_counts <= len(lines) * MAX_CROSSING_SHARE)
-        & (gap_counts >= MIN_SEPARATED_LINE_COUNT)
-        & (gap_counts > 2 * text_counts)
-    )
-    edges = [left]
-    for is_gutter_run, run in groupby(range(len(is_gutter)), key=is_gutter.tolist().__getitem__):
-        offsets = list(run)
-        if is_gutter_run and len(offsets) >= MIN_GUTTER_WIDTH:
-            counts = text_counts[offsets].tolist()
-            edges += [left + offsets[0] + offset for offset in _find_minima(counts)]
-    return [*edges, right]
+def find_gutters(lines: Sequence[Line], header: Line | None) -> list[float]:
+    """Return a position between each two columns. `header` has a span in each of its columns."""
+    text_counts = _count_coverage([(s.left, s.right) for line in lines for s in line.spans])
+    gap_counts = _count_coverage([gap for line in lines for gap in list_gaps(line)])
+    max_text_count = len(lines) * MAX_CROSSING_SHARE
+
+    def is_clear(x: int) -> bool:
+        min_gap_count = max(MIN_SEPARATED_LINE_COUNT, 3 * text_counts[x])
+        return text_counts[x] <= max_text_count and gap_counts[x] >= min_gap_count
+
+    width = _clamp(max(line.box.right for line in lines))
+    runs = [list(run) for is_run_clear, run in groupby(range(width), is_clear) if is_run_clear]
+    gaps = [range(run[0], run[-1] + 1) for run in runs if len(run) >= MIN_GUTTER_WIDTH]
+    if header:
+        gaps = _fit_gaps_to_header(gaps, header)
+    return sorted(max(gap, key=lambda x: (-text_counts[x], gap_counts[x], x)) - 0.5 for gap in gaps)
 
 
-def fits_columns(line: Line, edges: Sequence[float]) -> bool:
-    return not any(span.left < x < span.right for span in line.spans for x in edges[1:-1])
+def list_gaps(line: Line) -> list[tuple[float, float]]:
+    return [(first.right, second.left) for first, second in pairwise(line.spans)]
 
 
-def _find_minima(counts: list[int]) -> list[float]:
-    """Return the centre of each run of the lowest count. A sparse column lies between two."""
-    min_count = min(counts)
-    runs = [
-        list(run)
-        for count, run in groupby(range(len(counts)), key=counts.__getitem__)
-        if count == min_count
-    ]
-    wide_runs = [run for run in runs if len(run) >= MIN_GUTTER_WIDTH] or runs[:1]
-    return [(run[0] + run[-1] + 1) / 2 for run in wide_runs]
+def crosses_edge(line: Line, edges: Sequence[float]) -> bool:
+    return any(span.left < x < span.right for span in line.spans for x in edges)
+
+
+def _fit_gaps_to_header(body_gaps: Sequence[range], header: Line) -> list[range]:
+    """Return the gaps between the header's columns, and those of `body_gaps` beside it."""
+    gaps = [gap for gap in body_gaps if not header.box.left < gap.stop - 1 < header.box.right]
+    column_gaps = list_gaps(header)
+    for first, second in pairwise(header.words):
+        gap = range(_clamp(first.right) + 1, _clamp(second.left) + 1)
+        is_above_body_gap = any(gap.stop - 2 in body_gap for body_gap in body_gaps)
+        if gap and (is_above_body_gap or (first.right, second.left) in column_gaps):
+            gaps.append(gap)
+    return gaps
+
+
+def _count_coverage(intervals: Sequence[tuple[float, float]]) -> list[int]:
+    """Return, for each point across the page, how many of `intervals` contain it."""
+    changes = [0] * (MAX_PAGE_WIDTH + 2)
+    for left, right in intervals:
+        changes[_clamp(left)] += 1
+        changes[_clamp(right) + 1] -= 1
+    return list(accumulate(changes))
+
+
+def _clamp(x: float) -> int:
+    return min(max(int(x), 0), MAX_PAGE_WIDTH)

@@ -65,6 +65,10 @@ class Cell:
     def text(self) -> str:
         return "\n".join(paragraph.text for paragraph in self.paragraphs)
 
+    @property
+    def single_line_text(self) -> str:
+        return " ".join(paragraph.text for paragraph in self.paragraphs)
+
 
 @dataclass(frozen=True, slots=True, eq=False)
 class Row:
@@ -74,7 +78,7 @@ class Row:
 
     @property
     def text(self) -> str:
-        return "\t".join(cell.text.replace("\n", " ") for cell in self.cells)
+        return "\t".join(cell.single_line_text for cell in self.cells)
 
     def get_cell(self, column_index: int) -> Cell | None:
         for cell in self.cells:

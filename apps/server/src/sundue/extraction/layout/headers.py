@@ -3,9 +3,11 @@
 import re
 from collections.abc import Sequence
 
-from sundue.extraction.dates.patterns import DATE_PATTERN, WEEKDAY
+from sundue.extraction.dates.patterns import DATE_PATTERN, DIGIT_PATTERN, WEEKDAY
+from sundue.extraction.layout.document import Line
 
-MAX_HEADER_WORD_COUNT = 12
+MAX_HEADER_WORD_COUNT = 8
+MAX_UNRULED_HEADER_WORD_COUNT = 4
 MIN_COLUMN_NAME_COUNT = 2
 
 COLUMN_NAME = (
@@ -17,16 +19,16 @@ COLUMN_NAME = (
 )
 COLUMN_NAME_PATTERN = re.compile(rf"\b{COLUMN_NAME}\b(?! ?#?\d)", re.IGNORECASE)
 COLUMN_NAMES_ONLY_PATTERN = re.compile(rf"(?:\W*\b{COLUMN_NAME}\b)+\W*", re.IGNORECASE)
-VALUE_PATTERN = re.compile(r"(?:week )?[\d.]+ ?%?", re.IGNORECASE)
+TIME_COLUMN_NAME_PATTERN = re.compile(
+    rf"\b(?:dates?|days?|weeks?|wk|deadlines?|session|(?<=.)due|{WEEKDAY})\b", re.IGNORECASE
+)
+VALUE_PATTERN = re.compile(r"(?:week |.*# ?)?[\d.]+ ?%?", re.IGNORECASE)
 
 
 def is_header(cell_texts: Sequence[str]) -> bool:
     if len(cell_texts) < MIN_COLUMN_NAME_COUNT:
         return False
-    name_count = sum(
-        len(text.split()) <= MAX_HEADER_WORD_COUNT and COLUMN_NAME_PATTERN.search(text) is not None
-        for text in cell_texts
-    )
+    name_count = sum(_is_column_name(text.partition("\n")[0]) for text in cell_texts)
     if name_count < max(MIN_COLUMN_NAME_COUNT, len(cell_texts) / 3):
         return False
     return not any(
@@ -34,5 +36,21 @@ def is_header(cell_texts: Sequence[str]) -> bool:
     )
 
 
+def is_header_line(line: Line) -> bool:
+    """Apply a stricter test to a line, which lacks a table's borders as evidence."""
+    names = [span.text.partition("(")[0] for span in line.spans]
+    return (
+        is_header(names)
+        and TIME_COLUMN_NAME_PATTERN.search(line.text) is not None
+        and all(len(name.split()) <= MAX_UNRULED_HEADER_WORD_COUNT for name in names)
+        and not any(DIGIT_PATTERN.search(name) or name.endswith(".") for name in names[:2])
+    )
+
+
 def is_header_continuation(text: str) -> bool:
     return COLUMN_NAMES_ONLY_PATTERN.fullmatch(text) is not None
+
+
+def _is_column_name(text: str) -> bool:
+    name = text.partition("(")[0]
+    return len(name.split()) <= MAX_HEADER_WORD_COUNT and bool(COLUMN_NAME_PATTERN.search(name))

@@ -1,5 +1,6 @@
 """Groups words into lines, and the words of a line into spans."""
 
+import re
 from collections.abc import Iterable, Sequence
 from operator import attrgetter
 
@@ -8,9 +9,11 @@ from sundue.extraction.reading.page import Box, Word
 
 # Ratios are relative to the font size.
 MAX_BASELINE_SHIFT_RATIO = 0.42
-MIN_SPACE_RATIO = 0.08
+MIN_SPACE_RATIO = 0.15
 MIN_COLUMN_GAP_RATIO = 0.95
 MAX_OVERPRINT_OFFSET = 1.0
+
+SUFFIX_PATTERN = re.compile(r"(?:st|nd|rd|th)\b|[,.:;)]", re.IGNORECASE)
 
 
 def build_lines(words: Iterable[Word], page_number: int) -> list[Line]:
@@ -55,6 +58,7 @@ def _build_spans(words: Sequence[Word], font_size: float) -> tuple[Span, ...]:
             spans.append(Span(text, tuple(span_words)))
             text, span_words = word.text, [word]
         else:
-            text += word.text if abs(gap) < font_size * MIN_SPACE_RATIO else f" {word.text}"
+            is_suffix = gap < font_size * MIN_SPACE_RATIO and SUFFIX_PATTERN.match(word.text)
+            text += word.text if is_suffix else f" {word.text}"
             span_words.append(word)
     return (*spans, Span(text, tuple(span_words)))

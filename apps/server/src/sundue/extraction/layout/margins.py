@@ -7,7 +7,7 @@ from collections.abc import Sequence
 from sundue.extraction.layout.document import Line
 from sundue.extraction.reading.page import Page
 
-MARGIN_HEIGHT_RATIO = 0.1
+MARGIN_HEIGHT_RATIO = 0.13
 MAX_MARGIN_LINE_COUNT = 3
 MIN_REPEAT_SHARE = 0.6
 
@@ -22,7 +22,10 @@ def find_margin_lines(pages: Sequence[Page], lines_by_page: Sequence[list[Line]]
                 lines_by_text[_mask_page_number(line, len(pages))].append(line)
     min_repeat_count = max(2, len(pages) * MIN_REPEAT_SHARE)
     return {
-        line for lines in lines_by_text.values() if len(lines) >= min_repeat_count for line in lines
+        line
+        for text, lines in lines_by_text.items()
+        if len(lines) >= min_repeat_count or text == "#"
+        for line in lines
     }
 
 

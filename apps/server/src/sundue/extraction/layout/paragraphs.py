@@ -18,7 +18,7 @@ MAX_HEADING_WORD_COUNT = 12
 
 BULLET_PATTERN = re.compile(
     r"[\u2022\u2023\u2043\u2219\u00b7\u00a7\u25a0-\u25ff\u2610-\u2612\u2700-\u27bf\ue000-\uf8ff]+"
-    r"(?!\d)\s*|(?:[-*\u2013\u2014]|o(?=\t| [A-Z]))\s+"
+    r"(?!\d)\s*|(?:[-*\u2013]|o(?= [A-Z])|[ox](?=\t))\s+|(?:\u2014|_{2,})\s*"
 )
 LIST_NUMBER_PATTERN = re.compile(r"\(?(?:\d\d?|[a-h])[.)]\s+(?=\D)")
 LABEL_PATTERN = re.compile(r"[A-Z][\w/#-]*(?: [\w/#&-]+){0,2}:(?:\s|$)")
@@ -77,7 +77,13 @@ def _is_continuation(previous: Line, line: Line, frame: TextFrame) -> bool:
     pitch_ratio = (line.box.bottom - previous.box.bottom) / max(line.font_size, 1)
     if pitch_ratio > MAX_MID_SENTENCE_PITCH_RATIO or BULLET_PATTERN.match(line.text):
         return False
-    if len(line.spans) > 1 and not line.text[0].islower():
+    if len(line.spans) > 1 and not (
+        len(line.spans[0].words) > 2
+        and line.text[0].islower()
+        and _is_wrapped(previous, line, frame)
+    ):
+        return False
+    if len(previous.spans) > 1 and LEADING_DATE_PATTERN.fullmatch(previous.spans[-1].text):
         return False
     if is_mid_sentence(previous, line):
         return pitch_ratio <= MAX_LINE_PITCH_RATIO or _is_wrapped(previous, line, frame)

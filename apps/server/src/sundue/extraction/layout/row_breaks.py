@@ -1,55 +1,71 @@
 """Splits the lines of a whitespace-aligned table into rows."""
 
+import re
 from collections.abc import Sequence
 from itertools import pairwise
 
+from sundue.extraction.layout.aligned_regions import AlignedRegion
 from sundue.extraction.layout.document import Line
 from sundue.extraction.layout.headers import is_header_continuation
-from sundue.extraction.reading.page import RulingLine
+from sundue.extraction.reading.page import Page
 
 MIN_SEPARATOR_WIDTH_SHARE = 0.6
 MIN_ROW_GAP_DIFFERENCE = 1.5
+MAX_SEPARATOR_INDENT = 40.0
+MIN_BLANK_LINE_PITCH_RATIO = 1.6
+
+WEIGHT_CELL_PATTERN = re.compile(r"\t.*\d ?%")
 
 
-def find_row_starts(
-    lines: Sequence[Line],
-    indexes: range,
-    anchors: Sequence[int],
-    ruling_lines: Sequence[RulingLine],
-) -> list[int]:
-    """Return the index of each row's first line, for the table at `lines[indexes]`."""
-    ruled_starts = _find_ruled_starts(lines, indexes, ruling_lines)
-    starts = {indexes.start, *ruled_starts}
+def split_rows(region: AlignedRegion, pages: Sequence[Page]) -> list[list[Line]]:
+    lines, anchors = region.lines, region.anchors
+    ruled_starts = _find_ruled_starts(lines, pages)
+    starts = {0, _find_body_start(region), *ruled_starts}
+    if all(WEIGHT_CELL_PATTERN.search(lines[anchor].text) for anchor in anchors):
+        # In a grading table, a row may lack a date but not a weight.
+        anchors = [i for i, line in enumerate(lines) if WEIGHT_CELL_PATTERN.search(line.text)]
     for previous_anchor, anchor in pairwise(anchors):
         candidates = range(previous_anchor + 1, anchor + 1)
         if ruled_starts.isdisjoint(candidates):
             starts.add(_find_widest_gap(lines, candidates))
-    body_start = indexes.start + 1
-    while body_start < anchors[0] and is_header_continuation(lines[body_start].text):
-        body_start += 1
-    return sorted({*starts, min(body_start, anchors[0])})
+    repeated_headers = {line for line in lines[1:] if region.header and line.text == lines[0].text}
+    rows = (
+        [line for line in lines[start:end] if line not in repeated_headers]
+        for start, end in pairwise([*sorted(starts), len(lines)])
+    )
+    return [row for row in rows if row]
 
 
-def _find_ruled_starts(
-    lines: Sequence[Line], indexes: range, ruling_lines: Sequence[RulingLine]
-) -> set[int]:
+def _find_body_start(region: AlignedRegion) -> int:
+    index = 1
+    while index < region.anchors[0] and is_header_continuation(region.lines[index].text):
+        index += 1
+    return index if region.header else 0
+
+
+def _find_ruled_starts(lines: Sequence[Line], pages: Sequence[Page]) -> set[int]:
     """Return the indexes of the lines that have a table-wide ruling line above them."""
-    boxes = [lines[index].box for index in indexes]
-    table_width = max(box.right for box in boxes) - min(box.left for box in boxes)
+    left, right = min(line.box.left for line in lines), max(line.box.right for line in lines)
     starts = set()
-    for index, (above, below) in zip(indexes[1:], pairwise(boxes), strict=True):
-        min_y, max_y = (above.top + above.bottom) / 2, (below.top + below.bottom) / 2
-        width = sum(line.right - line.left for line in ruling_lines if min_y < line.top < max_y)
-        if width >= table_width * MIN_SEPARATOR_WIDTH_SHARE:
+    for index, (above, below) in enumerate(pairwise(lines), start=1):
+        separators = [
+            ruling_line
+            for ruling_line in pages[below.page_number - 1].ruling_lines
+            if above.box.center_y < ruling_line.top < below.box.center_y
+        ]
+        width = sum(separator.right - separator.left for separator in separators)
+        # A line that omits the first column subdivides a row.
+        is_indented = all(separator.left > left + MAX_SEPARATOR_INDENT for separator in separators)
+        if width >= (right - left) * MIN_SEPARATOR_WIDTH_SHARE and not is_indented:
             starts.add(index)
     return starts
 
 
 def _find_widest_gap(lines: Sequence[Line], candidates: range) -> int:
     """Return the candidate with the most space above it. Among equals, rows are top-aligned."""
-    gaps = {index: lines[index].box.top - lines[index - 1].box.bottom for index in candidates}
-    anchor_gap = gaps[candidates[-1]]
-    if anchor_gap > lines[candidates[-1]].font_size / 2:
-        return candidates[-1]
+    gaps = {index: abs(lines[index].box.top - lines[index - 1].box.top) for index in candidates}
+    anchor = candidates[-1]
+    if gaps[anchor] > lines[anchor].font_size * MIN_BLANK_LINE_PITCH_RATIO:
+        return anchor
     min_gap = max(gaps.values()) - MIN_ROW_GAP_DIFFERENCE
     return max(index for index, gap in gaps.items() if gap >= min_gap)

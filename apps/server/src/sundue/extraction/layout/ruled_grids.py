@@ -3,16 +3,21 @@
 from bisect import bisect_left, bisect_right
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
+from itertools import pairwise
 
 import tablers
 
+from sundue.extraction.dates.patterns import LEADING_DATE_PATTERN
+from sundue.extraction.layout.columns import crosses_edge
 from sundue.extraction.layout.document import Cell, Row
 from sundue.extraction.layout.grid import Grid
+from sundue.extraction.layout.headers import is_header
 from sundue.extraction.layout.lines import build_lines
 from sundue.extraction.layout.paragraphs import TextFrame, build_paragraphs
 from sundue.extraction.reading.page import Box, Page, RulingLine, Word
 
 CELL_PADDING = 5.0
+MAX_STACKED_DATE_COUNT = 5
 # More lines than this are a drawing, and intersecting them takes quadratic time.
 MAX_RULING_LINE_COUNT = 5000
 
@@ -24,10 +29,29 @@ def find_ruled_grids(page: Page, body_font_size: float) -> tuple[list[Grid], lis
     for cell_boxes in _find_cell_boxes(page.ruling_lines):
         words_by_cell, outside_words = _assign_words(free_words, cell_boxes)
         # A frame around paragraphs has text in one column only.
-        if len({box.left for box in words_by_cell}) > 1:
-            grids.append(_build_grid(cell_boxes, words_by_cell, page.number, body_font_size))
+        if len({box.left for box in words_by_cell}) < 2:
+            continue
+        grid = _build_grid(cell_boxes, words_by_cell, page.number, body_font_size)
+        if grid.rows and not _lacks_inner_borders(grid):
+            grids.append(grid)
             free_words = outside_words
     return grids, free_words
+
+
+def _lacks_inner_borders(grid: Grid) -> bool:
+    """Return whether cells hold several columns or rows, which only whitespace separates."""
+    header_lines = [cell.paragraphs[0].lines[0] for cell in grid.rows[0].cells]
+    if any(is_header([span.text for span in line.spans]) for line in header_lines):
+        return True
+    cells = [cell for row in grid.rows for cell in row.cells]
+    return any(
+        _count_date_lines(cell) > max(MAX_STACKED_DATE_COUNT, len(grid.rows)) for cell in cells
+    )
+
+
+def _count_date_lines(cell: Cell) -> int:
+    lines = (line for paragraph in cell.paragraphs for line in paragraph.lines)
+    return sum(LEADING_DATE_PATTERN.fullmatch(line.text) is not None for line in lines)
 
 
 def _find_cell_boxes(ruling_lines: Sequence[RulingLine]) -> list[list[Box]]:
@@ -79,6 +103,18 @@ def _assign_words(
     return words_by_cell, outside_words
 
 
+def _split_merged_cell(
+    box: Box, words: list[Word], xs: Sequence[float]
+) -> list[tuple[Box, list[Word]]]:
+    """Split a cell without inner borders whose text keeps to the table's columns."""
+    inner_edges = [x for x in xs if box.left < x < box.right]
+    if not inner_edges or any(crosses_edge(line, inner_edges) for line in build_lines(words, 0)):
+        return [(box, words)]
+    edges = [box.left, *inner_edges, box.right]
+    parts, _ = _assign_words(words, [box._replace(left=a, right=b) for a, b in pairwise(edges)])
+    return list(parts.items()) if len(parts) > 1 else [(box, words)]
+
+
 def _build_grid(
     cell_boxes: Sequence[Box],
     words_by_cell: dict[Box, list[Word]],
@@ -87,7 +123,8 @@ def _build_grid(
 ) -> Grid:
     xs, ys = _list_edges(cell_boxes)
     cells = {}
-    for box, words in sorted(words_by_cell.items()):
+    parts = (part for cell in words_by_cell.items() for part in _split_merged_cell(*cell, xs))
+    for box, words in sorted(parts):
         frame = TextFrame(box.left + CELL_PADDING, box.right - CELL_PADDING, body_font_size)
         if paragraphs := build_paragraphs(build_lines(words, page_number), frame):
             column_index = xs.index(box.left)

@@ -3,6 +3,7 @@
 from bisect import bisect_right
 from collections.abc import Sequence
 
+from sundue.extraction.dates.patterns import DATE_PATTERN
 from sundue.extraction.layout.document import Cell, Row, Table
 from sundue.extraction.layout.grid import Grid
 from sundue.extraction.layout.headers import is_header
@@ -13,13 +14,12 @@ MAX_EDGE_OFFSET = 6.0
 
 def continues_table(first_grid: Grid, grid: Grid) -> bool:
     """Return whether `grid` has the columns of `first_grid`, and no header of its own."""
-    header_rows = _find_header_rows(grid)
-    if header_rows:
+    if not (first_grid.is_ruled and grid.is_ruled):
+        return False
+    if header_rows := _find_header_rows(grid):
         return [row.text for row in header_rows] == [
             row.text for row in _find_header_rows(first_grid)
         ]
-    if not (first_grid.is_ruled and grid.is_ruled):
-        return first_grid.is_ruled == grid.is_ruled
     fewer_edges, more_edges = sorted((first_grid.column_edges, grid.column_edges), key=len)
     is_same_width = abs(first_grid.box.right - grid.box.right) < MAX_EDGE_OFFSET
     return (is_same_width and first_grid.column_count == grid.column_count) or all(
@@ -45,7 +45,7 @@ def _find_header_rows(grid: Grid) -> list[Row]:
         if is_header([cell.text for cell in row.cells]):
             next_rows = grid.rows[index + 1 : index + 2]
             return [row, *(below for below in next_rows if _is_subheader(below, row))]
-        if len(row.cells) > 2:
+        if DATE_PATTERN.search(row.text) and len(row.cells) > 1:
             break
     return []
 
@@ -58,7 +58,7 @@ def _is_subheader(row: Row, header_row: Row) -> bool:
 
 def _join_header(header_rows: Sequence[Row], column_index: int) -> str:
     cells = dict.fromkeys(row.get_cell(column_index) for row in header_rows)
-    return " ".join(cell.text.replace("\n", " ") for cell in cells if cell)
+    return " ".join(cell.single_line_text for cell in cells if cell)
 
 
 def _align_rows(rows: Sequence[Row], grid: Grid, target: Grid) -> list[Row]:
@@ -71,9 +71,6 @@ def _align_rows(rows: Sequence[Row], grid: Grid, target: Grid) -> list[Row]:
 
 def _align_cell(cell: Cell, grid: Grid, target: Grid) -> Cell:
     inner_edges = target.column_edges[1:-1]
-    if not grid.is_ruled:
-        first_word = cell.paragraphs[0].lines[0].spans[0].words[0]
-        return Cell(bisect_right(inner_edges, first_word.center_x), 1, cell.paragraphs)
     left = grid.column_edges[cell.column_index] + MAX_EDGE_OFFSET
     right = grid.column_edges[cell.column_index + cell.column_span] - MAX_EDGE_OFFSET
     first_index, last_index = bisect_right(inner_edges, left), bisect_right(inner_edges, right)

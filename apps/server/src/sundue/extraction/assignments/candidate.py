@@ -1,0 +1,67 @@
+"""The intermediate forms of an assignment."""
+
+from dataclasses import dataclass
+from datetime import date, time
+from enum import IntEnum, auto
+from functools import cached_property
+
+from sundue.extraction.assignments.title_keys import TitleKey, build_title_key
+from sundue.extraction.dates.mention import DateMention
+from sundue.extraction.schedule.masking import MaskedText
+from sundue.extraction.schedule.segment import Segment
+from sundue.extraction.schemas import ConflictingDate, FlagReason
+from sundue.kinds import AssignmentKind
+
+
+class Evidence(IntEnum):
+    """Why a title counts as an assignment, from the weakest reason to the strongest."""
+
+    RECURRENCE_RULE = auto()
+    NAME_ONLY = auto()
+    COURSEWORK_COLUMN = auto()
+    SENTENCE = auto()
+    EVENT = auto()
+    DUE_COLUMN = auto()
+    DUE_WORD = auto()
+
+
+@dataclass(frozen=True)
+class TitleMention:
+    """A place in the syllabus that names an assignment."""
+
+    title: str
+    evidence: Evidence
+    clause: MaskedText
+    segment: Segment
+    own_date: DateMention | None = None
+    """A date in the clause, which overrides the segment's anchor."""
+
+    @property
+    def details(self) -> MaskedText:
+        return self.clause.append_text(self.segment.row_details)
+
+
+@dataclass(frozen=True)
+class DueDate:
+    value: date
+    source: DateMention | None = None
+    window: tuple[date, date] | None = None
+    """The range that the syllabus gives, if it does not name the day."""
+    doubt: FlagReason | None = None
+
+
+@dataclass(frozen=True)
+class Candidate:
+    mention: TitleMention
+    title: str
+    kind: AssignmentKind
+    due_date: DueDate | None
+    due_time: time | None = None
+    is_in_class: bool = False
+    weight_pct: float | None = None
+    mention_count: int = 1
+    conflicting_date: ConflictingDate | None = None
+
+    @cached_property
+    def key(self) -> TitleKey:
+        return build_title_key(self.title)

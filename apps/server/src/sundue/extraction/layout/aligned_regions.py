@@ -1,0 +1,115 @@
+"""Finds the lines that form a schedule whose columns are aligned by whitespace.
+
+An anchor is a line with a date or a week label at the start of a column. Each anchor has a row.
+"""
+
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+
+from sundue.extraction.dates.patterns import LEADING_DATE_PATTERN, WEEK_LABEL_PATTERN
+from sundue.extraction.layout.columns import list_gaps
+from sundue.extraction.layout.document import Line, Span
+from sundue.extraction.layout.headers import is_header_line
+
+MIN_ANCHOR_COUNT_WITHOUT_HEADER = 3
+MAX_ROW_LINE_COUNT = 40
+MAX_FIRST_ANCHOR_OFFSET = 8
+MAX_LAST_ROW_GAP_RATIO = 2.5
+
+
+@dataclass(frozen=True)
+class AlignedRegion:
+    start: int
+    lines: Sequence[Line]
+    anchors: list[int]
+    """Indexes into `lines`."""
+    header: Line | None
+
+
+def find_aligned_regions(lines: Sequence[Line]) -> Iterator[AlignedRegion]:
+    index = 0
+    while index < len(lines):
+        region = _read_region(lines, index)
+        if region:
+            yield region
+        index += len(region.lines) if region else 1
+
+
+def _read_region(lines: Sequence[Line], start: int) -> AlignedRegion | None:
+    first_line = lines[start]
+    header = first_line if is_header_line(first_line) else None
+    date_spans = [span for span in first_line.spans[:-1] if LEADING_DATE_PATTERN.match(span.text)]
+    if not header and not date_spans:
+        return None
+    gaps = [gap for gap in list_gaps(first_line) if header or gap[0] == date_spans[0].right]
+    region_lines = lines[start : _find_end(lines, start, gaps, has_header=bool(header))]
+    anchors = _find_anchors(region_lines)
+    min_anchor_count = 1 if header else MIN_ANCHOR_COUNT_WITHOUT_HEADER
+    if len(anchors) < min_anchor_count or anchors[0] > MAX_FIRST_ANCHOR_OFFSET:
+        return None
+    end = _find_last_row_end(region_lines, anchors[-1], first_column_right=gaps[0][0])
+    return AlignedRegion(start, region_lines[:end], anchors, header)
+
+
+def _find_end(
+    lines: Sequence[Line], start: int, gaps: Sequence[tuple[float, float]], *, has_header: bool
+) -> int:
+    """Return the index at which prose or another table begins."""
+    last_anchor = start
+    for index in range(start + 1, len(lines)):
+        line = lines[index]
+        if _list_anchor_spans(line):
+            last_anchor = index
+        # Below a header, a single wide line is a banner within the table.
+        wide_lines = lines[index : index + 1 + has_header]
+        is_prose = all(_covers_gap(wide_line, gaps) for wide_line in wide_lines)
+        is_other_header = line.text != lines[start].text and _starts_table(lines, index, start)
+        if is_prose or is_other_header or index - last_anchor > MAX_ROW_LINE_COUNT:
+            return index
+    return len(lines)
+
+
+def _covers_gap(line: Line, gaps: Sequence[tuple[float, float]]) -> bool:
+    return any(
+        span.left < left and right < span.right for span in line.spans for left, right in gaps
+    )
+
+
+def _starts_table(lines: Sequence[Line], index: int, start: int) -> bool:
+    is_in_first_column = lines[index].box.left < lines[start].spans[0].right
+    return index > start + 2 and is_in_first_column and is_header_line(lines[index])
+
+
+def _list_anchor_spans(line: Line) -> list[Span]:
+    return [
+        span
+        for span in line.spans
+        if LEADING_DATE_PATTERN.match(span.text) or WEEK_LABEL_PATTERN.match(span.text)
+    ]
+
+
+def _find_anchors(lines: Sequence[Line]) -> list[int]:
+    """Return the indexes of the lines in the column that has the most anchors."""
+    columns: list[tuple[Span, list[int]]] = []
+    for index, line in enumerate(lines):
+        for span in _list_anchor_spans(line):
+            column = next((column for column in columns if _are_aligned(span, column[0])), None)
+            if column is None:
+                columns.append((span, [index]))
+            else:
+                column[1].append(index)
+    return max((sorted(set(indexes)) for _, indexes in columns), key=len, default=[])
+
+
+def _are_aligned(first: Span, second: Span) -> bool:
+    return min(first.right, second.right) - max(first.left, second.left) > 0
+
+
+def _find_last_row_end(lines: Sequence[Line], last_anchor: int, first_column_right: float) -> int:
+    for index in range(last_anchor + 1, len(lines)):
+        line = lines[index]
+        gap = line.box.top - lines[index - 1].box.bottom
+        is_alone_in_first_column = len(line.spans) == 1 and line.box.left < first_column_right
+        if is_alone_in_first_column or gap > line.font_size * MAX_LAST_ROW_GAP_RATIO:
+            return index
+    return len(lines)

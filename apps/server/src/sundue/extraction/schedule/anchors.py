@@ -1,0 +1,112 @@
+"""Recognises the dates that head a schedule entry, as opposed to dates within a sentence."""
+
+import re
+from collections import Counter
+from collections.abc import Sequence
+from dataclasses import replace
+from datetime import date, timedelta
+
+from sundue.extraction.dates.mention import DateMention
+from sundue.extraction.schedule.masking import (
+    DATE_MARK,
+    TIME_MARK,
+    WEEK_MARK,
+    WEEKDAY_MARK,
+    MaskedText,
+)
+from sundue.extraction.schedule.segment import Anchor, find_next_weekday
+
+ENTRY_NAME = r"(?:week|class|lecture|lec|session|day|module|unit|lesson|meeting|topic|seminar|part)"
+ENTRY_NUMBER = r"(?:\d\d?[a-z]?|[ivx]+|[a-z]{3,9})\b"
+ENTRY_LABEL = rf"(?:{WEEK_MARK}++|{ENTRY_NAME}s?\.? ?#?{ENTRY_NUMBER}|w?\d\d?(?:\.\d)?\b)"
+DAY_MARKS = f"{DATE_MARK}{WEEKDAY_MARK}"
+PUNCTUATION = rf"[^\w{DAY_MARKS}{WEEK_MARK}]*+"
+DATE_LIST = rf"[{DAY_MARKS}]++(?:(?:{PUNCTUATION}and)?{PUNCTUATION}[{DAY_MARKS}]++)*+"
+
+LEADING_ANCHOR_PATTERN = re.compile(
+    rf"{PUNCTUATION}(?:{ENTRY_LABEL}{PUNCTUATION}){{0,3}}{DATE_LIST}(?:(?: at|,)? {TIME_MARK}+)?"
+    rf"|{PUNCTUATION}{WEEK_MARK}+",
+    re.IGNORECASE,
+)
+TRAILING_ANCHOR_PATTERN = re.compile(rf"{DATE_LIST}\W*$", re.IGNORECASE)
+ANCHOR_COLUMN_PATTERN = re.compile(rf"\t{DATE_LIST}\t")
+ENTRY_LABEL_PATTERN = re.compile(rf"{PUNCTUATION}(?!\d){ENTRY_LABEL}", re.IGNORECASE)
+WEEK_TITLE_PATTERN = re.compile(rf"{WEEK_MARK}+ \w")
+DUE_WORD_PATTERN = re.compile(r"\b(?:due|deadline|by)\b", re.IGNORECASE)
+WEEK_START_PATTERN = re.compile(
+    r"\b(?:week|wk)\.? (?:of|beginning|starting|commencing|begins|start)\b|\bw/[bc]\b",
+    re.IGNORECASE,
+)
+
+
+def split_anchor(text: MaskedText, current: Anchor | None) -> tuple[Anchor | None, MaskedText]:
+    """Return the anchor that `text` sets, if any, and the text without a leading anchor."""
+    if (
+        current
+        and text.week_numbers == [current.week_number]
+        and WEEK_TITLE_PATTERN.match(text.masked)
+    ):
+        return None, text
+    if ENTRY_LABEL_PATTERN.match(text.masked) and not DUE_WORD_PATTERN.search(text.masked):
+        trailing = TRAILING_ANCHOR_PATTERN.search(text.masked)
+        if trailing and len(text.get_slice(trailing.start()).dates) == len(text.dates) > 0:
+            return build_anchor(text, current), text.get_slice(0, trailing.start())
+    if column := ANCHOR_COLUMN_PATTERN.search(text.masked):
+        return build_anchor(text.get_slice(0, column.end()), current), text
+    if leading := LEADING_ANCHOR_PATTERN.match(text.masked):
+        anchor = build_anchor(text.get_slice(0, leading.end()), current)
+        end = len(leading[0].rstrip(TIME_MARK))
+        return (anchor, text.get_slice(end)) if anchor else (None, text)
+    return None, text
+
+
+def build_anchor(text: MaskedText, current: Anchor | None) -> Anchor | None:
+    """Build the anchor that `text` states. A lone weekday is a day of the `current` week."""
+    week_number = next(iter(text.week_numbers), None)
+    if text.dates:
+        if week_number is None and current and not current.mentions:
+            week_number = current.week_number
+        return Anchor(tuple(text.dates), week_number, bool(WEEK_START_PATTERN.search(text.masked)))
+    if week_number is not None:
+        return Anchor((), week_number, weekday=next(iter(text.weekdays), None))
+    if len(text.weekdays) == 1 and current:
+        return narrow_anchor(current, text.weekdays[0])
+    return None
+
+
+def narrow_anchor(anchor: Anchor, weekday: int) -> Anchor:
+    """Return the day of the anchor's week that has the ISO `weekday`."""
+    if not anchor.mentions:
+        return replace(anchor, weekday=weekday)
+    day = find_next_weekday(anchor.first_date, weekday)
+    return Anchor((DateMention(0, 0, anchor.mentions[0].text, day, day),), anchor.week_number)
+
+
+def narrow_week(anchor: Anchor | None, weekday: int | None) -> Anchor | None:
+    """Apply the `weekday` of a table row, unless `anchor` is a single day already."""
+    if anchor and weekday and (not anchor.mentions or anchor.first_date != anchor.last_date):
+        return narrow_anchor(anchor, weekday)
+    return anchor
+
+
+def find_week_starts(anchors: Sequence[Anchor], term_start: date | None) -> dict[int, date]:
+    """Return the Monday of each numbered week whose dates the syllabus states."""
+    votes = Counter(
+        (anchor.week_number, anchor.first_date - timedelta(days=anchor.first_date.weekday()))
+        for anchor in anchors
+        if anchor.mentions and anchor.week_number is not None
+    )
+    week_starts = {1: term_start - timedelta(days=term_start.weekday())} if term_start else {}
+    return week_starts | {week: monday for (week, monday), _ in reversed(votes.most_common())}
+
+
+def resolve_week(anchor: Anchor, week_starts: dict[int, date]) -> Anchor:
+    """Give dates to an anchor that has only a week number, from the nearest dated week."""
+    week_number = anchor.week_number
+    if anchor.mentions or week_number is None or not week_starts:
+        return anchor
+    known_week = min(week_starts, key=lambda week: abs(week - week_number))
+    monday = week_starts[known_week] + timedelta(weeks=week_number - known_week)
+    mention = DateMention(0, 0, f"Week {week_number}", monday, monday)
+    week = Anchor((mention,), week_number, is_week_start=True)
+    return narrow_anchor(week, anchor.weekday) if anchor.weekday else week

@@ -1,0 +1,67 @@
+"""Reads a table with one column per weekday."""
+
+from collections.abc import Iterator, Sequence
+from dataclasses import replace
+
+from sundue.extraction.dates.course_calendar import CourseCalendar
+from sundue.extraction.layout.document import Cell, Row, Table
+from sundue.extraction.schedule.anchors import build_anchor, narrow_anchor
+from sundue.extraction.schedule.date_cells import DateCellReader
+from sundue.extraction.schedule.masking import DATE_MARK, mask_text
+from sundue.extraction.schedule.outline import OutlineReader
+from sundue.extraction.schedule.segment import Anchor, Role, Segment
+from sundue.extraction.schedule.table_columns import WEEK_CELL_PATTERN, Column, ColumnKind
+
+MIN_DAY_COLUMN_COUNT = 2
+
+
+def is_calendar_grid(columns: Sequence[Column]) -> bool:
+    """Weekday columns that hold only dates, beside a topic column, are sections of a course."""
+    day_columns = [column for column in columns if _is_day_column(column)]
+    text_columns = [column for column in columns if column.kind is ColumnKind.TEXT]
+    has_day_text = any(column in text_columns for column in day_columns)
+    has_other_text = any(column.header.original for column in text_columns)
+    return len(day_columns) >= MIN_DAY_COLUMN_COUNT and (has_day_text or not has_other_text)
+
+
+def read_calendar_grid(
+    table: Table, columns: Sequence[Column], context: Segment, calendar: CourseCalendar
+) -> Iterator[Segment]:
+    date_reader = DateCellReader(calendar)
+    date_reader.note_month(context.heading.original)
+    week: Anchor | None = None
+    # The dates may have a row of their own, above the row of their content.
+    day_anchors: dict[int, Anchor] = {}
+    for row in table.rows:
+        for cell in row.cells:
+            date_reader.note_month(cell.text)
+        if (row_week := _read_week(row, columns, calendar)) and row_week != week:
+            week, day_anchors = row_week, {}
+        for cell in row.cells:
+            column = columns[cell.column_index]
+            anchor = week
+            if _is_day_column(column):
+                if own_anchor := _read_day(cell, date_reader):
+                    day_anchors[column.index] = own_anchor
+                weekday = column.header.weekdays[0]
+                anchor = day_anchors.get(column.index) or (week and narrow_anchor(week, weekday))
+            cell_context = replace(context, anchor=anchor, role=column.role, label=column.header)
+            yield from OutlineReader(cell_context, calendar).read_paragraphs(cell.paragraphs)
+
+
+def _is_day_column(column: Column) -> bool:
+    return len(column.header.weekdays) == 1 and column.role is not Role.DUE
+
+
+def _read_week(row: Row, columns: Sequence[Column], calendar: CourseCalendar) -> Anchor | None:
+    first_day_index = min(column.index for column in columns if _is_day_column(column))
+    text = " ".join(cell.text for cell in row.cells if cell.column_index < first_day_index)
+    if match := WEEK_CELL_PATTERN.fullmatch(text):
+        return Anchor((), int(match["number"]))
+    anchor = build_anchor(mask_text(text.replace("\n", " "), calendar), None)
+    return anchor and replace(anchor, is_week_start=True)
+
+
+def _read_day(cell: Cell, date_reader: DateCellReader) -> Anchor | None:
+    text = date_reader.read_leading_date(cell.paragraphs[0].lines[0].text)
+    return Anchor((text.dates[0],)) if text.masked.lstrip("(").startswith(DATE_MARK) else None

@@ -1,0 +1,44 @@
+"""Reads the role of a column from its header, and of a list from its label."""
+
+import re
+
+from sundue.extraction.schedule.segment import Role
+
+DUE = r"due|deadlines?|deliverables?|submi(?:t|ssions?)|(?:turn|hand)[- ]in"
+COURSEWORK = (
+    r"assignments?|homeworks?|hws?|assessments?|evaluations?(?! criteria)|problem sets?|psets?|quiz(?:zes)?"
+    r"|exams?|tests?|projects?|milestones?|tasks?|to[- ]dos?|requirements?|(?:course)?work"
+    r"|components?|essays?|writing"
+)
+RELEASED = r"assign(?:ed)?|released?|(?:handed |given )?out|posted|issued|opens?|available|starts?"
+READING = r"readings?|read|chapters?|text(?:book)?s?|watch|videos?|resources?|materials?"
+TOPIC = r"topics?|themes?|lectures?|subjects?|contents?|agenda|in[- ]class|class activit(?:y|ies)"
+LABEL_MODIFIER = r"required|recommended|optional|suggested|weekly|assigned|what(?:'s| is)|items?"
+LABEL_WORD = rf"(?:{DUE}|{COURSEWORK}|{RELEASED}|{READING}|{TOPIC}|{LABEL_MODIFIER})\b"
+
+DUE_PATTERN = re.compile(rf"\b(?:{DUE})\b", re.IGNORECASE)
+COURSEWORK_PATTERN = re.compile(rf"\b(?<!reading )(?:{COURSEWORK})\b", re.IGNORECASE)
+RELEASED_PATTERN = re.compile(rf"\b(?:{RELEASED})\b(?![- ]of)", re.IGNORECASE)
+READING_PATTERN = re.compile(rf"\b(?:{READING})\b", re.IGNORECASE)
+TOPIC_PATTERN = re.compile(rf"\b(?:{TOPIC})\b", re.IGNORECASE)
+LIST_LABEL_PATTERN = re.compile(
+    rf"\W*{LABEL_WORD}(?:\(s\))?(?:(?:[ /&]|and)+(?:{LABEL_WORD}|today|this week)){{0,3}}"
+    r" ?(?::\s*|\t|$)",
+    re.IGNORECASE,
+)
+
+
+def classify_label(label: str) -> Role:
+    is_coursework = COURSEWORK_PATTERN.search(label)
+    is_reading = READING_PATTERN.search(label)
+    is_released = RELEASED_PATTERN.search(label)
+    is_topic = TOPIC_PATTERN.search(label)
+    if DUE_PATTERN.search(label):
+        return Role.COURSEWORK if is_reading or is_topic or is_released else Role.DUE
+    if is_released and not is_reading:
+        return Role.RELEASED
+    if is_coursework:
+        return Role.COURSEWORK
+    if is_topic:
+        return Role.TOPIC
+    return Role.READING if is_reading else Role.NONE

@@ -1,0 +1,68 @@
+"""A piece of text together with everything that its position in the document says about it."""
+
+from dataclasses import dataclass
+from datetime import date, timedelta
+from enum import Enum, auto
+
+from sundue.extraction.dates.mention import DateMention
+from sundue.extraction.schedule.masking import MaskedText
+
+DAYS_PER_WEEK = 7
+EMPTY_TEXT = MaskedText("", "")
+
+
+class Role(Enum):
+    """What a column header or a list label says about the text under it."""
+
+    NONE = auto()
+    TOPIC = auto()
+    READING = auto()
+    RELEASED = auto()
+    COURSEWORK = auto()
+    DUE = auto()
+
+
+@dataclass(frozen=True)
+class Anchor:
+    """The dates of a schedule row or heading."""
+
+    mentions: tuple[DateMention, ...]
+    week_number: int | None = None
+    is_week_start: bool = False
+    """Whether a single date stands for seven days: "Week of Sep 8"."""
+    weekday: int | None = None
+    """The day of a week that has only a number so far."""
+
+    @property
+    def first_date(self) -> date:
+        return self.mentions[0].first_date
+
+    @property
+    def last_date(self) -> date:
+        last_date = max(mention.last_date for mention in self.mentions)
+        if self.is_week_start and last_date == self.first_date:
+            return last_date + timedelta(days=DAYS_PER_WEEK - 1)
+        return last_date
+
+
+@dataclass(frozen=True)
+class Segment:
+    text: MaskedText
+    page_number: int
+    anchor: Anchor | None = None
+    role: Role = Role.NONE
+    label: MaskedText = EMPTY_TEXT
+    """The column header or list label that gives the role."""
+    row_details: MaskedText = EMPTY_TEXT
+    """The due date, time and weight cells of the same table row."""
+    heading: MaskedText = EMPTY_TEXT
+    """The nearest heading above."""
+    run_in_heading: MaskedText = EMPTY_TEXT
+    """The start of `text`, if it reads like "Final report: At the end of the term..."."""
+    list_index: int = 0
+    """Shared by the segments of one table or one dated list."""
+
+
+def find_next_weekday(start_date: date, weekday: int) -> date:
+    """Return the first date on or after `start_date` with the ISO `weekday`."""
+    return start_date + timedelta(days=(weekday - start_date.isoweekday()) % DAYS_PER_WEEK)

@@ -1,0 +1,122 @@
+"""Classifies the columns of a table by their headers and their content."""
+
+import re
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass
+from enum import Enum, auto
+
+from sundue.extraction.dates import patterns
+from sundue.extraction.dates.course_calendar import CourseCalendar
+from sundue.extraction.layout.document import Table
+from sundue.extraction.schedule.masking import MaskedText, mask_text
+from sundue.extraction.schedule.roles import DUE_PATTERN, classify_label
+from sundue.extraction.schedule.segment import Role
+from sundue.extraction.vocabulary import NOUN_PATTERN
+
+MIN_MATCHING_CELL_SHARE = 0.5
+MIN_DATE_SHARE_UNDER_DATE_HEADER = 0.2
+MAX_WORD_COUNT_BESIDE_DATE = 4
+
+DATE_HEADER_PATTERN = re.compile(r"\b(?:dates?|when|deadlines?|due)\b", re.IGNORECASE)
+CLOSING_HEADER_PATTERN = re.compile(r"\bclos(?:es?|ing)\b", re.IGNORECASE)
+GRADING_DATE_HEADER_PATTERN = re.compile(
+    r"\b(?:evaluation|return(?:ed)?|grad(?:ed|ing|es)|feedback|late|solutions?)\b", re.IGNORECASE
+)
+WEEK_HEADER_PATTERN = re.compile(r"\W*(?:weeks?|wk)\b", re.IGNORECASE)
+WEIGHT_HEADER_PATTERN = re.compile(r"%|\b(?:weight|percent)", re.IGNORECASE)
+WEEK_CELL_PATTERN = re.compile(r"(?:(?:week|wk|w)\.? ?#?)?(?P<number>\d\d?)\W*", re.IGNORECASE)
+WEEKDAY_CELL_PATTERN = re.compile(
+    rf"(?:{patterns.WEEKDAY}|{patterns.WEEKDAY_CODE})\W*", re.IGNORECASE
+)
+PARTIAL_DATE_CELL_PATTERN = re.compile(
+    rf"(?:{patterns.WEEKDAY_PREFIX})?\d\d?(?:\W{{1,3}}\d\d?)?\D{{0,7}}", re.IGNORECASE
+)
+CONTENT_WORD_PATTERN = re.compile(r"\b(?!week|module|unit|due|class)[^\W\d]{3,}", re.IGNORECASE)
+
+
+class ColumnKind(Enum):
+    TEXT = auto()
+    WEEK_NUMBER = auto()
+    WEEKDAY = auto()
+    CLASS_DATE = auto()
+    RELEASE_DATE = auto()
+    DUE_DATE = auto()
+    GRADING_DATE = auto()
+    TIME = auto()
+    WEIGHT = auto()
+
+
+@dataclass(frozen=True, eq=False)
+class Column:
+    index: int
+    kind: ColumnKind
+    role: Role
+    header: MaskedText
+
+
+def classify_columns(table: Table, calendar: CourseCalendar) -> list[Column]:
+    columns = []
+    body_rows = [row for row in table.rows if len(row.cells) > 1]
+    for index, header in enumerate(table.headers):
+        cells = {cell for row in body_rows for cell in row.cells if cell.column_index == index}
+        texts = [mask_text(cell.single_line_text, calendar) for cell in cells]
+        kind = _classify_column(header, texts) if texts else ColumnKind.TEXT
+        columns.append(Column(index, kind, classify_label(header), mask_text(header, calendar)))
+    return columns
+
+
+def _classify_column(header: str, texts: Sequence[MaskedText]) -> ColumnKind:
+    if _is_date_column(header, texts):
+        return _classify_date_column(header)
+    is_week_column = WEEK_HEADER_PATTERN.match(header) or any(text.week_numbers for text in texts)
+    if is_week_column and _is_typical(
+        texts, lambda text: WEEK_CELL_PATTERN.fullmatch(text.original)
+    ):
+        return ColumnKind.WEEK_NUMBER
+    if _is_typical(texts, lambda text: WEEKDAY_CELL_PATTERN.fullmatch(text.original)):
+        return ColumnKind.WEEKDAY
+    if not _is_typical(texts, lambda text: _count_content_words(text) <= bool(text.weights)):
+        return ColumnKind.TEXT
+    if WEIGHT_HEADER_PATTERN.search(header) or _is_typical(texts, lambda text: text.weights):
+        return ColumnKind.WEIGHT
+    return ColumnKind.TIME if _is_typical(texts, lambda text: text.times) else ColumnKind.TEXT
+
+
+def _is_date_column(header: str, texts: Sequence[MaskedText]) -> bool:
+    if not DATE_HEADER_PATTERN.search(header):
+        return _is_typical(texts, _is_date_cell)
+    if _is_typical(texts, lambda text: NOUN_PATTERN.search(text.masked)):
+        return False
+    if _is_typical(texts, _is_date_cell, MIN_DATE_SHARE_UNDER_DATE_HEADER):
+        return True
+    return "date" in header.lower() and _is_typical(
+        texts, lambda text: PARTIAL_DATE_CELL_PATTERN.fullmatch(text.original)
+    )
+
+
+def _classify_date_column(header: str) -> ColumnKind:
+    if GRADING_DATE_HEADER_PATTERN.search(header):
+        return ColumnKind.GRADING_DATE
+    if DUE_PATTERN.search(header) or CLOSING_HEADER_PATTERN.search(header):
+        return ColumnKind.DUE_DATE
+    role = classify_label(header)
+    if role is Role.RELEASED and not WEEK_HEADER_PATTERN.match(header):
+        return ColumnKind.RELEASE_DATE
+    return ColumnKind.DUE_DATE if role is Role.COURSEWORK else ColumnKind.CLASS_DATE
+
+
+def _is_date_cell(text: MaskedText) -> bool:
+    has_few_words = _count_content_words(text) <= MAX_WORD_COUNT_BESIDE_DATE
+    return bool(text.dates) and has_few_words and not NOUN_PATTERN.search(text.masked)
+
+
+def _count_content_words(text: MaskedText) -> int:
+    return len(CONTENT_WORD_PATTERN.findall(text.masked))
+
+
+def _is_typical(
+    texts: Sequence[MaskedText],
+    predicate: Callable[[MaskedText], object],
+    min_share: float = MIN_MATCHING_CELL_SHARE,
+) -> bool:
+    return sum(bool(predicate(text)) for text in texts) >= len(texts) * min_share
