@@ -9,7 +9,7 @@ from sundue.extraction.assignments.noun_phrases import find_noun_phrases
 from sundue.extraction.assignments.sentences import find_heading_title
 from sundue.extraction.assignments.title_keys import build_title_key
 from sundue.extraction.schedule.masking import TIME_MARK, WEEKDAY_MARK, MaskedText
-from sundue.extraction.schedule.segment import Segment
+from sundue.extraction.schedule.segment import Role, Segment
 from sundue.extraction.vocabulary import DUE_CUE, IN_CLASS_PATTERN, RELEASE_CUE
 from sundue.kinds import AssignmentKind
 
