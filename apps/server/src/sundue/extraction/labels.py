@@ -52,8 +52,8 @@ class SpanCursor:
             if _are_far_apart(self.lines[index], self.lines[index - step]):
                 break
             row = list_cursors(self.lines, index)
-            # A line of one span, such as a short heading, belongs to what is indented under it.
-            is_heading = len(row) == 1 and self.span_index == 0
+            # A heading applies to the text under it even if it is too short to overlap that text.
+            is_heading = len(row) == 1 and (self.span_index == 0 or self.lines[index].is_bold)
             cursors += [other for other in row if is_heading or self._overlaps(other)][:1]
         return cursors
 
@@ -73,7 +73,7 @@ def list_cursors(lines: Sequence[Line], line_index: int) -> list[SpanCursor]:
 
 def compile_label_pattern(label: str) -> re.Pattern[str]:
     """Match `label` at the start of a span or a field, before a separator or the span's end."""
-    field_start = r"(?:^\W*(?:\w\.\s+)?|[|;\u00b7\u2022]\s*)"
+    field_start = r"(?:^\W*(?:\w\.\s+)?|[|;\u00b7\u2022]\s*|(?:\d|@\S+),? (?=[\w ]+:))"
     separator = r"(?:\s*:\s*|\s+[-\u2013\u2014]\s+|\.?$)"
     return re.compile(rf"{field_start}(?:{label})(?:s|\(s\)|/s)?{separator}", re.IGNORECASE)
 

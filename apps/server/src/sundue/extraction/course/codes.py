@@ -20,7 +20,7 @@ NOT_A_SUBJECT = (
     rf"|{MONTH}"
     r"|room|rm|hall|building|cent(?:er|re)|suite|office|box|ext|phone|crn|sec|sections?|page"
     r"|syllabus|outline|course|class|number|no|version|chapter|unit|welcome"
-    r"|the|to|of|for|in|at|on|and|or|is|by"
+    r"|(?:the|to|of|for|in|at|on|and|or|is|by)(?= )"
 )
 SUBJECT_WORD = rf"(?!(?:{NOT_A_SUBJECT})(?![a-z]))[a-z][a-z&]{{1,15}}"
 SUBJECT = rf"{SUBJECT_WORD}(?:(?: ?/ ?|[ -]){SUBJECT_WORD}){{0,2}}"
@@ -50,6 +50,8 @@ LEADING_WORDS_PATTERN = re.compile(r"^(?:\w*[a-z] )+(?=[A-Z]{2})")
 @dataclass(frozen=True)
 class CourseCode:
     text: str
+    longest_text: str
+    """The variant with the subject spelled out, if the syllabus has one."""
     cursor: SpanCursor
 
 
@@ -79,12 +81,16 @@ def find_course_code(title_block: TitleBlock) -> CourseCode | None:
             - OTHER_FIELD_PENALTY * _belongs_to_other_field(match, cursor)
         )
         if score > best_score:
-            variant = min(
-                _list_variants(match, matches), key=lambda other: len(_get_subject(other))
-            )
-            shortest = match if _is_abbreviated(match) else variant
-            best_score, best_code = score, CourseCode(_get_code_text(shortest), cursor)
+            best_score, best_code = score, _build_code(match, matches, cursor)
     return best_code
+
+
+def _build_code(
+    match: re.Match[str], matches: list[re.Match[str]], cursor: SpanCursor
+) -> CourseCode:
+    variants = sorted(_list_variants(match, matches), key=lambda other: len(_get_subject(other)))
+    shortest = match if _is_abbreviated(match) else variants[0]
+    return CourseCode(_get_code_text(shortest), _get_code_text(variants[-1]), cursor)
 
 
 def _find_matches(text: str) -> list[re.Match[str]]:
@@ -110,13 +116,12 @@ def _is_abbreviated(match: re.Match[str]) -> bool:
 
 def _list_variants(match: re.Match[str], matches: list[re.Match[str]]) -> list[re.Match[str]]:
     """Return the mentions of the same course, such as "CHEM 12" for "Chemistry 12L"."""
-    subject, number = _get_subject(match).lower(), match["number"] or match[0]
-    return [
-        other
-        for other in matches
-        if subject.startswith(_get_subject(other).lower())
-        and number.startswith(other["number"] or other[0])
-    ]
+    return [other for other in matches if _abbreviates(other, match) or _abbreviates(match, other)]
+
+
+def _abbreviates(short: re.Match[str], long: re.Match[str]) -> bool:
+    has_same_number = (long["number"] or long[0]).startswith(short["number"] or short[0])
+    return has_same_number and _get_subject(long).lower().startswith(_get_subject(short).lower())
 
 
 def _belongs_to_other_field(match: re.Match[str], cursor: SpanCursor) -> bool:

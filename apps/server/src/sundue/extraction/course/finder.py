@@ -2,6 +2,7 @@
 
 from sundue import limits
 from sundue.extraction.course.codes import find_course_code
+from sundue.extraction.course.grading import find_grading_notes
 from sundue.extraction.course.instructors import find_instructor
 from sundue.extraction.course.names import find_course_name
 from sundue.extraction.course.title_block import TitleBlock
@@ -28,6 +29,7 @@ def find_course(document: Document, calendar: CourseCalendar) -> ExtractedCourse
         term=calendar.term_name,
         start_date=calendar.start_date,
         end_date=calendar.end_date,
+        grading_notes=find_grading_notes(document),
         confidence=confidence,
         flag_reason=FlagReason.WEAK_EVIDENCE if confidence < LOW_CONFIDENCE_THRESHOLD else None,
         source_page=source.cursor.line.page_number if source else 1,

@@ -13,7 +13,7 @@ UNLABELLED_LINE_COUNT = 40
 MAX_NAME_WORD_COUNT = 5
 MIN_EMAIL_MATCH_LENGTH = 4
 
-HONORIFIC = r"(?:dr|prof|professor|mr|mrs|ms|mx|rev)\b\.?"
+HONORIFIC = r"(?:drs?|prof|professor|mr|mrs|ms|mx|rev)\b\.?"
 ROLE = r"instructor|professor|lecturer|teacher|faculty|co-?ordinator|conven[eo]r|director|leader"
 NOT_A_NAME = (
     rf"{ROLE}|office|hours?|e-?mail|phone|contact|info\w*|name|details|course|class|lectures?"
@@ -28,6 +28,7 @@ INSTRUCTOR_LABEL_PATTERN = compile_label_pattern(
 )
 NAME_LABEL_PATTERN = compile_label_pattern("name")
 HONORIFIC_PATTERN = re.compile(rf"(?:{HONORIFIC} ?)+", re.IGNORECASE)
+DEGREE_PATTERN = re.compile(r", (?:ph\.? ?d|ed\.?d|[mj]\.?d|m[bfp][ah])\b(?! \d)", re.IGNORECASE)
 ROLE_PREFIX_PATTERN = re.compile(r"(?:instructor|lecturer) (.+)", re.IGNORECASE)
 NICKNAME_PATTERN = re.compile(r" [(\"\u201c]\w+[)\"\u201d](?= \w)")
 NAME_END_PATTERN = re.compile(
@@ -42,12 +43,14 @@ EMAIL_USER_PATTERN = re.compile(r"([\w.+-]+)@\w")
 
 def find_instructor(lines: Sequence[Line]) -> str | None:
     first_lines = lines[:UNLABELLED_LINE_COUNT]
+    contact_lines = lines[:LABEL_LINE_COUNT]
     candidates = chain(
         _iterate_labelled_texts(first_lines, INSTRUCTOR_LABEL_PATTERN),
         _iterate_titled_texts(first_lines),
-        _iterate_labelled_texts(lines[:LABEL_LINE_COUNT], INSTRUCTOR_LABEL_PATTERN),
-        _iterate_labelled_texts(lines[:LABEL_LINE_COUNT], NAME_LABEL_PATTERN),
+        _iterate_labelled_texts(contact_lines, INSTRUCTOR_LABEL_PATTERN),
+        _iterate_labelled_texts(contact_lines, NAME_LABEL_PATTERN),
         _iterate_email_owners(first_lines),
+        _iterate_titled_texts(contact_lines),
     )
     return next(filter(None, map(_parse_person_name, candidates)), None)
 
@@ -59,7 +62,7 @@ def _iterate_labelled_texts(lines: Sequence[Line], pattern: re.Pattern[str]) -> 
 
 def _iterate_titled_texts(lines: Sequence[Line]) -> Iterator[str]:
     for span in (span for line in lines for span in line.spans):
-        if HONORIFIC_PATTERN.match(span.text):
+        if HONORIFIC_PATTERN.match(span.text) or DEGREE_PATTERN.search(span.text):
             yield span.text
         elif match := ROLE_PREFIX_PATTERN.match(span.text):
             yield match[1]

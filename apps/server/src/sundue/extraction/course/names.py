@@ -13,8 +13,9 @@ PROMINENT_CONFIDENCE = 0.85
 WEAK_CONFIDENCE = 0.5
 WITH_CODE_SCORE = 4
 NEAR_CODE_SCORE = 1.5
+SENTENCE_PENALTY = 4
 MIN_SCORE = -1.5
-MIN_PROMINENT_SCORE = 1
+MIN_PROMINENT_SCORE = 0.5
 FONT_SIZE_TOLERANCE = 0.5
 MAX_WRAPPED_LINE_GAP_FONT_SIZES = 0.7
 FULL_LINE_WIDTH_SHARE = 0.8
@@ -28,6 +29,7 @@ SHORT_LABEL_PATTERN = compile_label_pattern(r"(?:title|course)(?= ?:)")
 SHORT_LABEL_LINE_COUNT = 10
 UNFINISHED_TITLE_PATTERN = re.compile(r"(?:\b(?:to|of|and|in|for|the|with|on)|[&,])$", re.I)
 TITLE_CONTINUATION_PATTERN = re.compile(r"(?:to|of|and|in|for|with|&) ", re.IGNORECASE)
+SENTENCE_PATTERN = re.compile(r"(?:\b[a-z]+[,.]? ){6}|^[a-z]+ .*[A-Z]")
 NUMBER_PATTERN = re.compile(r"\d+")
 
 
@@ -41,7 +43,10 @@ class CourseName:
 def find_course_name(
     title_block: TitleBlock, code: CourseCode | None, instructor: str | None
 ) -> CourseName | None:
-    return _find_labelled_name(title_block) or _find_prominent_name(title_block, code, instructor)
+    name = _find_labelled_name(title_block) or _find_prominent_name(title_block, code, instructor)
+    if name is None and code is not None:
+        return CourseName(code.longest_text, code.cursor, WEAK_CONFIDENCE)
+    return name
 
 
 def _find_labelled_name(title_block: TitleBlock) -> CourseName | None:
@@ -60,6 +65,7 @@ def _find_prominent_name(
     best_score, best_name = MIN_SCORE, None
     for cursor in title_block.cursors:
         score = title_block.score_prominence(cursor) + _score_code_proximity(cursor, code)
+        score -= SENTENCE_PENALTY * bool(SENTENCE_PATTERN.search(cursor.text))
         if score <= best_score:
             continue
         name = clean_course_name(_join_wrapped_title(cursor, title_block))

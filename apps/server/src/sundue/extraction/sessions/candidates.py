@@ -37,8 +37,9 @@ class SessionCandidate:
 
 def find_session_candidates(lines: Sequence[Line]) -> list[SessionCandidate]:
     candidates = list(filter(None, map(_build_candidate, find_meeting_times(lines))))
-    distinct = _remove_repetitions(_remove_weak_candidates(candidates)[:MAX_CANDIDATE_COUNT])
-    return _merge_weekdays([_mark_alternative(candidate, distinct) for candidate in distinct])
+    candidates = _remove_repetitions(_remove_weak_candidates(candidates)[:MAX_CANDIDATE_COUNT])
+    candidates = [_reclassify_section(candidate, candidates) for candidate in candidates]
+    return _merge_weekdays([_mark_alternative(candidate, candidates) for candidate in candidates])
 
 
 def _build_candidate(meeting_time: MeetingTime) -> SessionCandidate | None:
@@ -46,12 +47,16 @@ def _build_candidate(meeting_time: MeetingTime) -> SessionCandidate | None:
     if classification is None:
         return None
     is_office_hours = classification.kind is ClassSessionKind.OFFICE_HOURS
+    if is_office_hours and meeting_time.end_time is None:
+        return None
     is_assistant_hours = is_office_hours and is_held_by_assistant(meeting_time)
     return SessionCandidate(
         meeting_time=meeting_time,
         weekdays=frozenset(meeting_time.weekdays),
         kind=classification.kind,
-        location=find_location(meeting_time, classification.kind),
+        location=find_location(
+            meeting_time, classification.kind, is_assistant_hours=is_assistant_hours
+        ),
         confidence=classification.confidence,
         optional_reason=OptionalSessionReason.ASSISTANT_HOURS if is_assistant_hours else None,
     )
@@ -82,6 +87,27 @@ def _remove_repetitions(candidates: list[SessionCandidate]) -> list[SessionCandi
         if new_weekdays:
             distinct.append(replace(candidate, weekdays=new_weekdays))
     return distinct
+
+
+def _reclassify_section(
+    candidate: SessionCandidate, candidates: list[SessionCandidate]
+) -> SessionCandidate:
+    """A weekly "section" is the class itself, unless the course also has a lecture."""
+    if _is_weekly_section(candidate) and any(
+        other.kind is ClassSessionKind.LECTURE and not _is_called_section(other)
+        for other in candidates
+    ):
+        return replace(candidate, kind=ClassSessionKind.DISCUSSION)
+    return candidate
+
+
+def _is_weekly_section(candidate: SessionCandidate) -> bool:
+    is_lecture = candidate.kind is ClassSessionKind.LECTURE
+    return is_lecture and len(candidate.weekdays) == 1 and _is_called_section(candidate)
+
+
+def _is_called_section(candidate: SessionCandidate) -> bool:
+    return "section" in candidate.meeting_time.cursor.line.text.lower()
 
 
 def _mark_alternative(

@@ -8,7 +8,7 @@ from sundue.extraction.sessions.context import (
     get_sentence_after,
     get_sentence_before,
     is_prose,
-    list_labels_above,
+    iterate_labels_above,
     list_row_labels,
 )
 from sundue.extraction.sessions.meeting_times import MeetingTime
@@ -18,13 +18,13 @@ LABELLED_CONFIDENCE = 0.95
 UNDER_HEADING_CONFIDENCE = 0.85
 TITLE_BLOCK_CONFIDENCE = 0.75
 UNLABELLED_CONFIDENCE = 0.5
-HEADING_LINE_COUNT = 10
 TITLE_BLOCK_LINE_COUNT = 25
 MAX_CLASS_HOURS = 5
 
 OFFICE_HOURS = (
-    r"(?:office|student|drop[- ]?in|walk[- ]?in|consult\w+|visiting|conference)\s?(?:h(?:ou)?rs?|times?)"
-    r"|office(?= ?:|$)|oh|consultations?|open (?:meeting|door)|availability|my office"
+    r"(?:office|student|drop[- ]?in|walk[- ]?in|consult\w+|visiting|conference|tas?)"
+    r"\W{0,2}(?:h(?:ou)?rs?|times?)|(?:ta|help|drop[- ]?in) sessions?|open (?:meeting|door)"
+    r"|office(?= ?:|$)|my office|oh|consultations?|availability|(?:am|be) available"
 )
 LAB = r"(?<!computer )lab(?:s|orator(?:y|ies))?|practicals?"
 DISCUSSION = (
@@ -33,10 +33,11 @@ DISCUSSION = (
 )
 LECTURE = (
     r"lectures?(?: ?(?:/|&|and) ?(?:lab\w*|discussions?))?|lec|seminars?|studio"
-    r"|(?<!after )(?<!before )(?<!of )class(?:es)?|course (?:meet\w*|times?|days?|hours|schedule)"
+    r"|(?<!after )(?<!before )(?<!of )class(?:es)?"
+    r"|course (?:meet\w*|times?|days?|hours|schedule|info\w*|details)"
 )
 # These words say that something meets, but a more specific word nearby says what.
-MEETING = r"meet(?:s|ings?)?|times?|days?|when|schedule|sections?|sessions?|course|location"
+MEETING = r"meet(?:s|ings?)?|times?|days?|when|schedule|sections?|sessions?"
 ONE_OFF_EVENT = r"exam\w*|midterms?|finals?|tests?|quiz(?:zes)?|due|deadlines?|submit\w*|review"
 SERVICE = (
     r"tutoring|counsel\w+|help ?(?:desk|room|center|line)|hotline|support|services|business hours"
@@ -79,25 +80,25 @@ def classify_meeting_time(meeting_time: MeetingTime) -> Classification | None:
         return _build_classification(group, LABELLED_CONFIDENCE)
     if is_prose(sentence_before) and not has_meeting_verb:
         return None
-    headings = list_labels_above(meeting_time.cursor, HEADING_LINE_COUNT)
-    if group := _find_kind_group(_filter_headings(own_texts, headings)):
-        return _build_classification(group, UNDER_HEADING_CONFIDENCE)
-    return _classify_by_form(meeting_time, own_texts + headings[:1])
-
-
-def _filter_headings(own_texts: list[str], headings: list[str]) -> list[str]:
-    """A field such as "Meeting time" is a sibling of the "Office hours" field above it."""
     has_meeting_label = any(map(MEETING_PATTERN.search, own_texts))
-    applicable_headings = []
-    for heading in headings:
-        if not (has_meeting_label and _find_kind_group([heading]) == ClassSessionKind.OFFICE_HOURS):
-            applicable_headings.append(heading)
-    return applicable_headings
+    return _classify_by_labels_above(meeting_time, has_meeting_label=has_meeting_label)
 
 
-def _classify_by_form(meeting_time: MeetingTime, labels: list[str]) -> Classification | None:
-    if any(map(MEETING_PATTERN.search, labels)):
+def _classify_by_labels_above(
+    meeting_time: MeetingTime, *, has_meeting_label: bool
+) -> Classification | None:
+    for label in iterate_labels_above(meeting_time.cursor):
+        # "Time: ..." is a sibling of the field "Office hours: ...", but a child of that heading.
+        is_sibling = label.has_value and (has_meeting_label or label.text.lower() == "office")
+        if not is_sibling and (group := _find_kind_group([label.text])):
+            return _build_classification(group, UNDER_HEADING_CONFIDENCE)
+        has_meeting_label |= MEETING_PATTERN.search(label.text) is not None
+    if has_meeting_label:
         return Classification(ClassSessionKind.LECTURE, UNDER_HEADING_CONFIDENCE)
+    return _classify_unlabelled(meeting_time)
+
+
+def _classify_unlabelled(meeting_time: MeetingTime) -> Classification | None:
     has_several_weekdays = len(meeting_time.weekdays) > 1
     is_explicit_range = meeting_time.is_explicit and meeting_time.end_time is not None
     is_in_title_block = meeting_time.cursor.line_index < TITLE_BLOCK_LINE_COUNT

@@ -1,6 +1,8 @@
 """The text around a meeting time that can say what it is and who holds it."""
 
 import re
+from collections.abc import Iterator
+from dataclasses import dataclass
 
 from sundue.extraction.labels import SpanCursor
 from sundue.extraction.sessions.meeting_times import MeetingTime
@@ -8,6 +10,7 @@ from sundue.extraction.sessions.meeting_times import MeetingTime
 MAX_LABEL_WORD_COUNT = 7
 MIN_PROSE_WORD_COUNT = 8
 WRAPPED_LINE_COUNT = 2
+HEADING_LINE_COUNT = 10
 
 # A full stop after a short word is taken for an abbreviation: "Dr.", "Rm.", "Thurs.", "p.m.".
 SENTENCE_END_PATTERN = re.compile(
@@ -16,6 +19,13 @@ SENTENCE_END_PATTERN = re.compile(
 LABEL_END_PATTERN = re.compile(r":(?!\d\d|//)")
 FUNCTION_WORD_PATTERN = re.compile(r"\b(?:the|will|is|are|be|you|we|to|of)\b", re.IGNORECASE)
 ROOM_NUMBER_PATTERN = re.compile(r"(?<![\d#])[1-9]\d{2,3}\b")
+
+
+@dataclass(frozen=True)
+class Label:
+    text: str
+    has_value: bool
+    """False for a heading or a column header, which describes the lines under it."""
 
 
 def get_sentence_before(meeting_time: MeetingTime) -> str:
@@ -36,32 +46,26 @@ def get_sentence_after(meeting_time: MeetingTime) -> str:
 
 def list_row_labels(cursor: SpanCursor) -> list[str]:
     """Return the labels to the left of `cursor` that have no value of their own, nearest first."""
-    return [
-        label
-        for left in cursor.list_left()
-        if (label := _get_label(left.text)) and len(label) >= len(left.text.rstrip(": "))
-    ]
+    labels = (_parse_label(left.text) for left in cursor.list_left())
+    return [label.text for label in labels if label and not label.has_value]
 
 
-def list_labels_above(cursor: SpanCursor, line_count: int) -> list[str]:
-    """Return the headings, column headers and hanging labels above `cursor`, nearest first."""
-    return [
-        label
-        for above in cursor.list_above(line_count)
-        for label in (_get_label(above.text), *list_row_labels(above))
-        if label
-    ]
+def iterate_labels_above(cursor: SpanCursor) -> Iterator[Label]:
+    """Yield the headings, column headers and field labels above `cursor`, nearest first."""
+    for above in cursor.list_above(HEADING_LINE_COUNT):
+        if label := _parse_label(above.text):
+            yield label
+        yield from (Label(text, has_value=True) for text in list_row_labels(above))
 
 
 def is_prose(text: str) -> bool:
     return len(text.split()) >= MIN_PROSE_WORD_COUNT and bool(FUNCTION_WORD_PATTERN.search(text))
 
 
-def _get_label(text: str) -> str | None:
+def _parse_label(text: str) -> Label | None:
     """Return the text before a colon, or a short text that is not a room."""
-    label, *value = LABEL_END_PATTERN.split(text, maxsplit=1)
-    if value == [""]:
-        return label
-    if len(label.split()) > MAX_LABEL_WORD_COUNT:
-        return None
-    return label if value or not ROOM_NUMBER_PATTERN.search(label) else None
+    label, *values = LABEL_END_PATTERN.split(text, maxsplit=1)
+    is_short = len(label.split()) <= MAX_LABEL_WORD_COUNT
+    if text.endswith(":") or (is_short and (values or not ROOM_NUMBER_PATTERN.search(label))):
+        return Label(label, has_value=any(values))
+    return None

@@ -9,6 +9,7 @@ from sundue.extraction.layout.document import Document
 from sundue.extraction.schemas import LOW_CONFIDENCE_THRESHOLD, ExtractedClassSession, FlagReason
 from sundue.extraction.sessions.candidates import SessionCandidate, find_session_candidates
 from sundue.extraction.sessions.meeting_times import MeetingTime
+from sundue.extraction.sessions.no_class_days import NoClassDays
 from sundue.extraction.text import build_quote, truncate_text
 
 INFERRED_TIME_CONFIDENCE = 0.5
@@ -24,17 +25,22 @@ ALTERNATE_WEEKS_PATTERN = re.compile(
 
 
 def find_class_sessions(
-    document: Document, calendar: CourseCalendar, upload_date: date
+    document: Document, calendar: CourseCalendar, no_class_days: NoClassDays, upload_date: date
 ) -> list[ExtractedClassSession]:
     term_dates = _choose_term_dates(document, calendar, upload_date)
     return [
-        _build_session(candidate, _find_stated_dates(candidate, calendar) or term_dates)
+        _build_session(
+            candidate, _find_stated_dates(candidate, calendar) or term_dates, no_class_days
+        )
         for candidate in find_session_candidates(document.lines)
     ]
 
 
-def _build_session(candidate: SessionCandidate, dates: tuple[date, date]) -> ExtractedClassSession:
+def _build_session(
+    candidate: SessionCandidate, dates: tuple[date, date], no_class_days: NoClassDays
+) -> ExtractedClassSession:
     meeting_time = candidate.meeting_time
+    start_date, end_date = dates
     line = meeting_time.cursor.line
     confidence, flag_reason = _assess_candidate(candidate)
     return ExtractedClassSession(
@@ -44,14 +50,27 @@ def _build_session(candidate: SessionCandidate, dates: tuple[date, date]) -> Ext
         end_time=meeting_time.end_time or _infer_end_time(meeting_time),
         location=candidate.location
         and truncate_text(candidate.location, limits.MAX_LOCATION_LENGTH),
-        start_date=dates[0],
-        end_date=dates[1],
+        start_date=start_date,
+        end_date=end_date,
         interval_weeks=2 if _is_in_alternate_weeks(meeting_time) else 1,
+        skipped_dates=[
+            day
+            for day in _list_skipped_dates(candidate, no_class_days)
+            if start_date <= day <= end_date
+        ],
         optional_reason=candidate.optional_reason,
         confidence=confidence,
         flag_reason=flag_reason,
         source_page=line.page_number,
         source_text=build_quote(line.text),
+    )
+
+
+def _list_skipped_dates(candidate: SessionCandidate, no_class_days: NoClassDays) -> list[date]:
+    return sorted(
+        day
+        for day, kinds in no_class_days.items()
+        if candidate.kind in kinds and day.isoweekday() in candidate.weekdays
     )
 
 

@@ -20,11 +20,12 @@ REMOTE = r"^(?:zoom|online|remote|virtual|teams|webex)$"
 NOT_A_ROOM = (
     r"\b(?:sections?|sec|crn|credits?|units?|hours?|hrs|weeks?|term|appointment|phone|ext|period"
     rf"|fall|spring|summer|winter|\w+mester|will|is|are|{ANY_NAME})\b"
-    rf"|@|\.\w{{3}}\b|\d{{5}}|\d{{3}}\W\d{{4}}|{DATE}|\b\d\d?\s?[-\u2013]\s?\d"
+    rf"|@|\.[a-z]{{3}}\b|\d{{5}}|\d{{3}}\W\d{{4}}|{DATE}|\b\d\d?\s?[-\u2013]\s?\d"
     r"|^(?:lab|lecture|discussion|recitation|tutorial|group) \d\d?$"
 )
 
 LOCATION_PATTERN = re.compile(f"{ROOM_NUMBER}|{BUILDING}|{REMOTE}", re.IGNORECASE)
+REMOTE_PATTERN = re.compile(REMOTE, re.IGNORECASE)
 NOT_A_ROOM_PATTERN = re.compile(NOT_A_ROOM, re.IGNORECASE)
 DELIMITER_PATTERN = re.compile(
     r"https?://\S+|[\t,;:()\[\]|/\u00b7\u2022]|\s[-\u2013\u2014@]\s|(?<=\w{3})\.\s"
@@ -33,21 +34,27 @@ DELIMITER_PATTERN = re.compile(
 )
 BARE_ROOM_NUMBER_PATTERN = re.compile(r"\d[\d.-]{1,5}")
 ROOM_LABEL_PATTERN = compile_label_pattern(
-    r"(?:(?:class|course|lecture|meeting) )*(?:location|(?:class ?)?room|place|venue|where)"
+    r"(?:(?:class|course|lecture|meeting|building) ?/? ?)*"
+    r"(?:location|room(?: number)?|place|venue|where)"
 )
 OFFICE_LABEL_PATTERN = compile_label_pattern(r"office(?: location| room| address| number)?")
 
 
-def find_location(meeting_time: MeetingTime, kind: ClassSessionKind) -> str | None:
+def find_location(
+    meeting_time: MeetingTime, kind: ClassSessionKind, *, is_assistant_hours: bool
+) -> str | None:
     """Look after the time, before it, at a nearby "Room" or "Office" field, then below it."""
     text_before = meeting_time.text_before.rpartition("\t")[2]
     _, label_separator, after_label = text_before.rpartition(": ")
     _, preposition, after_preposition = text_before.rpartition(" in ")
+    # A distant field describes the lecture's room or the instructor's office.
+    is_secondary = is_assistant_hours or kind in (ClassSessionKind.LAB, ClassSessionKind.DISCUSSION)
+    max_label_distance = 1 if is_secondary else MAX_LABEL_LINE_DISTANCE
     return (
         _parse_location(_cut_at_next_label(meeting_time.text_after))
         or (_parse_location(after_preposition) if preposition else None)
         or (_parse_location(after_label) if label_separator else None)
-        or _find_labelled_location(meeting_time, kind)
+        or _find_labelled_location(meeting_time, kind, max_label_distance)
         or _find_location_below(meeting_time)
     )
 
@@ -58,14 +65,14 @@ def _cut_at_next_label(text: str) -> str:
     return before_colon.rpartition("\t")[0] or before_colon if colon else text
 
 
-def _find_labelled_location(meeting_time: MeetingTime, kind: ClassSessionKind) -> str | None:
+def _find_labelled_location(
+    meeting_time: MeetingTime, kind: ClassSessionKind, distance: int
+) -> str | None:
     cursor = meeting_time.cursor
     is_office = kind is ClassSessionKind.OFFICE_HOURS
-    # A "Room" field describes the lecture unless it directly follows another kind of session.
-    distance = MAX_LABEL_LINE_DISTANCE if is_office or kind is ClassSessionKind.LECTURE else 0
     first_index = max(0, cursor.line_index - distance)
     values = find_labelled_values(
-        cursor.lines[first_index : cursor.line_index + distance + 2],
+        cursor.lines[first_index : cursor.line_index + distance + 1],
         OFFICE_LABEL_PATTERN if is_office else ROOM_LABEL_PATTERN,
     )
     own_index = cursor.line_index - first_index
@@ -91,7 +98,8 @@ def _parse_location(text: str) -> str | None:
     parts = list(
         takewhile(_is_location, dropwhile(lambda part: not _is_location(part), candidates))
     )
-    return ", ".join(parts[:MAX_LOCATION_PART_COUNT]) or None
+    rooms = [part for part in parts if not REMOTE_PATTERN.match(part)]
+    return ", ".join(rooms[:MAX_LOCATION_PART_COUNT] or parts[:1]) or None
 
 
 def _is_location(text: str) -> bool:

@@ -5,28 +5,41 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from datetime import time
 
-from sundue.extraction.clock_times import find_clock_times, find_time_ranges
-from sundue.extraction.dates.patterns import DATE
+from sundue.extraction.clock_times import (
+    RANGE_BOUND,
+    RANGE_SEPARATOR,
+    find_clock_times,
+    find_time_ranges,
+)
+from sundue.extraction.dates.patterns import DATE, DATE_PATTERN
 from sundue.extraction.labels import SpanCursor, compile_label_pattern, find_labelled_values
 from sundue.extraction.layout.document import Line
 from sundue.extraction.weekdays import WeekdaySet, find_weekday_sets
 
+CONTACT_DETAILS_LINE_COUNT = 40
 MAX_DAYS_LABEL_DISTANCE = 3
 MAX_PLURAL_WEEKDAY_GAP = 45
 MAX_ROOM_GAP = 30
 
 PUNCTUATION = r"[\s.,:;@|/()\[\]\u00b7\u2022\u2010-\u2015-]"
+REMARK = r"(?<=\()[a-z -]{3,15}\)"
 TIME_ZONE = r"[ecmp][sd]?t|(?:eastern|central|mountain|pacific)(?: standard)?(?: time)?"
 CONNECTING_WORD = (
-    r"from|at|on|every|each|other|alternat\w+|between|weekly|times?|days?|hours"
+    r"from|at|on|every|each|other|alternat\w+|between|weekly|times?|days?|hours|class|meeting"
     rf"|mornings?|afternoons?|evenings?|nights?|periods? \d+(?:\W+\d+)?|{TIME_ZONE}"
 )
 
 TIME_HINT_PATTERN = re.compile(r"\d(?::\d|\s?(?:[ap]\.?m|[-\u2010-\u2015\u2212~]|to\b))", re.I)
-CONNECTOR_PATTERN = re.compile(rf"(?:{PUNCTUATION}|\b(?:{CONNECTING_WORD})\b)*", re.IGNORECASE)
+CONNECTOR_PATTERN = re.compile(
+    rf"(?:{PUNCTUATION}|\b(?:{CONNECTING_WORD})\b|{REMARK})*", re.IGNORECASE
+)
 CONJUNCTION_PATTERN = re.compile(r"\s*[,;&/]?\s*(?:and|or)?\s*", re.IGNORECASE)
+WRAPPED_RANGE_PATTERN = re.compile(
+    rf"{RANGE_BOUND}(?:{RANGE_SEPARATOR}\n|\n{RANGE_SEPARATOR}){RANGE_BOUND}", re.IGNORECASE
+)
 TRAILING_DATE_PATTERN = re.compile(rf"{DATE}[\s.,:(]*$", re.IGNORECASE)
 LEADING_DATE_PATTERN = re.compile(rf"[\s.,(]*(?:the )?{DATE}", re.IGNORECASE)
+RECURRENCE_PATTERN = re.compile(r"(?:\wdays|\b(?:every|weekly|hours|meets))\b", re.IGNORECASE)
 DAYS_LABEL_PATTERN = compile_label_pattern(r"(?:(?:class|course|meeting|lecture) )*day")
 
 
@@ -60,11 +73,12 @@ def find_meeting_times(lines: Sequence[Line]) -> list[MeetingTime]:
         for line_index, line in enumerate(lines)
         if TIME_HINT_PATTERN.search(line.text)
         for meeting_time in _find_in_line(lines, line_index)
+        if not _is_schedule_entry(meeting_time)
     ]
 
 
 def _find_in_line(lines: Sequence[Line], line_index: int) -> Iterator[MeetingTime]:
-    text = lines[line_index].text
+    text = _join_wrapped_range(lines, line_index)
     mentions = _find_time_mentions(text)
     unpaired_sets = find_weekday_sets(text) if mentions else []
     weekdays: tuple[int, ...] = ()
@@ -90,6 +104,24 @@ def _find_in_line(lines: Sequence[Line], line_index: int) -> Iterator[MeetingTim
                 text_before=text[:start],
                 text_after=text[end:],
             )
+
+
+def _join_wrapped_range(lines: Sequence[Line], line_index: int) -> str:
+    """Return the line's text, with the next line's if a time range continues there."""
+    text = lines[line_index].text
+    next_text = lines[line_index + 1].spans[0].text if line_index + 1 < len(lines) else ""
+    return f"{text} {next_text}" if WRAPPED_RANGE_PATTERN.search(f"{text}\n{next_text}") else text
+
+
+def _is_schedule_entry(meeting_time: MeetingTime) -> bool:
+    """Past the contact details, a lone weekday beside a date or a bare "3-4" is a single day."""
+    if meeting_time.cursor.line_index < CONTACT_DETAILS_LINE_COUNT:
+        return False
+    text = meeting_time.cursor.line.text
+    if len(meeting_time.weekdays) > 1 and meeting_time.is_explicit:
+        return False
+    is_doubtful = not meeting_time.is_explicit or DATE_PATTERN.search(text) is not None
+    return is_doubtful and not RECURRENCE_PATTERN.search(text)
 
 
 def _find_time_mentions(text: str) -> list[_TimeMention]:

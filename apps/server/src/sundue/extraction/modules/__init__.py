@@ -1,0 +1,1 @@
+"""The ordered modules of a course and their topics."""

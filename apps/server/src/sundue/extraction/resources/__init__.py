@@ -1,0 +1,1 @@
+"""The textbooks and links of a course."""

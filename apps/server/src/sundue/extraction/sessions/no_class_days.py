@@ -1,0 +1,130 @@
+"""Finds the holidays, breaks and cancelled classes of a schedule."""
+
+import re
+from collections.abc import Iterator, Sequence
+from datetime import date, timedelta
+from itertools import groupby, takewhile
+
+from sundue.extraction.dates.mention import DateMention
+from sundue.extraction.schedule.masking import DATE_MARK, MaskedText
+from sundue.extraction.schedule.segment import Anchor, Segment
+from sundue.extraction.sessions.notices import (
+    BREAK_PATTERN,
+    CANCELLATION_PATTERN,
+    MONDAY_HOLIDAY_PATTERN,
+    NO_CLASS_PATTERN,
+    WEEK_LONG_PATTERN,
+    find_cancelled_kinds,
+)
+from sundue.kinds import ClassSessionKind
+
+NoClassDays = dict[date, frozenset[ClassSessionKind]]
+"""The kinds of session that do not meet, by date."""
+
+MAX_BREAK_DAY_COUNT = 31
+MAX_NOTICE_LENGTH = 100
+MONDAY, THURSDAY, FRIDAY, SUNDAY = 1, 4, 5, 7
+OCTOBER = 10
+
+# These words make a break the reference point of another date.
+OTHER_EVENT_PATTERN = re.compile(
+    r"\b(?:before|after|prior|until|resumes?|if|religious|due(?! to)|deadline|by)\b", re.IGNORECASE
+)
+# A full stop ends a clause after a long word or a date, but not after an abbreviation.
+CLAUSE_PATTERN = re.compile(rf"(?:[^.;]|(?<!\w{{4}})(?<!{DATE_MARK})\.|[.;](?! [^\W\d]))+")
+ENTRY_NUMBER_PATTERN = re.compile(
+    r"\W*(?:(?:day|class|lecture|session|w) ?#?\d+)?[\W\d]*", re.IGNORECASE
+)
+
+
+def find_no_class_days(segments: Sequence[Segment]) -> NoClassDays:
+    no_class_days: NoClassDays = {}
+    for notice, days in _iterate_notices(segments):
+        for day in days:
+            no_class_days[day] = find_cancelled_kinds(notice).union(no_class_days.get(day, ()))
+    return no_class_days
+
+
+def _iterate_notices(segments: Sequence[Segment]) -> Iterator[tuple[str, list[date]]]:
+    """Yield each clause that cancels classes, with its own dates or its schedule entry's."""
+    scheduled_days = {
+        mention.first_date for item in segments if item.anchor for mention in item.anchor.mentions
+    }
+    for anchor, group in groupby(segments, key=lambda segment: segment.anchor):
+        entry = [
+            segment for segment in group if not ENTRY_NUMBER_PATTERN.fullmatch(segment.text.masked)
+        ]
+        for segment in entry:
+            for clause in _iterate_notice_clauses(segment.text):
+                texts = _list_column_texts(segment, entry)
+                if clause.dates:
+                    yield clause.masked, _list_days(clause.dates)
+                elif anchor and anchor.mentions and _describes_entry(segment.text, texts):
+                    yield (
+                        clause.masked,
+                        _list_entry_days(segment.text, texts, anchor, scheduled_days),
+                    )
+
+
+def _list_column_texts(segment: Segment, entry: list[Segment]) -> list[MaskedText]:
+    return [
+        other.text for other in entry if not segment.label.masked or other.label == segment.label
+    ]
+
+
+def _iterate_notice_clauses(text: MaskedText) -> Iterator[MaskedText]:
+    if (not text.dates and len(text.masked) > MAX_NOTICE_LENGTH) or not _is_notice(text):
+        return
+    for match in CLAUSE_PATTERN.finditer(text.masked):
+        pattern = NO_CLASS_PATTERN if len(match[0]) <= MAX_NOTICE_LENGTH else CANCELLATION_PATTERN
+        is_about_other_date = OTHER_EVENT_PATTERN.search(match[0]) and (
+            text.dates or not CANCELLATION_PATTERN.search(match[0])
+        )
+        if pattern.search(match[0]) and not is_about_other_date:
+            yield text.get_slice(*match.span())
+
+
+def _describes_entry(text: MaskedText, entry_texts: list[MaskedText]) -> bool:
+    """An undated "Fall break" after a day's topics lies between that day and the next."""
+    is_between_entries = BREAK_PATTERN.search(text.masked) and not _is_notice(entry_texts[0])
+    return not text.dates and not is_between_entries
+
+
+def _list_entry_days(
+    text: MaskedText, entry_texts: list[MaskedText], anchor: Anchor, scheduled_days: set[date]
+) -> list[date]:
+    days = _list_days(anchor.mentions)
+    is_week_long = WEEK_LONG_PATTERN.search(text.masked)
+    if len(days) == 1 and (anchor.is_week_start or is_week_long or text.weekdays):
+        day_count = SUNDAY - days[0].isoweekday() % SUNDAY
+        rest_of_week = (days[0] + timedelta(days=offset) for offset in range(1, day_count))
+        days += takewhile(lambda day: day not in scheduled_days, rest_of_week)
+    if len(days) == 1:
+        return days
+    if weekdays := text.weekdays or _list_holiday_weekdays(entry_texts, anchor):
+        return [day for day in days if day.isoweekday() in weekdays]
+    return days if is_week_long or all(map(_is_notice, entry_texts)) else []
+
+
+def _list_holiday_weekdays(entry_texts: list[MaskedText], anchor: Anchor) -> list[int]:
+    """Return the days that a named holiday takes from an entry of several days."""
+    text = " ".join(text.masked for text in entry_texts)
+    if MONDAY_HOLIDAY_PATTERN.search(text):
+        return [MONDAY]
+    if "thanksgiving" in text.lower() and not all(map(_is_notice, entry_texts)):
+        is_canadian = anchor.first_date.month == OCTOBER
+        return [MONDAY] if is_canadian else [THURSDAY, FRIDAY]
+    return []
+
+
+def _is_notice(text: MaskedText) -> bool:
+    return NO_CLASS_PATTERN.search(text.masked) is not None
+
+
+def _list_days(mentions: Sequence[DateMention]) -> list[date]:
+    return [
+        mention.first_date + timedelta(days=offset)
+        for mention in mentions
+        if (day_count := (mention.last_date - mention.first_date).days + 1) <= MAX_BREAK_DAY_COUNT
+        for offset in range(day_count)
+    ]
