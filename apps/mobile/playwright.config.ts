@@ -1,7 +1,39 @@
-import { defineConfig } from "@playwright/test";
+import { defineConfig, type PlaywrightTestConfig } from "@playwright/test";
 import which from "which";
 
-import { APP_URL, TIME_ZONE } from "./e2e/support/environment";
+import {
+  API_PORT,
+  API_URL,
+  APP_PORT,
+  APP_URL,
+  DATABASE_URL,
+  TIME_ZONE,
+  USES_DEV_SERVERS,
+} from "./e2e/support/environment";
+
+const SERVERS: PlaywrightTestConfig["webServer"] = [
+  {
+    name: "Server",
+    command: "pdm run dev --reset",
+    cwd: "../server",
+    env: {
+      DATABASE_URL,
+      API_PORT: String(API_PORT),
+      API_RELOAD: "false",
+      DATA_DIRECTORY: ".data/e2e",
+    },
+    url: `${API_URL}/health`,
+    timeout: 120_000,
+    gracefulShutdown: { signal: "SIGTERM", timeout: 15_000 },
+  },
+  {
+    name: "Preview",
+    command: `npm run preview -- --port ${APP_PORT}`,
+    env: { EXPO_PUBLIC_API_PORT: String(API_PORT) },
+    url: APP_URL,
+    timeout: 600_000,
+  },
+];
 
 export default defineConfig({
   testDir: "e2e",
@@ -9,6 +41,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
+  webServer: USES_DEV_SERVERS ? [] : SERVERS,
   use: {
     baseURL: APP_URL,
     viewport: { width: 390, height: 844 },

@@ -8,11 +8,10 @@ import { createDeviceServices } from "@/services/device/createDeviceServices";
 
 import { createBrowserServices } from "./browser/createBrowserServices";
 
-const DEV_API_PORT = 8000;
-
 // The dev API runs on the host that serves the bundle.
 const metroHost = Constants.expoConfig?.hostUri?.split(":")[0] ?? "127.0.0.1";
-const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://${metroHost}:${DEV_API_PORT}`;
+const apiPort = process.env.EXPO_PUBLIC_API_PORT ?? "8000";
+const apiUrl = `http://${metroHost}:${apiPort}`;
 
 const services =
   Platform.OS === "web" ? createBrowserServices(apiUrl) : createDeviceServices(apiUrl);
