@@ -6,6 +6,9 @@ import type { Services } from "@/services/Services";
 
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
 import { browserFileAccess } from "./browserFileAccess";
+import { createBrowserNetwork } from "./createBrowserNetwork";
+import { createBrowserPushServices } from "./createBrowserPushServices";
+import { createPopupAuthBrowser } from "./createPopupAuthBrowser";
 
 /** Builds the stand-ins that let the app run in the browser preview. */
 export function createBrowserServices(apiUrl: string): Services {
@@ -17,7 +20,10 @@ export function createBrowserServices(apiUrl: string): Services {
   return {
     apiUrl,
     storage: createMMKV({ id: "sundue" }),
+    network: createBrowserNetwork(),
+    ...createBrowserPushServices(),
     files: createFileService(browserFileAccess),
+    authBrowser: createPopupAuthBrowser(),
     DateTimePicker: BrowserDateTimePicker,
   };
 }
