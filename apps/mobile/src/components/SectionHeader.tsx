@@ -10,15 +10,23 @@ interface SectionHeaderProps {
   title: string;
   color?: ColorRole;
   action?: TextButtonProps;
+  /** Shown before `action`. */
+  secondaryAction?: TextButtonProps;
 }
 
 /** A section's title. It includes the spacing above and below it. */
-export function SectionHeader({ title, color, action }: SectionHeaderProps): ReactElement {
+export function SectionHeader({
+  title,
+  color,
+  action,
+  secondaryAction,
+}: SectionHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
       <Text role="heading" variant="heading" color={color} style={styles.title}>
         {title}
       </Text>
+      {secondaryAction && <TextButton {...secondaryAction} />}
       {action && <TextButton {...action} />}
     </View>
   );

@@ -7,3 +7,11 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(" · ");
 }
+
+// On Hermes, each call of localeCompare constructs a collator.
+const collator = new Intl.Collator(undefined, { numeric: true });
+
+/** Orders text as a reader expects: "Quiz 2" precedes "Quiz 10". */
+export function compareText(first: string, second: string): number {
+  return collator.compare(first, second);
+}

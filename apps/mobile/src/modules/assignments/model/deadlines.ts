@@ -1,4 +1,5 @@
 import type { Assignment } from "@/api/generated";
+import { compareText } from "@/lib/text";
 
 type Deadline = Pick<Assignment, "dueAt">;
 
@@ -21,9 +22,7 @@ export function sortByDueTime<Item extends Deadline & Pick<Assignment, "title">>
   return assignments
     .map((assignment) => ({ assignment, dueMs: getDueMs(assignment) }))
     .sort((a, b) =>
-      a.dueMs === b.dueMs
-        ? a.assignment.title.localeCompare(b.assignment.title)
-        : a.dueMs - b.dueMs,
+      a.dueMs === b.dueMs ? compareText(a.assignment.title, b.assignment.title) : a.dueMs - b.dueMs,
     )
     .map(({ assignment }) => assignment);
 }

@@ -1,8 +1,10 @@
 import type { Assignment, AssignmentKind } from "@/api/generated";
 import { zAssignmentKind } from "@/api/generated/zod.gen";
 import type { Option } from "@/components/Option";
+import { joinDetails } from "@/lib/text";
 import {
   countDaysBetween,
+  formatDate,
   formatShortDate,
   formatTime,
   getAdjacentDayName,
@@ -27,6 +29,12 @@ export const ASSIGNMENT_KIND_OPTIONS: Option<AssignmentKind>[] = zAssignmentKind
 /** "12.5%", rounded to two decimals. */
 export function formatWeight(weightPct: number): string {
   return `${Number(weightPct.toFixed(2))}%`;
+}
+
+/** "Thu, Feb 11 · 5:00 PM". */
+export function formatDueAt(dueAt: string, settings: TimeSettings): string {
+  const { date, time } = toLocalDateTime(dueAt, settings.timeZone);
+  return joinDetails(formatDate(date, settings), formatTime(time, settings));
 }
 
 /** "Due tomorrow at 5:00 PM", "Overdue: was due 3 days ago" or "Done today at 9:41 AM". */

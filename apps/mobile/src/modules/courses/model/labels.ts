@@ -1,7 +1,7 @@
 import type { ClassSession, ClassSessionKind, Course } from "@/api/generated";
 import type { IconName } from "@/components/Icon";
 import { joinDetails } from "@/lib/text";
-import { formatTimeRange, formatWeekdays, type TimeSettings } from "@/lib/time";
+import { formatShortDate, formatTimeRange, formatWeekdays, type TimeSettings } from "@/lib/time";
 
 const INITIALS_LENGTH = 2;
 const LETTER_OR_DIGIT_PATTERN = /[\p{L}\p{N}]\p{M}*/gu;
@@ -43,4 +43,17 @@ export function formatSessionTimes(
 
 export function formatInterval(intervalWeeks: number): string {
   return intervalWeeks === 1 ? "Every week" : "Every other week";
+}
+
+/** "Jan 11 – May 7", "From Jan 11" or "Until May 7". Undefined when both dates are missing. */
+export function formatDateRange(
+  { startDate, endDate }: Pick<Course, "startDate" | "endDate">,
+  settings: TimeSettings,
+): string | undefined {
+  const start = startDate && formatShortDate(startDate, settings);
+  const end = endDate && formatShortDate(endDate, settings);
+  if (start) {
+    return end ? `${start} – ${end}` : `From ${start}`;
+  }
+  return end ? `Until ${end}` : undefined;
 }

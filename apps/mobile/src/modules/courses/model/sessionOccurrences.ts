@@ -1,10 +1,12 @@
 import type { ClassSession } from "@/api/generated";
 import {
+  addDays,
   countDaysBetween,
   DAYS_PER_WEEK,
   getWeekday,
   listDates,
   type LocalDate,
+  type LocalDateTime,
   toMinuteOfDay,
 } from "@/lib/time";
 
@@ -18,6 +20,8 @@ export interface SessionOccurrence<Session = ClassSession> {
   date: LocalDate;
 }
 
+const LOOKAHEAD_DAY_COUNT = 4 * DAYS_PER_WEEK;
+
 /** Lists the occurrences from `firstDate` to `lastDate` inclusive, by date and start time. */
 export function expandSessionOccurrences<Session extends SessionRecurrence>(
   sessions: readonly Session[],
@@ -30,18 +34,27 @@ export function expandSessionOccurrences<Session extends SessionRecurrence>(
 
   return listDates(firstDate, countDaysBetween(firstDate, lastDate) + 1).flatMap((date) =>
     sessionsInRange
-      .filter((session) => hasOccurrenceOn(session, date))
+      .filter((session) => matchesRecurrence(session, date) && !session.skippedDates.includes(date))
       .map((session) => ({ session, date })),
   );
 }
 
-function hasOccurrenceOn(session: SessionRecurrence, date: LocalDate): boolean {
-  return matchesRecurrence(session, date) && !session.skippedDates.includes(date);
+/** Returns the occurrence that is in progress at `now`, or the next within four weeks. */
+export function findNextOccurrence(
+  sessions: readonly ClassSession[],
+  now: LocalDateTime,
+): SessionOccurrence | undefined {
+  return expandSessionOccurrences(sessions, now.date, addDays(now.date, LOOKAHEAD_DAY_COUNT)).find(
+    ({ session, date }) => date > now.date || session.endTime > now.time,
+  );
 }
 
-/** Omits the skipped dates that an edit of the weekdays or the date range has made irrelevant. */
-export function listSkippedOccurrenceDates(session: SessionRecurrence): LocalDate[] {
-  return session.skippedDates.filter((date) => matchesRecurrence(session, date)).sort();
+/** Ordered by date. Omits skipped dates that an edit has moved outside the recurrence. */
+export function listSkippedOccurrences(sessions: readonly ClassSession[]): SessionOccurrence[] {
+  return sessions
+    .flatMap((session) => session.skippedDates.map((date) => ({ session, date })))
+    .filter(({ session, date }) => matchesRecurrence(session, date))
+    .sort((a, b) => countDaysBetween(b.date, a.date));
 }
 
 function matchesRecurrence(session: SessionRecurrence, date: LocalDate): boolean {
