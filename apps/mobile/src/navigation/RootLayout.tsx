@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { type ReactElement, useEffect } from "react";
@@ -7,7 +6,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { ConfirmationOutlet } from "@/components/overlays/confirmation";
 import { ToastOutlet } from "@/components/overlays/toast";
-import { ClockProvider } from "@/lib/ClockProvider";
+import { SessionManagerProvider } from "@/session/SessionManagerProvider";
 import { ThemeProvider } from "@/theme";
 import { FONT_ASSETS } from "@/theme/fonts";
 
@@ -29,16 +28,13 @@ export function RootLayout(): ReactElement | null {
     return null;
   }
 
-  // Sheets render at BottomSheetModalProvider, so each context that they read is provided above it.
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
         <ThemeProvider>
-          <ClockProvider timeZone="UTC">
-            <BottomSheetModalProvider>
-              <RootStack />
-            </BottomSheetModalProvider>
-          </ClockProvider>
+          <SessionManagerProvider>
+            <RootStack />
+          </SessionManagerProvider>
           <ConfirmationOutlet />
           <ToastOutlet />
         </ThemeProvider>

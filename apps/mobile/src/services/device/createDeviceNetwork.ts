@@ -1,0 +1,18 @@
+import NetInfo from "@react-native-community/netinfo";
+import { getAdapter } from "axios";
+
+import type { Network } from "../Network";
+import { openWebSocket } from "../openWebSocket";
+
+export function createDeviceNetwork(): Network {
+  // By default NetInfo polls a third party's host to compute `isInternetReachable`.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+
+  return {
+    httpAdapter: getAdapter("xhr"),
+    openSocket: openWebSocket,
+    // `isConnected` is null while it is unknown.
+    subscribeToConnectivity: (listener) =>
+      NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+  };
+}
