@@ -6,7 +6,7 @@ from sundue.assignments import schemas, service
 from sundue.assignments.models import Assignment
 from sundue.courses.item_service import create_course_item
 from sundue.errors import declare_errors
-from sundue.field_types import RowId
+from sundue.path_parameters import RowId
 from sundue.revisions.queries import list_rows
 from sundue.revisions.service import delete_row
 from sundue.user_scope import UserScopeDep

@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from sundue.courses import schemas, service
 from sundue.courses.models import Course
 from sundue.errors import declare_errors
-from sundue.field_types import RowId
+from sundue.path_parameters import RowId
 from sundue.revisions.queries import list_rows
 from sundue.user_scope import UserScopeDep
 

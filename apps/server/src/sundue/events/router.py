@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from sundue.errors import declare_errors
 from sundue.events import schemas, service
 from sundue.events.models import CalendarEvent
-from sundue.field_types import RowId
+from sundue.path_parameters import RowId
 from sundue.revisions.queries import list_rows
 from sundue.revisions.service import delete_row
 from sundue.user_scope import UserScopeDep

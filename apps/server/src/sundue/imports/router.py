@@ -8,7 +8,6 @@ from fastapi import APIRouter, Depends
 from sundue.courses import schemas as course_schemas
 from sundue.courses.models import Course
 from sundue.errors import declare_errors
-from sundue.field_types import RowId
 from sundue.imports import saving, schemas, service
 from sundue.imports.files import delete_files, store_files
 from sundue.imports.job_state import fail_expired_jobs
@@ -17,6 +16,7 @@ from sundue.imports.models import ImportStatus, SyllabusImport
 from sundue.imports.rate_limit import enforce_job_rate_limit
 from sundue.imports.tasks import enqueue_extraction
 from sundue.imports.upload import UPLOAD_OPENAPI_EXTRA, Upload, read_upload
+from sundue.path_parameters import RowId
 from sundue.services import ServicesDep
 from sundue.user_scope import UserScopeDep
 
