@@ -1,0 +1,25 @@
+import type { Assignment, User } from "@/api/generated";
+import { HOUR_MS } from "@/lib/time";
+
+const FALLBACK_LEAD_HOURS = 2;
+
+export type ReminderSettings = Pick<User, "reminderLeadHours" | "updatedAt">;
+
+/** Returns the time of the assignment's reminder, or null if none lies ahead. */
+export function getReminderTimeMs(
+  { status, kind, dueAt, scheduleChangedAt }: Assignment,
+  settings: ReminderSettings,
+  nowMs: number,
+): number | null {
+  if (status === "done" || dueAt === null) {
+    return null;
+  }
+
+  const dueMs = Date.parse(dueAt);
+  const leadHours = settings.reminderLeadHours[kind === "project" ? "other" : kind];
+  const regularMs = dueMs - leadHours * HOUR_MS;
+  // A new due date, kind or lead time can put the regular time in the past, where it never fires.
+  const changedMs = Math.max(Date.parse(scheduleChangedAt), Date.parse(settings.updatedAt));
+  const reminderMs = changedMs < regularMs ? regularMs : dueMs - FALLBACK_LEAD_HOURS * HOUR_MS;
+  return reminderMs > nowMs ? reminderMs : null;
+}
