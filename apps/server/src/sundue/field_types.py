@@ -2,9 +2,7 @@
 
 from datetime import UTC, date, datetime, time
 from typing import Annotated, Any
-from uuid import UUID
 
-from fastapi import Path
 from pydantic import (
     AfterValidator,
     AwareDatetime,
@@ -87,5 +85,3 @@ ClockTime = Annotated[
     PlainSerializer(lambda value: value.isoformat("minutes"), when_used="json"),
     WithJsonSchema({"type": "string", "pattern": CLOCK_TIME_PATTERN}),
 ]
-
-RowId = Annotated[UUID, Path(alias="id")]
