@@ -21,6 +21,10 @@ class DevSettings(BaseSettings):
     # The API's address as a phone on the LAN reaches it. Only provider sign-in needs it.
     public_url: str | None = None
     data_directory: Path = SERVER_DIRECTORY / ".data"
+    # Without these three, the tutor is scripted.
+    chat_model_url: str | None = None
+    chat_model_name: str | None = None
+    chat_model_api_key: str | None = None
 
     @property
     def api_url(self) -> str:

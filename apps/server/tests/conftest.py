@@ -4,6 +4,7 @@ from hypothesis import HealthCheck, settings
 
 from dev.databases import create_temporary_database, migrate_database
 from dev.file_storage import DirectoryFileStorage
+from dev.tutor.scripted_tutor import ScriptedTutor
 from sundue.app import create_app
 from sundue.auth.provider_service import APP_REDIRECT_URI
 from sundue.database import Database
@@ -83,8 +84,14 @@ def identity_providers():
 
 
 @pytest.fixture
-def services(database, file_storage, task_queue, identity_providers, mailer):
+def chat_model(database):
+    return ScriptedTutor(database, chunk_interval_seconds=0)
+
+
+@pytest.fixture
+def services(chat_model, database, file_storage, task_queue, identity_providers, mailer):
     return Services(
+        chat_model=chat_model,
         database=database,
         file_storage=file_storage,
         identity_providers=identity_providers,

@@ -23,6 +23,7 @@ from sundue.services import Services
 from sundue.sync.listener import NotificationListener
 from sundue.sync.router import router as sync_router
 from sundue.sync.schemas import AuthenticateFrame, ServerFrame
+from sundue.tutor.router import router as tutor_router
 
 MAX_BODY_BYTES = 1024 * 1024
 GZIP_LEVEL = 5
@@ -41,6 +42,7 @@ ROUTERS = [
     events_router,
     rewards_router,
     imports_router,
+    tutor_router,
     sync_router,
     health_router,
 ]
@@ -78,8 +80,7 @@ def _create_api() -> FastAPI:
         title="Sundue",
         version="1",
         description="Each write of synced rows answers with a `Sync-Revision` header.",
-        docs_url=None,
-        redoc_url=None,
+        openapi_url=None,
         lifespan=_run_notification_listener,
         max_body_size=MAX_BODY_BYTES,
         generate_unique_id_function=lambda route: to_camel(route.name),

@@ -1,4 +1,5 @@
 from collections.abc import Mapping
+from datetime import datetime
 from enum import StrEnum
 from http import HTTPStatus
 from typing import Any
@@ -31,6 +32,7 @@ class ErrorCode(StrEnum):
 
     ROW_DELETED = "row_deleted"
     COURSE_NAME_TAKEN = "course_name_taken"
+    TUTOR_LIMIT_REACHED = "tutor_limit_reached"
 
     UNSUPPORTED_FILE_TYPE = "unsupported_file_type"
     TOO_MANY_IMPORTS = "too_many_imports"
@@ -48,6 +50,8 @@ class ErrorResponse(ApiModel):
     code: ErrorCode
     message: str
     field_errors: list[FieldError] | SkipJsonSchema[None] = create_omittable_field()
+    resets_at: datetime | SkipJsonSchema[None] = create_omittable_field()
+    """Present when `code` is `tutor_limit_reached`."""
 
 
 class ApiError(Exception):

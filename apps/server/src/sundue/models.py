@@ -9,6 +9,7 @@ import sundue.imports.models
 import sundue.rate_limits.models
 import sundue.revisions.models
 import sundue.rewards.models
+import sundue.tutor.models
 import sundue.users.models
 from sundue.database import Base
 

@@ -6,6 +6,7 @@ from fastapi import Depends
 from fastapi.requests import HTTPConnection
 
 from sundue.database import Database
+from sundue.integrations.chat_model import ChatModel
 from sundue.integrations.file_storage import FileStorage
 from sundue.integrations.identity_provider import IdentityProvider
 from sundue.integrations.mailer import Mailer
@@ -16,6 +17,7 @@ from sundue.task_queue import TaskQueue
 class Services:
     """Everything outside the process. Each entry point builds one and passes it in."""
 
+    chat_model: ChatModel
     database: Database
     file_storage: FileStorage
     identity_providers: Mapping[str, IdentityProvider]

@@ -4,8 +4,9 @@ from dataclasses import dataclass, field
 from json import JSONDecodeError
 from typing import Literal, Protocol
 
-from openai import APIStatusError, AsyncOpenAI, OpenAIError
+from openai import APIStatusError, AsyncOpenAI, AsyncStream, OpenAIError
 from openai.types.chat import ChatCompletionContentPartParam, ChatCompletionMessageParam
+from pydantic import AliasPath, BaseModel, Field, ValidationError
 
 DEFAULT_IDLE_TIMEOUT_SECONDS = 30.0
 
@@ -26,6 +27,15 @@ class ChatModel(Protocol):
         """Yield the reply to `messages` in non-empty chunks. Raises ChatModelError."""
 
 
+class _Choice(BaseModel):
+    content: str | None = Field(default=None, validation_alias=AliasPath("delta", "content"))
+    finish_reason: str | None = None
+
+
+class _Chunk(BaseModel):
+    choices: list[_Choice] | None = None
+
+
 class OpenAiChatModel:
     """A client of any endpoint that implements OpenAI's `POST /chat/completions`."""
 
@@ -38,28 +48,32 @@ class OpenAiChatModel:
         idle_timeout_seconds: float = DEFAULT_IDLE_TIMEOUT_SECONDS,
     ) -> None:
         # The student is waiting and has a Retry button, so a failure is reported at once.
-        client = AsyncOpenAI(
+        self._client = AsyncOpenAI(
             base_url=base_url, api_key=api_key, timeout=idle_timeout_seconds, max_retries=0
         )
-        self._completions = client.chat.completions
         self._model_name = model_name
 
     async def stream_reply(self, messages: Sequence[ChatMessage]) -> AsyncGenerator[str]:
+        encoded_messages = [_encode_message(message) for message in messages]
         is_finished = False
         try:
-            async with await self._completions.create(
-                model=self._model_name, messages=map(_encode_message, messages), stream=True
+            # `chat.completions.create` validates no chunk, and builds each one slowly in Python.
+            async with await self._client.post(
+                "/chat/completions",
+                body={"model": self._model_name, "messages": encoded_messages, "stream": True},
+                cast_to=object,
+                stream=True,
+                stream_cls=AsyncStream[object],
             ) as chunks:
                 async for chunk in chunks:
-                    # The client does not validate chunks, and endpoints send null for any part.
-                    for choice in chunk.choices or []:
-                        if choice.delta and choice.delta.content:
-                            yield choice.delta.content
-                        is_finished = is_finished or choice.finish_reason is not None
+                    for choice in _Chunk.model_validate(chunk).choices or []:
+                        if choice.content:
+                            yield choice.content
+                        is_finished = is_finished or bool(choice.finish_reason)
         except APIStatusError as error:
             # The response body can quote the prompt, so the cause is dropped.
             raise ChatModelError(f"endpoint returned status_code={error.status_code}") from None
-        except (OpenAIError, JSONDecodeError) as error:
+        except (OpenAIError, JSONDecodeError, UnicodeDecodeError, ValidationError) as error:
             raise ChatModelError(f"request raised {type(error).__name__}") from None
         if not is_finished:
             raise ChatModelError("stream ended without a finish_reason")
