@@ -1,0 +1,1 @@
+export { AssignmentEditScreen as default } from "@/modules/assignments/screens/AssignmentEditScreen";
