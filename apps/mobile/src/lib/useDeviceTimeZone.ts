@@ -11,5 +11,7 @@ export function useDeviceTimeZone(): string {
 }
 
 function getDeviceTimeZone(): string {
-  return getCalendars()[0].timeZone ?? "UTC";
+  const [{ timeZone }] = getCalendars();
+  // Android can report a custom id such as "GMT+05:30", which the server would reject.
+  return timeZone?.includes("/") ? timeZone : "UTC";
 }

@@ -16,14 +16,14 @@ export type SessionEndReason = "expired" | "account_deleted";
 
 export interface SessionState {
   session: Session | null;
-  /** Set when the server, not the student, ended the last session. */
+  /** Why the last session ended, unless the student signed out. */
   endReason: SessionEndReason | null;
 }
 
 export interface SessionActions {
   startSession: (credentials: Credentials) => void;
   /** Ends the session, and removes all of the account's data and reminders from the device. */
-  clearSession: () => void;
+  clearSession: (endReason?: SessionEndReason) => void;
   /** Clears the session at once, and revokes its token if the server is reachable. */
   signOut: () => void;
 }
@@ -83,10 +83,10 @@ export function createSessionManager(services: Services): SessionManager {
     state.setState({ session: openSession({ token, user }), endReason: null });
   }
 
-  function clearSession(): void {
+  function clearSession(endReason?: SessionEndReason): void {
     const { session } = state.getState();
     if (session) {
-      endSession(session, null);
+      endSession(session, endReason ?? null);
       removeAccountData(session);
     }
   }

@@ -29,3 +29,13 @@ export function getDayStartMs(date: LocalDate, timeZone: string): number {
   dayStartCache.set(cacheKey, startMs);
   return startMs;
 }
+
+/** An older phone lacks recently added zones, and throws on each conversion to them. */
+export function isTimeZoneSupported(timeZone: string): boolean {
+  try {
+    toLocalDate(0, timeZone);
+    return true;
+  } catch {
+    return false;
+  }
+}

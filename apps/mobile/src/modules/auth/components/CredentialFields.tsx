@@ -5,7 +5,7 @@ import { TextField } from "@/components/form/TextField";
 import type { Form } from "@/components/form/useForm";
 import { IconButton } from "@/components/IconButton";
 
-import { MIN_PASSWORD_LENGTH } from "../model/formSchemas";
+import { PASSWORD_RULE_TEXT } from "../model/formSchemas";
 
 interface CredentialFieldsProps {
   form: Pick<Form<{ email: string; password: string }>, "bindField" | "submit">;
@@ -43,7 +43,7 @@ export function CredentialFields({
       <TextField
         ref={passwordRef}
         label={passwordLabel}
-        hint={isNewPassword ? `At least ${MIN_PASSWORD_LENGTH} characters.` : undefined}
+        hint={isNewPassword ? PASSWORD_RULE_TEXT : undefined}
         secureTextEntry={!isPasswordVisible}
         autoComplete={isNewPassword ? "new-password" : "current-password"}
         autoCapitalize="none"

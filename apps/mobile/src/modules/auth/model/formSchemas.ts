@@ -1,41 +1,25 @@
 import { z } from "zod";
 
 import { zSignInRequest, zSignUpRequest } from "@/api/generated/zod.gen";
+import { createApiRule, createTextRule } from "@/lib/fieldRules";
 
-export const MIN_PASSWORD_LENGTH = 8;
+const api = zSignUpRequest.shape;
 
-/** Returns a check against the server's own rule for a field, which sets the maximum length. */
-function createApiCheck(apiSchema: z.ZodType): (value: string) => boolean {
-  return (value) => apiSchema.safeParse(value).success;
-}
+export const PASSWORD_RULE_TEXT = `Use at least ${api.password.minLength} characters.`;
 
-const emailSchema = z
-  .string()
-  .trim()
-  .toLowerCase()
-  .min(1, "Enter your email address.")
-  .refine(createApiCheck(zSignInRequest.shape.email), "Enter an address like you@school.edu.");
-
-const newPasswordSchema = z
-  .string()
-  .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`)
-  .refine(createApiCheck(zSignUpRequest.shape.password), "Use a shorter password.");
-
-export const displayNameSchema = z
-  .string()
-  .trim()
-  .min(1, "Enter your name.")
-  .refine(createApiCheck(zSignUpRequest.shape.displayName), "Use a shorter name.");
+export const displayNameRule = createTextRule(api.displayName, "Enter your name.");
+const emailRule = createTextRule(api.email, "Enter an address like you@school.edu.");
+const newPasswordRule = createApiRule(api.password, PASSWORD_RULE_TEXT);
 
 export const signInSchema = z.object({
-  email: emailSchema,
-  password: z.string().min(1, "Enter your password."),
+  email: emailRule,
+  password: createApiRule(zSignInRequest.shape.password, "Enter your password."),
 });
 
 export const signUpSchema = z.object({
-  displayName: displayNameSchema,
-  email: emailSchema,
-  password: newPasswordSchema,
+  displayName: displayNameRule,
+  email: emailRule,
+  password: newPasswordRule,
 });
 
-export const passwordResetSchema = z.object({ email: emailSchema, password: newPasswordSchema });
+export const passwordResetSchema = z.object({ email: emailRule, password: newPasswordRule });
