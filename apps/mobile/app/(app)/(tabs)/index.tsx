@@ -1,1 +1,1 @@
-export { Screen as default } from "@/components/layout/Screen";
+export { HomeScreen as default } from "@/modules/home/screens/HomeScreen";

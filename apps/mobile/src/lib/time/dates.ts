@@ -17,6 +17,11 @@ export function countDaysBetween(start: LocalDate, end: LocalDate): number {
   return (Date.parse(end) - Date.parse(start)) / DAY_MS;
 }
 
+/** Counts whole months. Returns a negative number when `end` is before `start`. */
+export function countMonthsBetween(start: LocalDate, end: LocalDate): number {
+  return dayjs.utc(end).diff(dayjs.utc(start), "month");
+}
+
 /** Returns the ISO weekday: 1 is Monday and 7 is Sunday. */
 export function getWeekday(date: LocalDate): number {
   return new Date(date).getUTCDay() || DAYS_PER_WEEK;

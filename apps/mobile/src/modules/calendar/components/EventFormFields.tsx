@@ -1,0 +1,63 @@
+import type { ReactElement } from "react";
+
+import { DateField } from "@/components/form/DateField";
+import { FieldRow } from "@/components/form/FieldRow";
+import { SelectField } from "@/components/form/SelectField";
+import { TextField } from "@/components/form/TextField";
+import { TimeField } from "@/components/form/TimeField";
+import type { Form } from "@/components/form/useForm";
+import { useTimeSettings } from "@/lib/ClockProvider";
+import type { LocalDateTime } from "@/lib/time";
+import { useRows } from "@/sync/hooks";
+
+import { type EventFormValues, moveEventStart } from "../model/eventForm";
+
+export function EventFormFields({ form }: { form: Form<EventFormValues> }): ReactElement {
+  const { timeZone } = useTimeSettings();
+  const { startDate, startTime } = form.values;
+  const courseOptions = useRows("courses")
+    .map((course) => ({ value: course.id, label: course.name }))
+    .sort((a, b) => a.label.localeCompare(b.label));
+
+  function moveStart(start: LocalDateTime): void {
+    form.setValues(moveEventStart(form.values, start, timeZone));
+  }
+
+  return (
+    <>
+      <TextField
+        label="Title"
+        placeholder="Study group"
+        enterKeyHint="done"
+        {...form.bindField("title")}
+      />
+      <FieldRow>
+        <DateField
+          label="Start date"
+          value={startDate}
+          onChange={(date) => moveStart({ date, time: startTime })}
+        />
+        <TimeField
+          label="Start time"
+          value={startTime}
+          onChange={(time) => moveStart({ date: startDate, time })}
+        />
+      </FieldRow>
+      <FieldRow>
+        <DateField label="End date" {...form.bindField("endDate")} />
+        <TimeField label="End time" {...form.bindField("endTime")} />
+      </FieldRow>
+      <SelectField
+        label="Course"
+        options={[{ value: null, label: "No course" }, ...courseOptions]}
+        {...form.bindField("courseId")}
+      />
+      <TextField
+        label="Note"
+        placeholder="Where, with whom, what to bring"
+        multiline
+        {...form.bindField("note")}
+      />
+    </>
+  );
+}

@@ -1,0 +1,9 @@
+import type { LocalDate, LocalDateTime } from "@/lib/time";
+
+import type { TimedItem } from "./calendarDays";
+
+/** What the calendar's open sheet shows. */
+export type CalendarSelection =
+  | TimedItem
+  | { type: "day"; date: LocalDate }
+  | { type: "slot"; start: LocalDateTime };
