@@ -37,5 +37,5 @@ export function ChipField<Value extends string | number | null>({
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: 6, rowGap: space.sm },
 });
