@@ -1,0 +1,28 @@
+import { buildPlanner, buildUser } from "@test/support/builders";
+
+import type { User } from "@/api/generated";
+import type { Planner } from "@/sync/model/planner";
+
+import { FakeServer } from "./FakeServer";
+import { addPlannerRoutes } from "./plannerRoutes";
+import { addRewardRoutes } from "./rewardRoutes";
+import { addSessionRoutes } from "./sessionRoutes";
+
+export type FakeApi = ReturnType<typeof createFakeApi>;
+
+export interface FakeApiOptions {
+  rows?: Partial<Omit<Planner, "user">>;
+  profile?: Partial<User>;
+}
+
+/** Returns an in-memory API with one account, and each feature's script for its responses. */
+export function createFakeApi({ rows, profile }: FakeApiOptions = {}) {
+  const server = new FakeServer();
+  addSessionRoutes(server);
+  addPlannerRoutes(server);
+
+  return Object.assign(server, {
+    account: server.addAccount(buildPlanner({ ...rows, user: buildUser(profile) })),
+    rewards: addRewardRoutes(server),
+  });
+}
