@@ -11,7 +11,7 @@ from sundue.assignments.models import Assignment, AssignmentStatus
 from sundue.assignments.schemas import AssignmentUpdate
 from sundue.assignments.service import update_assignment
 from sundue.courses.models import ClassSession, Course, CourseItem, CourseModule, Resource, Source
-from sundue.courses.schemas import CourseCreate
+from sundue.courses.schemas import CourseCreate, CourseUpdate
 from sundue.courses.service import create_course, update_course
 from sundue.errors import ApiError, ErrorCode, FieldError, NotFoundError, ValidationFailedError
 from sundue.imports.job_state import publish_import_change
@@ -54,8 +54,9 @@ def _save_course(write: WriteTransaction, body: ImportSave) -> Course:
     if body.new_course is not None:
         new_course = CourseCreate(id=body.course_id, **body.new_course.dump_fields())
         return create_course(write, new_course, source=Source.IMPORT)
-    if body.course_update is not None:
-        return update_course(write, body.course_id, body.course_update)
+    if body.course_details is not None:
+        changes = body.course_details.model_dump(exclude_unset=True)
+        return update_course(write, body.course_id, CourseUpdate(updated_at=write.now, **changes))
     return get_row(write, Course, body.course_id)
 
 

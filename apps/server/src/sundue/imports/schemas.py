@@ -8,14 +8,16 @@ from sundue.assignments.schemas import AssignmentFields
 from sundue.courses.models import Source
 from sundue.courses.schemas import (
     ClassSessionFields,
+    CourseCode,
     CourseFields,
     CourseModuleFields,
-    CourseUpdate,
+    InstructorName,
     ResourceFields,
+    TermName,
 )
 from sundue.extraction.errors import UnreadableCause
 from sundue.extraction.schemas import ExtractedSyllabus
-from sundue.field_types import Instant
+from sundue.field_types import CalendarDate, Instant, Note
 from sundue.imports.limits import MAX_SAVED_ITEM_COUNT
 from sundue.imports.models import ImportFailure, ImportStatus
 from sundue.schemas import ApiModel
@@ -42,6 +44,15 @@ class SyllabusImportSummary(ApiModel):
 class SyllabusImport(SyllabusImportSummary):
     extracted: ExtractedSyllabus | None
     """Set exactly when `status` is ready."""
+
+
+class ImportedCourseDetails(ApiModel):
+    code: CourseCode | None = None
+    instructor: InstructorName | None = None
+    term: TermName | None = None
+    start_date: CalendarDate | None = None
+    end_date: CalendarDate | None = None
+    grading_notes: Note | None = None
 
 
 class ImportedClassSession(ClassSessionFields):
@@ -77,7 +88,8 @@ class ImportSave(ApiModel):
     course_id: UUID
     new_course: CourseFields | None = None
     """Creates the course with `courseId`. Without it, that course must exist."""
-    course_update: CourseUpdate | None = None
+    course_details: ImportedCourseDetails | None = None
+    """The fields to change in an existing course."""
     sessions: Annotated[list[ImportedClassSession], ItemListField]
     assignments: Annotated[list[ImportedAssignment], ItemListField]
     moved_assignments: Annotated[list[MovedAssignment], ItemListField]
