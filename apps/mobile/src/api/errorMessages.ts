@@ -13,6 +13,9 @@ const ERROR_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
   payload_too_large: "That's too large to send.",
   not_found: "This no longer exists.",
   row_deleted: "This was deleted on another device.",
+  unsupported_file_type:
+    "This file is damaged, or isn't really a PDF or a photo. Try another copy.",
+  too_many_imports: "You have 20 imports waiting in Courses. Save or discard one first.",
   course_name_taken: "You already have a course with this name.",
   unauthorized: "You've been signed out. Sign in again to continue.",
   account_deleted: "This account has been deleted.",

@@ -17,6 +17,7 @@ interface ListRowProps {
   /** Replaces the chevron of a pressable row. `null` removes it. */
   trailing?: ReactNode;
   isDestructive?: boolean;
+  isDisabled?: boolean;
   onPress?: () => void;
 }
 
@@ -28,6 +29,7 @@ export function ListRow({
   iconTone,
   trailing,
   isDestructive = false,
+  isDisabled = false,
   onPress,
 }: ListRowProps): ReactElement {
   const { tones } = useTheme();
@@ -58,7 +60,11 @@ export function ListRow({
   );
 
   return onPress ? (
-    <Touchable style={styles.row} onPress={() => onPress()}>
+    <Touchable
+      disabled={isDisabled}
+      style={[styles.row, isDisabled && styles.disabled]}
+      onPress={() => onPress()}
+    >
       {content}
     </Touchable>
   ) : (
@@ -84,6 +90,7 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: space.md,
   },
+  disabled: { opacity: 0.45 },
   titles: { flexShrink: 1 },
   value: { flexShrink: 1, fontSize: 14 },
 });

@@ -16,7 +16,9 @@ const JPEG_QUALITY = 0.8;
 export function createFileService(fileAccess: FileAccess): FileService {
   async function pickDocument(mimeTypes: string[]): Promise<PickedFile | null> {
     const asset = (await getDocumentAsync({ type: mimeTypes })).assets?.[0];
-    if (!asset) return null;
+    if (!asset) {
+      return null;
+    }
     const sizeBytes = await fileAccess.getSizeBytes(asset.uri);
     return { uri: asset.uri, name: asset.name, mimeType: asset.mimeType ?? null, sizeBytes };
   }
@@ -37,7 +39,9 @@ export function createFileService(fileAccess: FileAccess): FileService {
 
   async function takePhoto(): Promise<PickedFile | null> {
     const permission = await ImagePicker.requestCameraPermissionsAsync();
-    if (!permission.granted) throw new CameraPermissionError();
+    if (!permission.granted) {
+      throw new CameraPermissionError();
+    }
     const asset = (await ImagePicker.launchCameraAsync()).assets?.[0];
     return asset ? preparePhoto(asset) : null;
   }
@@ -55,7 +59,9 @@ export function createFileService(fileAccess: FileAccess): FileService {
 async function convertToJpeg(asset: ImagePicker.ImagePickerAsset): Promise<string> {
   const context = ImageManipulator.manipulate(asset.uri);
   const scale = Math.sqrt(MAX_PHOTO_PIXEL_COUNT / (asset.width * asset.height));
-  if (scale < 1) context.resize({ width: Math.floor(asset.width * scale) });
+  if (scale < 1) {
+    context.resize({ width: Math.floor(asset.width * scale) });
+  }
   const image = await context.renderAsync();
   const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
   image.release();

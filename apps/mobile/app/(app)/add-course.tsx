@@ -1,0 +1,1 @@
+export { AddCourseScreen as default } from "@/modules/imports/screens/AddCourseScreen";

@@ -1,0 +1,81 @@
+import type { FormikValues } from "formik";
+import type { ComponentType, ReactElement } from "react";
+
+import { FormSheet } from "@/components/form/FormSheet";
+import type { Form, FormConfig } from "@/components/form/useForm";
+import { useTimeSettings } from "@/lib/ClockProvider";
+import { AssignmentFormFields } from "@/modules/assignments/components/AssignmentFormFields";
+import {
+  createAssignmentSchema,
+  toAssignmentFormValues,
+} from "@/modules/assignments/model/assignmentForm";
+import { ModuleFormFields } from "@/modules/courses/components/ModuleFormFields";
+import { ResourceFormFields } from "@/modules/courses/components/ResourceFormFields";
+import { SessionFormFields } from "@/modules/courses/components/SessionFormFields";
+import { moduleSchema, toModuleFormValues } from "@/modules/courses/model/moduleForm";
+import { resourceSchema, toResourceFormValues } from "@/modules/courses/model/resourceForm";
+import { sessionSchema, toSessionFormValues } from "@/modules/courses/model/sessionForm";
+
+import type { DraftItem } from "../../model/draft";
+import { ITEM_NOUNS } from "../../model/reviewLabels";
+import { SourceQuote } from "./SourceQuote";
+
+interface ItemSheetProps {
+  item: DraftItem;
+  isNew: boolean;
+  onSubmit: (item: DraftItem) => void;
+  onClose: () => void;
+}
+
+/** Edits a draft item with the planner's own form for its type. */
+export function ItemSheet({ item, isNew, onSubmit, onClose }: ItemSheetProps): ReactElement {
+  const { timeZone } = useTimeSettings();
+
+  function renderSheet<Values extends FormikValues, Output>(
+    Fields: ComponentType<{ form: Form<Values> }>,
+    config: FormConfig<Values, Output>,
+  ): ReactElement {
+    return (
+      <FormSheet
+        title={`${isNew ? "Add" : "Edit"} ${ITEM_NOUNS[item.type]}`}
+        submitLabel={isNew ? "Add" : "Done"}
+        onClose={onClose}
+        {...config}
+      >
+        {(form) => (
+          <>
+            <SourceQuote evidence={item.extracted} />
+            <Fields form={form} />
+          </>
+        )}
+      </FormSheet>
+    );
+  }
+
+  switch (item.type) {
+    case "sessions":
+      return renderSheet(SessionFormFields, {
+        initialValues: toSessionFormValues(item.fields),
+        schema: sessionSchema,
+        onSubmit: (input) => onSubmit({ ...item, fields: { ...item.fields, ...input } }),
+      });
+    case "assignments":
+      return renderSheet(AssignmentFormFields, {
+        initialValues: toAssignmentFormValues(item.fields, timeZone),
+        schema: createAssignmentSchema(timeZone),
+        onSubmit: (fields) => onSubmit({ ...item, fields }),
+      });
+    case "modules":
+      return renderSheet(ModuleFormFields, {
+        initialValues: toModuleFormValues(item.fields),
+        schema: moduleSchema,
+        onSubmit: (fields) => onSubmit({ ...item, fields }),
+      });
+    case "resources":
+      return renderSheet(ResourceFormFields, {
+        initialValues: toResourceFormValues(item.fields),
+        schema: resourceSchema,
+        onSubmit: (fields) => onSubmit({ ...item, fields }),
+      });
+  }
+}
