@@ -2,9 +2,12 @@ import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 
+import { ScreenNoticeContext } from "@/components/layout/Screen";
 import { ReminderEffects } from "@/modules/reminders/components/ReminderEffects";
 import { BonusCelebration } from "@/modules/rewards/components/BonusCelebration";
 import { RisingAmountProvider } from "@/modules/rewards/components/RisingAmountProvider";
+import { DroppedChangeToasts } from "@/modules/syncStatus/components/DroppedChangeToasts";
+import { SyncNotice } from "@/modules/syncStatus/components/SyncNotice";
 import { useCurrentSession } from "@/session/hooks";
 import { SessionProvider } from "@/session/SessionProvider";
 
@@ -19,10 +22,13 @@ export function SignedInLayout(): ReactElement | null {
     <SessionProvider session={session}>
       <RisingAmountProvider>
         <BottomSheetModalProvider>
-          <Stack screenOptions={{ headerShown: false }} />
+          <ScreenNoticeContext value={<SyncNotice />}>
+            <Stack screenOptions={{ headerShown: false }} />
+          </ScreenNoticeContext>
         </BottomSheetModalProvider>
       </RisingAmountProvider>
       <BonusCelebration />
+      <DroppedChangeToasts />
       <ReminderEffects />
     </SessionProvider>
   );

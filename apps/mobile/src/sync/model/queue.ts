@@ -1,5 +1,10 @@
 import { getReferences, isUpdate, type Mutation } from "./mutation";
-import { type Delivery, PENDING, type QueuedMutation } from "./queuedMutation";
+import {
+  type Delivery,
+  PENDING,
+  type QueuedMutation,
+  type RejectedMutation,
+} from "./queuedMutation";
 
 export type Queue = readonly QueuedMutation[];
 
@@ -7,7 +12,7 @@ export function isPending(entry: QueuedMutation): boolean {
   return entry.delivery.status === "pending";
 }
 
-export function isRejected(entry: QueuedMutation): boolean {
+export function isRejected(entry: QueuedMutation): entry is RejectedMutation {
   return entry.delivery.status === "rejected";
 }
 

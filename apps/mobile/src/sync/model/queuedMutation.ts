@@ -24,6 +24,10 @@ export interface QueuedMutation {
   delivery: Delivery;
 }
 
+export interface RejectedMutation extends QueuedMutation {
+  delivery: Extract<Delivery, { status: "rejected" }>;
+}
+
 export function createQueuedMutation(
   mutation: Mutation,
   { id, planner, nowMs }: { id: number; planner: Planner; nowMs: number },

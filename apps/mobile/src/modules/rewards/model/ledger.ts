@@ -1,4 +1,13 @@
 import type { SunsetEntry, SunsetReason } from "@/api/generated";
+import type { IconName } from "@/components/Icon";
+
+export const REASON_ICONS: Record<SunsetReason, IconName> = {
+  task_done: "checkmark-circle",
+  early_bonus: "flash",
+  streak: "flame",
+  milestone: "trophy",
+  reopen: "arrow-undo",
+};
 
 /** The entries of one completion share `createdAt`, and are paid in this order. */
 const PAYMENT_ORDER: SunsetReason[] = ["task_done", "early_bonus", "streak", "milestone", "reopen"];

@@ -12,6 +12,8 @@ export function listMilestones(user: User, entries: readonly SunsetEntry[]): Mil
   return user.rewardRules.milestoneCounts.map((targetCount) => ({
     targetCount,
     completionCount: user.completionCount,
-    isEarned: milestoneEntries.some(({ threshold }) => threshold === targetCount),
+    isEarned:
+      user.completionCount >= targetCount ||
+      milestoneEntries.some(({ threshold }) => threshold === targetCount),
   }));
 }

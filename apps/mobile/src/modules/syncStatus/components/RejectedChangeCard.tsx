@@ -1,0 +1,110 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { Card } from "@/components/Card";
+import { IconTile } from "@/components/IconTile";
+import { confirmAction } from "@/components/overlays/confirmation";
+import { showToast } from "@/components/overlays/toast";
+import { Text } from "@/components/Text";
+import { TextButton } from "@/components/TextButton";
+import { formatCount } from "@/lib/text";
+import { useSyncEngine, useSyncState } from "@/sync/hooks";
+import { findDependents, isRejected } from "@/sync/model/queue";
+import type { RejectedMutation } from "@/sync/model/queuedMutation";
+import { makeStyles, space, useTheme } from "@/theme";
+
+import { describeMutation, describeRejection } from "../model/descriptions";
+import { getEditorRoute } from "../model/editorRoutes";
+
+export function RejectedChangeCard({ entry }: { entry: RejectedMutation }): ReactElement {
+  const styles = useStyles();
+  const { tones } = useTheme();
+  const engine = useSyncEngine();
+  const planner = useSyncState((state) => state.planner);
+  const dependentCount = useSyncState(({ queue }) => findDependents(queue, entry).length);
+  const editorRoute = getEditorRoute(entry.mutation, planner);
+  const description = describeMutation(entry.mutation);
+  const title = entry.rowName ?? description;
+  const dependents = formatCount(dependentCount, "related change");
+
+  async function retryChange(): Promise<void> {
+    await engine.retryEntry(entry.id);
+    if (engine.getState().queue.some((other) => other.id === entry.id && isRejected(other))) {
+      showToast({ message: "That still couldn't be saved.", isError: true });
+    }
+  }
+
+  async function discardChange(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: "Discard this change?",
+      message: `It will be undone on this phone${dependentCount > 0 ? `, along with ${dependents}` : ""}.`,
+      confirmLabel: "Discard",
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      engine.store.discardEntries([entry.id]);
+    }
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <IconTile icon="alert-circle" tone={tones.warning} />
+        <View style={styles.titles}>
+          <Text variant="heading">{title}</Text>
+          {entry.rowName !== null && (
+            <Text variant="caption" color="textSecondary">
+              {description}
+            </Text>
+          )}
+        </View>
+      </View>
+      <Text>{describeRejection(entry.delivery.rejection)}</Text>
+      {dependentCount > 0 && (
+        <Text variant="caption" color="textSecondary">
+          {dependents} will be saved with it.
+        </Text>
+      )}
+      <View style={styles.actions}>
+        {editorRoute && (
+          <TextButton
+            icon="create"
+            label="Edit"
+            accessibilityLabel={`Edit ${title}`}
+            onPress={() => router.navigate(editorRoute)}
+          />
+        )}
+        <TextButton
+          icon="refresh"
+          label="Retry"
+          accessibilityLabel={`Retry ${title}`}
+          onPress={() => void retryChange()}
+        />
+        <TextButton
+          icon="trash"
+          label="Discard"
+          accessibilityLabel={`Discard ${title}`}
+          color="danger"
+          onPress={() => void discardChange()}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: { gap: space.sm, paddingBottom: space.xs },
+  header: { flexDirection: "row", alignItems: "center", gap: space.md },
+  titles: { flex: 1 },
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-around",
+    columnGap: space.lg,
+    marginTop: space.xs,
+    paddingTop: space.xs,
+    borderTopWidth: 1,
+    borderColor: colors.outline,
+  },
+}));
