@@ -12,7 +12,7 @@ export function isOverdue(
   assignment: Deadline & Pick<Assignment, "status">,
   nowMs: number,
 ): boolean {
-  return assignment.status === "open" && getDueMs(assignment) < nowMs;
+  return assignment.status === "open" && getDueMs(assignment) <= nowMs;
 }
 
 /** Returns a sorted copy. Assignments that are due together are ordered by title. */

@@ -1,0 +1,1 @@
+export { CourseDetailScreen as default } from "@/modules/courses/screens/CourseDetailScreen";
