@@ -32,7 +32,8 @@ CLOCK_TIME_PATTERN = re.compile(
     re.IGNORECASE,
 )
 TIME_RANGE_PATTERN = re.compile(
-    rf"{NUMBER_START}(?P<first>{RANGE_BOUND}){RANGE_SEPARATOR}(?P<last>{RANGE_BOUND}){NUMBER_END}",
+    rf"{NUMBER_START}(?P<between>(?<=between ))?(?P<first>{RANGE_BOUND})"
+    rf"(?(between) and |{RANGE_SEPARATOR})(?P<last>{RANGE_BOUND}){NUMBER_END}",
     re.IGNORECASE,
 )
 TIME_PARTS_PATTERN = re.compile(

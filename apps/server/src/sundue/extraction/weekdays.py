@@ -23,7 +23,7 @@ TOKEN = rf"(?:{ANY_NAME}|{CODE_RUN})(?![^\W\d])"
 TOKEN_START = r"(?<![\w'\u2019])(?<![ap]\.)(?<![ap]\. )"
 DASH = r"[-\u2010-\u2015]"
 RANGE_WORD = r"\b(?:to|through|thru)\b"
-SEPARATOR = rf"\.?\s*(?:,?\s*(?:and\b|&)|[,/+]|{DASH}|{RANGE_WORD})?\s*"
+SEPARATOR = rf"\.?\s*(?:,?\s*(?:and(?: on)?\b|&)|[,/+]|{DASH}|{RANGE_WORD})?\s*"
 
 WEEKDAY_SET_PATTERN = re.compile(
     rf"\b(?=[mtwrfs]){TOKEN_START}{TOKEN}(?:{SEPARATOR}{TOKEN}){{0,6}}", re.IGNORECASE

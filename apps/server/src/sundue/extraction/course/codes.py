@@ -24,7 +24,9 @@ NOT_A_SUBJECT = (
 )
 SUBJECT_WORD = rf"(?!(?:{NOT_A_SUBJECT})(?![a-z]))[a-z][a-z&]{{1,15}}"
 SUBJECT = rf"{SUBJECT_WORD}(?:(?: ?/ ?|[ -]){SUBJECT_WORD}){{0,2}}"
-CATALOG_NUMBER = r"[a-z]?\d{2,5}(?:[a-z]\d[a-z]?|[a-z]{1,2})?|\d[a-z]{1,2}|\d(?=:)"
+CATALOG_NUMBER = (
+    r"[a-z]?\d{2,5}(?:[a-z]\d[a-z]?|[a-z]{1,2})?|\d[a-z]{1,2}|\d(?=:)|(?<=(?-i:[A-Z]{2}) )\d"
+)
 SUBJECT_CODE = rf"(?P<subject>{SUBJECT})(?:\.? |[-*_])?(?P<number>{CATALOG_NUMBER})"
 CROSS_LISTING = rf" ?/ ?(?:{SUBJECT_WORD} ?\d{{2,5}}|[1-9]\d{{2,3}})[a-z]?\b"
 NUMERIC_CODE = r"\d\d-\d{3}|\d\d?\.\d{3,4}|(?:[a-z]{2}|\d\d)[.:]\d{3}[.:]\d{3}"
@@ -44,7 +46,9 @@ OTHER_FIELD_PATTERN = re.compile(
 )
 YEAR_PATTERN = re.compile(r"(?:19|20)\d\d")
 ABBREVIATION_PATTERN = re.compile(r"[A-Z&/ -]{2,9}|[A-Za-z]{2,4}")
-LEADING_WORDS_PATTERN = re.compile(r"^(?:\w*[a-z] )+(?=[A-Z]{2})")
+LEADING_WORDS_PATTERN = re.compile(
+    r"^(?:\w*[a-z] )+(?=[A-Z]{2})|^(?:\w+ )?[A-Z]{5,} (?=[A-Z]{2,4}(?![A-Z]))"
+)
 
 
 @dataclass(frozen=True)

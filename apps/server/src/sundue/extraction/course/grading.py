@@ -6,7 +6,7 @@ from typing import NamedTuple
 
 from sundue.extraction.casing import normalize_capitals
 from sundue.extraction.dates.patterns import DATE_PATTERN
-from sundue.extraction.layout.document import Document
+from sundue.extraction.layout.document import Document, Paragraph
 from sundue.extraction.text import collapse_whitespace, truncate_text
 
 TOTAL_PERCENT = 100
@@ -14,19 +14,22 @@ ROUNDING_TOLERANCE = 1
 MAX_COMPONENT_COUNT = 20
 MAX_PASSAGE_GAP = 15
 MAX_NAME_WORD_COUNT = 9
+MAX_LABEL_LENGTH = 50
 MAX_LIST_ITEM_LENGTH = 120
 MAX_SUMMARY_LENGTH = 600
 
 AMOUNT = r"(?<![\d.])(?P<amount>\d{1,4}(?:\.\d+)?) ?(?P<unit>%|percent\b|points\b|pts\b)"
 
 AMOUNT_PATTERN = re.compile(AMOUNT, re.IGNORECASE)
+REMARK_PATTERN = re.compile(r"\([^()]*\)")
 NAME_DELIMITER_PATTERN = re.compile(
-    r"[\t(\[@=\u2026]|\.\.|^\w[.)]\s|\b(?:worth|totall?ing|(?:will|is|are|counts?) .*)",
+    r"[\t(\[*@=\u2026]|\.\.|^\w[.)]\s|\b(?:worth|totall?ing|(?:will|is|are|counts?) .*)",
     re.IGNORECASE,
 )
 # What separates the items of "based on homework (40%), tests (30%) and a project (30%)".
 ITEM_START_PATTERN = re.compile(r".*(?:[,;]|: (?=\w)|\b(?:on|of)\b)|^\W*(?=and\b)", re.IGNORECASE)
 NAME_PATTERN = re.compile(r"(?:\d\d? )?[^\W\d_]+(?<=\w{2}).*\w")
+PERCENT_HEADER_PATTERN = re.compile(r"%|percent|weight", re.IGNORECASE)
 TOTAL_PATTERN = re.compile(r"\btotal\b", re.IGNORECASE)
 NOT_A_COMPONENT_PATTERN = re.compile(
     r"\b(?:you|late|below|above|than|least|each|if|be|to)\b|^(?:the|an?|this|it|there)$",
@@ -60,21 +63,37 @@ def find_grading_notes(document: Document) -> str | None:
 
 
 def _iterate_components(document: Document) -> Iterator[_Component]:
-    for index, passage in enumerate(document.passages):
-        for name_text, amount in _pair_amounts(passage.text):
+    for index, text in enumerate(_iterate_texts(document)):
+        for name_text, amount in _pair_amounts(text):
             if name := _parse_name(name_text):
                 is_percent = amount["unit"].lower() in ("%", "percent")
                 yield _Component(name, float(amount["amount"]), is_percent, index)
 
 
+def _iterate_texts(document: Document) -> Iterator[str]:
+    """Yield each paragraph and row, with a percent sign added where only the header has it."""
+    for block in document.blocks:
+        if isinstance(block, Paragraph):
+            yield block.text
+            continue
+        units = ["%" if PERCENT_HEADER_PATTERN.search(header) else "" for header in block.headers]
+        for row in block.rows:
+            cell_texts = (cell.text + units[cell.column_index] for cell in row.cells)
+            yield "\t".join(cell_texts).replace("\n", " ")
+
+
 def _pair_amounts(text: str) -> list[tuple[str, re.Match[str]]]:
     """Return each amount that can be a component's, with the text that would name it."""
+    without_remarks = REMARK_PATTERN.sub(" ", text)
+    if AMOUNT_PATTERN.search(without_remarks, 0, MAX_LABEL_LENGTH):
+        text = without_remarks
     all_amounts = list(AMOUNT_PATTERN.finditer(text))
     amounts = [amount for amount in all_amounts if amount["unit"] == "%"] or all_amounts
     if not amounts:
         return []
     if amounts[0].start() == 0:
-        return [(text[amounts[0].end() :], amounts[0])]
+        column_starts = [item for item in amounts if text[: item.start()][-1:] in ("", "\t")]
+        return [(text[amount.end() :], amount) for amount in column_starts]
     starts = [0, *(amount.end() for amount in amounts)]
     texts = [text[start : amount.start()] for start, amount in zip(starts, amounts, strict=False)]
     items = [ITEM_START_PATTERN.sub("", item).strip().removeprefix("and ") for item in texts]

@@ -34,16 +34,19 @@ FIELD_LABEL = (
     r"instructors?|professors?|prof|dr|lecturer|teaching assistants?|tas?|e-?mail|phone|office"
     r"|room|location|credits?|prerequisites?|(?:last )?(?:updated|revised)|version|page|course"
     r"|(?:class(?:es)?|lectures?|time|term|semester|dates?|note|website)(?=:|$)"
+    r"|(?:catalog|subject|unit|module) (?:number|code)"
     r"|(?:description|overview|objectives|schedule|contents|introduction)$|textbooks?"
     r"|(?:general|basic|contact|class) info\w*|learning (?:objectives|outcomes|goals)"
 )
 
 NOISE_PATTERN = re.compile(rf"\b(?:{TERM}|{DOCUMENT_TYPE}|{SECTION})\b", re.IGNORECASE)
 SECTION_SUFFIX_PATTERN = re.compile(r"^(?:[-.\u2013]\w{0,2}\d+\w?| 0\d+\w?)+\b")
-DELIMITER_PATTERN = re.compile(r"\([^()]*\)|\[[^\]]*\]|[|\u00b7\u2022]| [-\u2013\u2014] ")
+DELIMITER_PATTERN = re.compile(
+    rf"\([^()]*\)|\[[^\]]*\]|[|\u00b7\u2022]| [-\u2013\u2014] |,(?=[^,]*(?i:{INSTITUTION}))"
+)
 NOT_A_NAME_PATTERN = re.compile(
     rf"\b(?:{INSTITUTION})\b|^\W*(?:\w{{1,2}}\. |\d+ )?(?:{FIELD_LABEL})\b|@|www\.|://|^[\W\d]*$"
-    r"|\b(?:this|will|you|your|we|please)\b|^.{1,3}$|\d{3}$|\b[a-z]+\d\d|!|\w{4}\. \w",
+    r"|\b(?:this|will|you|your|we|please)\b|^.{1,3}$|\b\d{3}$|\b[a-z]+\d\d|!|\w{4}\. \w",
     re.IGNORECASE,
 )
 

@@ -11,12 +11,13 @@ from sundue.extraction.labels import SpanCursor, compile_label_pattern, find_lab
 LABELLED_CONFIDENCE = 0.95
 PROMINENT_CONFIDENCE = 0.85
 WEAK_CONFIDENCE = 0.5
+TITLE_LINE_COUNT = 8
 WITH_CODE_SCORE = 4
 NEAR_CODE_SCORE = 1.5
 SENTENCE_PENALTY = 4
 MIN_SCORE = -1.5
-MIN_PROMINENT_SCORE = 0.5
-FONT_SIZE_TOLERANCE = 0.5
+MIN_PROMINENT_SCORE = 0
+FONT_SIZE_TOLERANCE = 0.1
 MAX_WRAPPED_LINE_GAP_FONT_SIZES = 0.7
 FULL_LINE_WIDTH_SHARE = 0.8
 
@@ -26,7 +27,6 @@ NAME_LABEL_PATTERN = compile_label_pattern(
 )
 # Further down, "Title" labels a textbook and "Course" starts a wrapped heading.
 SHORT_LABEL_PATTERN = compile_label_pattern(r"(?:title|course)(?= ?:)")
-SHORT_LABEL_LINE_COUNT = 10
 UNFINISHED_TITLE_PATTERN = re.compile(r"(?:\b(?:to|of|and|in|for|the|with|on)|[&,])$", re.I)
 TITLE_CONTINUATION_PATTERN = re.compile(r"(?:to|of|and|in|for|with|&) ", re.IGNORECASE)
 SENTENCE_PATTERN = re.compile(r"(?:\b[a-z]+[,.]? ){6}|^[a-z]+ .*[A-Z]")
@@ -52,7 +52,7 @@ def find_course_name(
 def _find_labelled_name(title_block: TitleBlock) -> CourseName | None:
     for value in (
         *find_labelled_values(title_block.lines, NAME_LABEL_PATTERN),
-        *find_labelled_values(title_block.lines[:SHORT_LABEL_LINE_COUNT], SHORT_LABEL_PATTERN),
+        *find_labelled_values(title_block.lines[:TITLE_LINE_COUNT], SHORT_LABEL_PATTERN),
     ):
         if name := clean_course_name(value.text):
             return CourseName(name, value.cursor, LABELLED_CONFIDENCE)
@@ -64,7 +64,11 @@ def _find_prominent_name(
 ) -> CourseName | None:
     best_score, best_name = MIN_SCORE, None
     for cursor in title_block.cursors:
-        score = title_block.score_prominence(cursor) + _score_code_proximity(cursor, code)
+        proximity_score = _score_code_proximity(cursor, code)
+        is_field_value = any(left.text.endswith(":") for left in cursor.list_left()[:1])
+        if (cursor.line_index >= TITLE_LINE_COUNT or is_field_value) and not proximity_score:
+            continue
+        score = title_block.score_prominence(cursor) + proximity_score
         score -= SENTENCE_PENALTY * bool(SENTENCE_PATTERN.search(cursor.text))
         if score <= best_score:
             continue
@@ -101,7 +105,7 @@ def _has_same_style(upper: SpanCursor, lower: SpanCursor) -> bool:
     font_size = get_font_size(upper)
     line_gap = lower.line.box.top - upper.line.box.bottom
     return (
-        abs(font_size - get_font_size(lower)) <= FONT_SIZE_TOLERANCE
+        abs(font_size - get_font_size(lower)) <= FONT_SIZE_TOLERANCE * font_size
         and upper.span.words[-1].is_bold == lower.span.words[-1].is_bold
         and line_gap <= MAX_WRAPPED_LINE_GAP_FONT_SIZES * font_size
     )

@@ -3,11 +3,11 @@
 import re
 
 BULLET = "\u2022"
-DIGIT_LOOKALIKES = str.maketrans("lI|Oo", "11100")
+DIGIT_LOOKALIKES = str.maketrans("lI|OoS", "111005")
 
 MISREAD_BULLET_PATTERN = re.compile(r"e|e?[\u00a2\u00a9\u00ab\u00ae\u00b0\u00bb@]e?")
 NUMBER_PATTERN = re.compile(r"(?=.*[\d#])[(#]?[\dlI|Oo]{1,2}(?:[/:-][\dlI|Oo]{1,4})*[.,:;)]?")
-TITLE_WITH_ONE_PATTERN = re.compile(r"^((?i:hw|ps|pset|quiz|lab|exam|test))[lI|]\b")
+NUMBERED_TITLE_PATTERN = re.compile(r"(?:(?<=^(?i:hw|ps))[lIS]|(?<=^(?i:quiz|exam|test|pset))l)\b")
 ROMAN_NUMERAL_PATTERN = re.compile(r"^(?:[lI|]{2,3}|l)(?=[.,:;)]?$)")
 SUPERSCRIPT_ORDINAL_PATTERN = re.compile(
     r"^(\d\d?)[t'\u2018\u2019]?[\"\u201c\u201d\u2122\u00ae\u00b0]+"
@@ -22,6 +22,6 @@ def correct_word(text: str, *, starts_phrase: bool, is_on_baseline: bool) -> str
         return text.replace("|", "I")
     if NUMBER_PATTERN.fullmatch(text):
         return text.translate(DIGIT_LOOKALIKES)
-    text = TITLE_WITH_ONE_PATTERN.sub(r"\g<1>1", text)
+    text = NUMBERED_TITLE_PATTERN.sub(lambda match: match[0].translate(DIGIT_LOOKALIKES), text)
     text = ROMAN_NUMERAL_PATTERN.sub(lambda match: "I" * len(match[0]), text)
     return SUPERSCRIPT_ORDINAL_PATTERN.sub(r"\1", text)

@@ -1,7 +1,6 @@
 """Decodes photos, and measures and transforms grayscale images."""
 
 import math
-import re
 from io import BytesIO
 
 import cv2
@@ -16,11 +15,6 @@ MAX_PIXEL_COUNT = 50_000_000
 # A letter page at about 290 dpi. More pixels cost time and memory and recognize no better.
 WORKING_PIXEL_COUNT = 8_000_000
 PHOTO_FORMATS = ("JPEG", "PNG", "WEBP")
-PHOTO_SIGNATURE_PATTERN = re.compile(rb"\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP", re.DOTALL)
-
-
-def is_photo(content: bytes) -> bool:
-    return PHOTO_SIGNATURE_PATTERN.match(content) is not None
 
 
 def validate_photo(content: bytes) -> None:

@@ -6,18 +6,21 @@ from cv2.typing import MatLike
 
 from sundue.extraction.ocr.images import WHITE, apply_morphology
 
-# Kernel sizes, as shares of the image's shorter side.
+# Sizes are shares of the image's shorter side.
 SHADOW_KERNEL_SHARE = 0.1
 STROKE_KERNEL_SHARE = 0.01
-DARK_FILL_KERNEL_SHARE = 0.015
-MAX_DARK_FILL_BRIGHTNESS = 140
+MIN_FILL_HEIGHT_SHARE = 0.015
+MIN_FILL_WIDTH_SHARE = 0.06
+MAX_FILL_BRIGHTNESS = 140
+MIN_FILL_COVERAGE = 0.7
+RULE_REMOVAL_KERNEL_PIXELS = 5
+OUTLINE_THICKNESS_PIXELS = 3
 
 
 def normalize_lighting(image: MatLike) -> MatLike:
     """Remove shadows and cell shading, and invert light text on dark fills."""
     evenly_lit = _divide_by_background(image, SHADOW_KERNEL_SHARE)
-    dark_on_light = np.where(_find_dark_fills(evenly_lit), cv2.bitwise_not(evenly_lit), evenly_lit)
-    return _divide_by_background(dark_on_light, STROKE_KERNEL_SHARE)
+    return _divide_by_background(_invert_dark_fills(evenly_lit), STROKE_KERNEL_SHARE)
 
 
 def _divide_by_background(image: MatLike, kernel_share: float) -> MatLike:
@@ -27,11 +30,21 @@ def _divide_by_background(image: MatLike, kernel_share: float) -> MatLike:
     return cv2.divide(image, background, scale=WHITE)
 
 
-def _find_dark_fills(image: MatLike) -> MatLike:
-    """Return a mask of the mostly dark rectangles, such as a table's header cells."""
-    min_side = round(min(image.shape) * DARK_FILL_KERNEL_SHARE)
-    _, dark = cv2.threshold(image, MAX_DARK_FILL_BRIGHTNESS, WHITE, cv2.THRESH_BINARY_INV)
-    mostly_dark = cv2.medianBlur(dark, min_side | 1)
-    fills = apply_morphology(mostly_dark, cv2.MORPH_OPEN, 3 * min_side, min_side // 4)
-    fills = apply_morphology(fills, cv2.MORPH_CLOSE, min_side, min_side)
-    return apply_morphology(fills, cv2.MORPH_OPEN, min_side, min_side)
+def _invert_dark_fills(image: MatLike) -> MatLike:
+    """Invert each dark rectangle, such as a table's header, and keep its outline as a rule."""
+    _, dark = cv2.threshold(image, MAX_FILL_BRIGHTNESS, WHITE, cv2.THRESH_BINARY_INV)
+    kernel_size = RULE_REMOVAL_KERNEL_PIXELS
+    solid = apply_morphology(dark, cv2.MORPH_OPEN, kernel_size, kernel_size)
+    contours, _ = cv2.findContours(solid, cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_SIMPLE)
+    fills = [cv2.convexHull(contour) for contour in contours if _is_fill(contour, min(image.shape))]
+    mask = cv2.drawContours(np.zeros_like(image), fills, -1, (WHITE,), cv2.FILLED)
+    return cv2.drawContours(cv2.bitwise_xor(image, mask), fills, -1, (0,), OUTLINE_THICKNESS_PIXELS)
+
+
+def _is_fill(contour: MatLike, page_side: int) -> bool:
+    height, width = sorted(cv2.minAreaRect(contour)[1])
+    return (
+        height >= MIN_FILL_HEIGHT_SHARE * page_side
+        and width >= MIN_FILL_WIDTH_SHARE * page_side
+        and cv2.contourArea(contour) >= MIN_FILL_COVERAGE * width * height
+    )

@@ -12,8 +12,10 @@ MIN_HORIZONTAL_LENGTH_POINTS = 36
 MIN_VERTICAL_LENGTH_POINTS = 22
 MAX_MEAN_THICKNESS_POINTS = 3
 MAX_BREAK_POINTS = 2
-# Blur joins the serifs of a word into a stroke, but one with ink all along its side.
-MAX_ADJACENT_INK_SHARE = 0.17
+# Blur joins the serifs of a word into a short stroke, but one with ink all along its side.
+MAX_WORD_LENGTH_POINTS = 90
+MAX_ADJACENT_INK_SHARE = 0.25
+ADJACENT_MARGIN_PIXELS = 4
 
 
 def separate_ruling_lines(
@@ -41,15 +43,17 @@ def _find_horizontal_rules(
     strokes = apply_morphology(ink, cv2.MORPH_OPEN, round(min_length_points * pixels_per_point), 1)
     max_break = round(MAX_BREAK_POINTS * pixels_per_point)
     strokes = apply_morphology(strokes, cv2.MORPH_CLOSE, max_break, 1)
-    margin = round(pixels_per_point)
+    other_ink = cv2.subtract(ink, apply_morphology(strokes, cv2.MORPH_DILATE, 3, 3))
+    margin = ADJACENT_MARGIN_PIXELS
     mask = np.zeros_like(ink)
     lines = []
     for left, top, width, height in find_component_boxes(strokes):
         region = np.s_[max(0, top - margin) : top + height + margin, left : left + width]
-        stroke_area = cv2.countNonZero(strokes[region])
-        adjacent_area = cv2.countNonZero(ink[region]) - stroke_area
-        is_thin = stroke_area <= width * MAX_MEAN_THICKNESS_POINTS * pixels_per_point
-        if is_thin and adjacent_area <= MAX_ADJACENT_INK_SHARE * 2 * margin * width:
+        mean_thickness = cv2.countNonZero(strokes[region]) / width / pixels_per_point
+        adjacent_ink_share = cv2.countNonZero(other_ink[region]) / (margin * width)
+        is_short = width <= MAX_WORD_LENGTH_POINTS * pixels_per_point
+        is_part_of_word = is_short and adjacent_ink_share > MAX_ADJACENT_INK_SHARE
+        if mean_thickness <= MAX_MEAN_THICKNESS_POINTS and not is_part_of_word:
             mask[region] = strokes[region]
             y = (top + height / 2) / pixels_per_point
             lines.append(

@@ -22,8 +22,10 @@ LINE_DESCENT = 0.22
 # Estimates this close to the body text's size differ only by measurement error.
 BODY_SIZE_TOLERANCE = 0.14
 MIN_MEASURABLE_CHARACTER_COUNT = 4
+MIN_PHRASE_CONFIDENCE = 70
 MIN_BOLD_STROKE_RATIO = 1.22
 
+SUBSTANTIAL_WORD_PATTERN = re.compile(r"\d|\w{5}")
 ASCENDER_PATTERN = re.compile(r"[^acegmnopqrsuvwxyz.,:;-]")
 DESCENDER_PATTERN = re.compile(r"[gjpqy()\[\]|@]")
 
@@ -37,7 +39,7 @@ def build_words(
     body_size = median(map(_estimate_font_size, recognized))
     stroke_widths = {word: _measure_stroke_width(word, image) for word in recognized}
     min_bold_stroke_width = MIN_BOLD_STROKE_RATIO * median(stroke_widths.values())
-    for phrase in _group_phrases(recognized, max_gap=body_size):
+    for phrase in filter(_is_text, _group_phrases(recognized, max_gap=body_size)):
         font_size = _estimate_phrase_size(phrase, body_size)
         baseline = median(
             word.bottom - _get_descent(word.text) * font_size for word in _list_measurable(phrase)
@@ -71,6 +73,14 @@ def _group_phrases(words: list[RecognizedWord], max_gap: float) -> list[list[Rec
         phrases[-1].append(word)
         previous = word
     return phrases
+
+
+def _is_text(phrase: list[RecognizedWord]) -> bool:
+    """Tesseract reads pictures and specks as scattered letters with low confidence."""
+    return any(
+        word.confidence >= MIN_PHRASE_CONFIDENCE or SUBSTANTIAL_WORD_PATTERN.search(word.text)
+        for word in phrase
+    )
 
 
 def _list_measurable(phrase: list[RecognizedWord]) -> list[RecognizedWord]:

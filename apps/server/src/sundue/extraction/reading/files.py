@@ -3,14 +3,10 @@
 from collections.abc import Sequence
 
 from sundue.extraction.errors import UnreadableCause, UnreadableFileError
-from sundue.extraction.ocr.images import is_photo
 from sundue.extraction.ocr.photos import read_photos
 from sundue.extraction.reading.page import Page, ProgressCallback
 from sundue.extraction.reading.pdf import read_pdf
-
-PDF_SIGNATURE = b"%PDF-"
-# PDF readers accept the signature anywhere in the first kilobyte.
-PDF_SIGNATURE_WINDOW = 1024
+from sundue.file_types import is_pdf, is_photo
 
 
 def read_files(files: Sequence[bytes], report_progress: ProgressCallback) -> list[Page]:
@@ -19,7 +15,3 @@ def read_files(files: Sequence[bytes], report_progress: ProgressCallback) -> lis
     if len(files) == 1 and is_pdf(files[0]):
         return read_pdf(files[0], report_progress)
     raise UnreadableFileError(UnreadableCause.UNSUPPORTED_TYPE, "files is not one PDF or photos")
-
-
-def is_pdf(content: bytes) -> bool:
-    return PDF_SIGNATURE in content[:PDF_SIGNATURE_WINDOW]

@@ -9,6 +9,7 @@ from sundue.extraction.schemas import ExtractedResource, FlagReason
 
 MAX_TEXTBOOK_COUNT = 15
 MAX_LINK_COUNT = 15
+TITLE_KEY_LENGTH = 45
 # One misread character breaks an address.
 RECOGNIZED_URL_CONFIDENCE = 0.5
 
@@ -27,7 +28,12 @@ def find_resources(document: Document) -> list[ExtractedResource]:
 
 def _are_duplicates(first: ExtractedResource, second: ExtractedResource) -> bool:
     has_same_url = first.url is not None and first.url == second.url
-    return has_same_url or first.title.casefold() == second.title.casefold()
+    return has_same_url or _get_title_key(first) == _get_title_key(second)
+
+
+def _get_title_key(resource: ExtractedResource) -> str:
+    """A book that is cited twice differs in its publication details, which come last."""
+    return resource.title[:TITLE_KEY_LENGTH].casefold()
 
 
 def _flag_recognized_url(resource: ExtractedResource, document: Document) -> ExtractedResource:

@@ -13,6 +13,7 @@ from sundue.extraction.text import build_quote, truncate_text
 
 ISBN_CONFIDENCE = 0.95
 LISTED_CONFIDENCE = 0.75
+MAX_BOOK_LIST_COUNT = 6
 MAX_PARAGRAPHS_WITHOUT_BOOK = 3
 
 QUALIFIER = (
@@ -24,7 +25,7 @@ HEADING_END = r"(?: \([\w ]+\))?\s*(?:[:.\t]\s*|$)"
 
 SECTION_HEADING_PATTERN = re.compile(
     rf"(?:\w{{1,3}}[.)]?\s)?(?:\w+ and )?(?:(?:{QUALIFIER})[ /])*"
-    rf"(?:{BOOKS}|materials?|(?<=\w )(?:readings?|resources)|references)"
+    rf"(?:{BOOKS}|materials?|(?<=\w )(?:readings?|resources))"
     rf"(?:(?:,| and| &| ?/) ?[\w ]{{3,25}})?{HEADING_END}",
     re.IGNORECASE,
 )
@@ -46,7 +47,10 @@ class _BookList:
 
 
 def find_textbooks(document: Document) -> Iterator[ExtractedResource]:
-    for book_list in _find_book_lists(document.paragraphs):
+    book_lists = _find_book_lists(_list_paragraphs(document))
+    # "Required readings" under every week lists articles, not the books of the course.
+    has_weekly_readings = len(book_lists) > MAX_BOOK_LIST_COUNT
+    for book_list in book_lists[: 2 if has_weekly_readings else None]:
         note = f"{book_list.status} book" if book_list.status else "Book"
         for paragraph, title in _iterate_books(book_list):
             isbn = ISBN_PATTERN.search(paragraph.text)
@@ -58,6 +62,17 @@ def find_textbooks(document: Document) -> Iterator[ExtractedResource]:
                 source_page=paragraph.page_number,
                 source_text=build_quote(paragraph.text),
             )
+
+
+def _list_paragraphs(document: Document) -> list[Paragraph]:
+    """Include tables of labels and values, but not the readings of a schedule."""
+    paragraphs = []
+    for passage in document.passages:
+        if isinstance(passage, Paragraph):
+            paragraphs.append(passage)
+        elif len(passage.cells) <= 2:
+            paragraphs += [paragraph for cell in passage.cells for paragraph in cell.paragraphs]
+    return paragraphs
 
 
 def _find_book_lists(paragraphs: Sequence[Paragraph]) -> list[_BookList]:
@@ -88,7 +103,8 @@ def _iterate_books(book_list: _BookList) -> Iterator[tuple[Paragraph, str]]:
     for index, (paragraph, text) in enumerate(book_list.items):
         if index - last_book_index > MAX_PARAGRAPHS_WITHOUT_BOOK:
             return
-        is_expected = book_list.promises_books and (index == 0 or paragraph.is_list_item)
+        names_author = paragraph.is_list_item and "," in text
+        is_expected = book_list.promises_books and (index == 0 or names_author)
         if title := parse_book_title(text, is_expected=is_expected):
             last_book_index = index
             yield paragraph, title

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from datetime import time
 
 from sundue.extraction.sessions.context import (
+    get_field_label,
     get_sentence_after,
     get_sentence_before,
     is_prose,
@@ -24,7 +25,7 @@ MAX_CLASS_HOURS = 5
 OFFICE_HOURS = (
     r"(?:office|student|drop[- ]?in|walk[- ]?in|consult\w+|visiting|conference|tas?)"
     r"\W{0,2}(?:h(?:ou)?rs?|times?)|(?:ta|help|drop[- ]?in) sessions?|open (?:meeting|door)"
-    r"|office(?= ?:|$)|my office|oh|consultations?|availability|(?:am|be) available"
+    r"|office(?= ?:|$| location)|my office|oh|consultations?|availability|(?:am|be) available"
 )
 LAB = r"(?<!computer )lab(?:s|orator(?:y|ies))?|practicals?"
 DISCUSSION = (
@@ -35,13 +36,16 @@ LECTURE = (
     r"lectures?(?: ?(?:/|&|and) ?(?:lab\w*|discussions?))?|lec|seminars?|studio"
     r"|(?<!after )(?<!before )(?<!of )class(?:es)?"
     r"|course (?:meet\w*|times?|days?|hours|schedule|info\w*|details)"
+    r"|meeting (?:times?|days?|schedule|info\w*)"
 )
 # These words say that something meets, but a more specific word nearby says what.
 MEETING = r"meet(?:s|ings?)?|times?|days?|when|schedule|sections?|sessions?"
 ONE_OFF_EVENT = r"exam\w*|midterms?|finals?|tests?|quiz(?:zes)?|due|deadlines?|submit\w*|review"
 SERVICE = (
-    r"tutoring|counsel\w+|help ?(?:desk|room|center|line)|hotline|support|services|business hours"
-    r"|(?:writing|health|success|resource|testing) cent(?:er|re)|(?:is|are) open|respon[ds]\w*"
+    r"tutoring|help ?(?:desk|room|center|line)|hotline|business hours"
+    r"|(?:counsel\w+|disability|psychological) services|tech\w* support"
+    r"|(?:writing|counsel\w+|health|success|resource|testing) cent(?:er|re)"
+    r"|(?:is|are) open|respon[ds]\w*"
     r"|supplemental instruction|hours of operation|pantry"
 )
 
@@ -50,6 +54,8 @@ KIND_PATTERN = re.compile(
     rf"|(?P<discussion>{DISCUSSION})|(?P<excluded>{ONE_OFF_EVENT}|{SERVICE}))\b",
     re.IGNORECASE,
 )
+GROUPS_BY_SPECIFICITY = ("office_hours", "excluded", "lab", "discussion", "lecture")
+VERB_PATTERN = re.compile(r"\b(?:is|are|will|must|by|due)\b", re.IGNORECASE)
 MEETING_PATTERN = re.compile(rf"\b(?:{MEETING})\b", re.IGNORECASE)
 MEETING_VERB_PATTERN = re.compile(r"\b(?:meets?|held|convenes?|takes? place)\b", re.IGNORECASE)
 EXCLUDED_SENTENCE_PATTERN = re.compile(rf"\b(?:due|deadlines?|submit\w*|{SERVICE})\b", re.I)
@@ -65,32 +71,38 @@ class Classification:
 def classify_meeting_time(meeting_time: MeetingTime) -> Classification | None:
     """Let the nearest telling word decide; return None for deadlines, exams and services."""
     sentence_before = get_sentence_before(meeting_time)
-    if _is_business_hours(meeting_time) or EXCLUDED_SENTENCE_PATTERN.search(sentence_before):
+    if _is_business_hours(meeting_time) or _is_unrelated_sentence(meeting_time, sentence_before):
         return None
-    own_texts = [
-        _get_trailing_label(meeting_time),
-        sentence_before,
-        *list_row_labels(meeting_time.cursor),
-    ]
-    sentence = f"{sentence_before} {get_sentence_after(meeting_time)}"
-    has_meeting_verb = MEETING_VERB_PATTERN.search(sentence) is not None
-    if is_prose(sentence) and meeting_time.end_time is None and not has_meeting_verb:
-        return None
-    if group := _find_kind_group(own_texts):
+    row_labels = list_row_labels(meeting_time.cursor)
+    group = (
+        _classify_label(_get_trailing_label(meeting_time))
+        or _classify_label(get_field_label(sentence_before))
+        or next(reversed(_list_groups(sentence_before)), None)
+        or next(filter(None, map(_classify_label, row_labels)), None)
+    )
+    if group:
         return _build_classification(group, LABELLED_CONFIDENCE)
-    if is_prose(sentence_before) and not has_meeting_verb:
+    if is_prose(sentence_before) and not MEETING_VERB_PATTERN.search(sentence_before):
         return None
-    has_meeting_label = any(map(MEETING_PATTERN.search, own_texts))
-    return _classify_by_labels_above(meeting_time, has_meeting_label=has_meeting_label)
+    return _classify_by_labels_above(meeting_time, " ".join([sentence_before, *row_labels]))
 
 
-def _classify_by_labels_above(
-    meeting_time: MeetingTime, *, has_meeting_label: bool
-) -> Classification | None:
+def _is_unrelated_sentence(meeting_time: MeetingTime, sentence_before: str) -> bool:
+    sentence = f"{sentence_before} {get_sentence_after(meeting_time)}"
+    is_about_meeting = MEETING_VERB_PATTERN.search(sentence) is not None
+    # A single time in a sentence is usually when something is posted or due.
+    if meeting_time.end_time is None and VERB_PATTERN.search(sentence) and not is_about_meeting:
+        return True
+    return is_prose(sentence) and EXCLUDED_SENTENCE_PATTERN.search(sentence_before) is not None
+
+
+def _classify_by_labels_above(meeting_time: MeetingTime, own_text: str) -> Classification | None:
+    has_meeting_label = MEETING_PATTERN.search(own_text) is not None
     for label in iterate_labels_above(meeting_time.cursor):
         # "Time: ..." is a sibling of the field "Office hours: ...", but a child of that heading.
-        is_sibling = label.has_value and (has_meeting_label or label.text.lower() == "office")
-        if not is_sibling and (group := _find_kind_group([label.text])):
+        is_room = label.text.lower() == "office" and "hours" not in own_text.lower()
+        is_sibling = label.has_value and (has_meeting_label or is_room)
+        if not is_sibling and (group := _classify_label(label.text)):
             return _build_classification(group, UNDER_HEADING_CONFIDENCE)
         has_meeting_label |= MEETING_PATTERN.search(label.text) is not None
     if has_meeting_label:
@@ -109,12 +121,14 @@ def _classify_unlabelled(meeting_time: MeetingTime) -> Classification | None:
     return None
 
 
-def _find_kind_group(texts: list[str]) -> str | None:
-    """Return the KIND_PATTERN group of the last telling word in the first text that has one."""
-    for text in texts:
-        if matches := list(KIND_PATTERN.finditer(text)):
-            return matches[-1].lastgroup
-    return None
+def _list_groups(text: str) -> list[str | None]:
+    return [match.lastgroup for match in KIND_PATTERN.finditer(text)]
+
+
+def _classify_label(label: str) -> str | None:
+    """Return the most specific group of KIND_PATTERN in `label`: "lab" for "Lab class"."""
+    groups = _list_groups(label)
+    return next((group for group in GROUPS_BY_SPECIFICITY if group in groups), None)
 
 
 def _build_classification(group: str, confidence: float) -> Classification | None:

@@ -40,6 +40,12 @@ def get_sentence_before(meeting_time: MeetingTime) -> str:
     return SENTENCE_END_PATTERN.split(text)[-1]
 
 
+def get_field_label(sentence_before: str) -> str:
+    """Return "Lab" for "Class: MW 9-10; Lab: Elm Hall, ", and "" for a text without a label."""
+    *fields, _ = LABEL_END_PATTERN.split(sentence_before)
+    return fields[-1].rpartition(";")[2] if fields else ""
+
+
 def get_sentence_after(meeting_time: MeetingTime) -> str:
     return SENTENCE_END_PATTERN.split(meeting_time.text_after)[0].partition(". ")[0]
 

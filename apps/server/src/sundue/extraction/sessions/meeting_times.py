@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from datetime import time
+from itertools import filterfalse
 
 from sundue.extraction.clock_times import (
     RANGE_BOUND,
@@ -14,7 +15,7 @@ from sundue.extraction.clock_times import (
 from sundue.extraction.dates.patterns import DATE, DATE_PATTERN
 from sundue.extraction.labels import SpanCursor, compile_label_pattern, find_labelled_values
 from sundue.extraction.layout.document import Line
-from sundue.extraction.weekdays import WeekdaySet, find_weekday_sets
+from sundue.extraction.weekdays import ANY_NAME, WeekdaySet, find_weekday_sets
 
 CONTACT_DETAILS_LINE_COUNT = 40
 MAX_DAYS_LABEL_DISTANCE = 3
@@ -34,9 +35,14 @@ CONNECTOR_PATTERN = re.compile(
     rf"(?:{PUNCTUATION}|\b(?:{CONNECTING_WORD})\b|{REMARK})*", re.IGNORECASE
 )
 CONJUNCTION_PATTERN = re.compile(r"\s*[,;&/]?\s*(?:and|or)?\s*", re.IGNORECASE)
-WRAPPED_RANGE_PATTERN = re.compile(
-    rf"{RANGE_BOUND}(?:{RANGE_SEPARATOR}\n|\n{RANGE_SEPARATOR}){RANGE_BOUND}", re.IGNORECASE
+LINE_BREAK_PATTERN = re.compile(
+    rf"{RANGE_BOUND}(?:{RANGE_SEPARATOR}\n|\n{RANGE_SEPARATOR}){RANGE_BOUND}"
+    rf"|days?(?:,\n|,? (?:and|&)\n|,?\n(?:and|&) )(?:{ANY_NAME})",
+    re.IGNORECASE,
 )
+# A start time and an end time in adjacent table columns.
+TIME_COLUMNS_PATTERN = re.compile(r"(:\d\d(?: ?[ap]m)?)\t(?=\d\d?:\d\d)", re.IGNORECASE)
+CLASS_PERIOD_PATTERN = re.compile(r"periods? $", re.IGNORECASE)
 TRAILING_DATE_PATTERN = re.compile(rf"{DATE}[\s.,:(]*$", re.IGNORECASE)
 LEADING_DATE_PATTERN = re.compile(rf"[\s.,(]*(?:the )?{DATE}", re.IGNORECASE)
 RECURRENCE_PATTERN = re.compile(r"(?:\wdays|\b(?:every|weekly|hours|meets))\b", re.IGNORECASE)
@@ -68,17 +74,19 @@ class _TimeMention:
 
 def find_meeting_times(lines: Sequence[Line]) -> list[MeetingTime]:
     """Return every weekly time, be it a class's or a help desk's."""
-    return [
-        meeting_time
-        for line_index, line in enumerate(lines)
-        if TIME_HINT_PATTERN.search(line.text)
-        for meeting_time in _find_in_line(lines, line_index)
-        if not _is_schedule_entry(meeting_time)
-    ]
+    meeting_times: list[MeetingTime] = []
+    for line_index, line in enumerate(lines):
+        if not TIME_HINT_PATTERN.search(line.text):
+            continue
+        previous_text = lines[line_index - 1].text if line_index else ""
+        if LINE_BREAK_PATTERN.search(f"{previous_text}\n{line.text}"):
+            joined_text = f"{previous_text} {line.spans[0].text}"
+            meeting_times += _find_in_text(joined_text, lines, line_index - 1)
+        meeting_times += _find_in_text(line.text, lines, line_index)
+    return list(filterfalse(_is_schedule_entry, meeting_times))
 
 
-def _find_in_line(lines: Sequence[Line], line_index: int) -> Iterator[MeetingTime]:
-    text = _join_wrapped_range(lines, line_index)
+def _find_in_text(text: str, lines: Sequence[Line], line_index: int) -> Iterator[MeetingTime]:
     mentions = _find_time_mentions(text)
     unpaired_sets = find_weekday_sets(text) if mentions else []
     weekdays: tuple[int, ...] = ()
@@ -106,13 +114,6 @@ def _find_in_line(lines: Sequence[Line], line_index: int) -> Iterator[MeetingTim
             )
 
 
-def _join_wrapped_range(lines: Sequence[Line], line_index: int) -> str:
-    """Return the line's text, with the next line's if a time range continues there."""
-    text = lines[line_index].text
-    next_text = lines[line_index + 1].spans[0].text if line_index + 1 < len(lines) else ""
-    return f"{text} {next_text}" if WRAPPED_RANGE_PATTERN.search(f"{text}\n{next_text}") else text
-
-
 def _is_schedule_entry(meeting_time: MeetingTime) -> bool:
     """Past the contact details, a lone weekday beside a date or a bare "3-4" is a single day."""
     if meeting_time.cursor.line_index < CONTACT_DETAILS_LINE_COUNT:
@@ -127,7 +128,8 @@ def _is_schedule_entry(meeting_time: MeetingTime) -> bool:
 def _find_time_mentions(text: str) -> list[_TimeMention]:
     ranges = [
         _TimeMention(found.start_time, found.end_time, found.start, found.end, found.is_explicit)
-        for found in find_time_ranges(text)
+        for found in find_time_ranges(TIME_COLUMNS_PATTERN.sub(r"\1-", text))
+        if not CLASS_PERIOD_PATTERN.search(text, 0, found.start)
     ]
     return ranges or [
         _TimeMention(found.value, None, found.start, found.end, is_explicit=True)
@@ -141,6 +143,8 @@ def _find_paired_set(
     """Prefer the weekdays just before the time, then just after it, then further before it."""
     earlier = [days for days in weekday_sets if previous_end <= days.start < mention.start][::-1]
     later = [days for days in weekday_sets if days.start >= mention.end]
+    if later and text[mention.end : later[0].start].lower() == " on ":
+        return later[0]
     if earlier and CONNECTOR_PATTERN.fullmatch(text, earlier[0].end, mention.start):
         return earlier[0]
     if later and CONNECTOR_PATTERN.fullmatch(text, mention.end, later[0].start):
@@ -184,7 +188,10 @@ def _find_neighbouring_weekdays(cursor: SpanCursor, mention: _TimeMention) -> tu
     span_after = text[mention.end :].partition("\t")[0]
     for above in cursor.list_above(2)[:1]:
         for days in find_weekday_sets(above.text)[-1:]:
-            if CONNECTOR_PATTERN.fullmatch(f"{above.text[days.end :]} {span_before}"):
+            gap = (
+                "" if _is_within_gap(above.text, days, len(above.text)) else above.text[days.end :]
+            )
+            if CONNECTOR_PATTERN.fullmatch(f"{gap} {span_before}"):
                 return () if _is_dated(above.text, days) else days.weekdays
     for below in cursor.list_below(2)[:1]:
         for days in find_weekday_sets(below.text)[:1]:

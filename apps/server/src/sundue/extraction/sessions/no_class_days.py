@@ -58,7 +58,7 @@ def _iterate_notices(segments: Sequence[Segment]) -> Iterator[tuple[str, list[da
             for clause in _iterate_notice_clauses(segment.text):
                 texts = _list_column_texts(segment, entry)
                 if clause.dates:
-                    yield clause.masked, _list_days(clause.dates)
+                    yield clause.masked, _list_stated_days(clause, scheduled_days)
                 elif anchor and anchor.mentions and _describes_entry(segment.text, texts):
                     yield (
                         clause.masked,
@@ -90,20 +90,34 @@ def _describes_entry(text: MaskedText, entry_texts: list[MaskedText]) -> bool:
     return not text.dates and not is_between_entries
 
 
+def _list_stated_days(clause: MaskedText, scheduled_days: set[date]) -> list[date]:
+    days = _list_days(clause.dates)
+    is_week_start = len(days) == 1 and "week of" in clause.masked.lower()
+    return _extend_over_week(days[0], scheduled_days) if is_week_start else days
+
+
+def _extend_over_week(first_day: date, scheduled_days: set[date]) -> list[date]:
+    """Return the days from `first_day` to Saturday, or to the schedule's next entry."""
+    day_count = SUNDAY - first_day.isoweekday() % SUNDAY
+    later_days = (first_day + timedelta(days=offset) for offset in range(1, day_count))
+    return [first_day, *takewhile(lambda day: day not in scheduled_days, later_days)]
+
+
 def _list_entry_days(
     text: MaskedText, entry_texts: list[MaskedText], anchor: Anchor, scheduled_days: set[date]
 ) -> list[date]:
+    """Return the days of a schedule entry that the notice `text` cancels; none if in doubt."""
     days = _list_days(anchor.mentions)
     is_week_long = WEEK_LONG_PATTERN.search(text.masked)
     if len(days) == 1 and (anchor.is_week_start or is_week_long or text.weekdays):
-        day_count = SUNDAY - days[0].isoweekday() % SUNDAY
-        rest_of_week = (days[0] + timedelta(days=offset) for offset in range(1, day_count))
-        days += takewhile(lambda day: day not in scheduled_days, rest_of_week)
+        days = _extend_over_week(days[0], scheduled_days)
     if len(days) == 1:
         return days
     if weekdays := text.weekdays or _list_holiday_weekdays(entry_texts, anchor):
         return [day for day in days if day.isoweekday() in weekdays]
-    return days if is_week_long or all(map(_is_notice, entry_texts)) else []
+    is_remark = not NO_CLASS_PATTERN.search(text.masked.partition("(")[0])
+    has_lessons = is_remark or not all(map(_is_notice, entry_texts))
+    return days if is_week_long or not has_lessons else []
 
 
 def _list_holiday_weekdays(entry_texts: list[MaskedText], anchor: Anchor) -> list[int]:

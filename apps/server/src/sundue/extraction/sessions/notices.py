@@ -20,7 +20,8 @@ MONDAY_HOLIDAY = (
     r"|(?:mlk|luther king)\W+(?:jr\W+)?(?:holi)?day"
 )
 HOLIDAY = (
-    rf"{MONDAY_HOLIDAY}|thanksgiving|holidays?|good friday|juneteenth|no (?:classes|school)"
+    rf"{MONDAY_HOLIDAY}|thanksgiving|holidays?(?! (?!no|obs)[a-z])"
+    r"|good friday|juneteenth|no (?:classes|school)"
     r"|(?:veteran\S*|independence|reading|wellness) days?|(?:university|college|campus) closed"
 )
 
