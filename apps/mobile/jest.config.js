@@ -1,6 +1,6 @@
 const expoPreset = require("jest-expo/jest-preset");
 
-const ES_MODULE_PACKAGES = ["@shopify/flash-list", "github-slugger", "marked", "remend"];
+const ES_MODULE_PACKAGES = ["@shopify/flash-list", "marked", "remend"];
 
 // The device's zone differs from the test profile's, so code that confuses the two fails.
 process.env.TZ = "Asia/Tokyo";

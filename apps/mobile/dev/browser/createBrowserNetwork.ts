@@ -2,9 +2,15 @@ import { getAdapter } from "axios";
 
 import type { Network } from "@/services/Network";
 import { openWebSocket } from "@/services/openWebSocket";
+import { streamAdapter } from "@/services/streamAdapter";
 
 export function createBrowserNetwork(): Network {
-  return { httpAdapter: getAdapter("xhr"), openSocket: openWebSocket, subscribeToConnectivity };
+  return {
+    httpAdapter: getAdapter("xhr"),
+    streamAdapter,
+    openSocket: openWebSocket,
+    subscribeToConnectivity,
+  };
 }
 
 function subscribeToConnectivity(listener: (isOnline: boolean) => void): () => void {

@@ -16,6 +16,10 @@ export function createBrowserServices(apiUrl: string): Services {
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
   // A browser has no hardware Back button, and react-native-web logs an error for each listener.
   BackHandler.addEventListener = () => ({ remove: () => undefined });
+  // The page would scroll to reveal a focused control in a sheet that is still sliding in.
+  document.getElementById("root")?.style.setProperty("overflow", "clip");
+  // A phone's multiline input grows with its text, and a textarea does so only on request.
+  document.head.insertAdjacentHTML("beforeend", "<style>textarea{field-sizing:content}</style>");
 
   return {
     apiUrl,

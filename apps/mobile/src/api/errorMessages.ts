@@ -25,6 +25,7 @@ const ERROR_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
   email_taken: "This address already has an account.",
   account_not_found: "There's no account with this address.",
   provider_sign_in_failed: "That sign-in didn't go through. Please try again.",
+  tutor_limit_reached: "You can send this once your daily limit resets.",
   rate_limited: "Too many tries for now. Wait a while and try again.",
 };
 

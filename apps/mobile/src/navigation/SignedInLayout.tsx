@@ -8,6 +8,7 @@ import { BonusCelebration } from "@/modules/rewards/components/BonusCelebration"
 import { RisingAmountProvider } from "@/modules/rewards/components/RisingAmountProvider";
 import { DroppedChangeToasts } from "@/modules/syncStatus/components/DroppedChangeToasts";
 import { SyncNotice } from "@/modules/syncStatus/components/SyncNotice";
+import { TutorProvider } from "@/modules/tutor/components/TutorProvider";
 import { useCurrentSession } from "@/session/hooks";
 import { SessionProvider } from "@/session/SessionProvider";
 
@@ -21,11 +22,13 @@ export function SignedInLayout(): ReactElement | null {
   return (
     <SessionProvider session={session}>
       <RisingAmountProvider>
-        <BottomSheetModalProvider>
-          <ScreenNoticeContext value={<SyncNotice />}>
-            <Stack screenOptions={{ headerShown: false }} />
-          </ScreenNoticeContext>
-        </BottomSheetModalProvider>
+        <TutorProvider session={session}>
+          <BottomSheetModalProvider>
+            <ScreenNoticeContext value={<SyncNotice />}>
+              <Stack screenOptions={{ headerShown: false }} />
+            </ScreenNoticeContext>
+          </BottomSheetModalProvider>
+        </TutorProvider>
       </RisingAmountProvider>
       <BonusCelebration />
       <DroppedChangeToasts />

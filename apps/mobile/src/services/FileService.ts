@@ -9,6 +9,7 @@ export interface PickedFile {
 
 export interface FileAccess {
   getSizeBytes: (uri: string) => Promise<number>;
+  readBase64: (uri: string) => Promise<string>;
   appendFilePart: (form: FormData, fieldName: string, file: PickedFile) => Promise<void>;
 }
 

@@ -5,6 +5,7 @@ import type { FileService, PickedFile } from "@/services/FileService";
 export function createFakeFileService() {
   return {
     ...deviceFileAccess,
+    readBase64: async (uri: string) => btoa(uri),
     pickDocument: jest.fn<Promise<PickedFile | null>, [string[]]>().mockResolvedValue(null),
     pickPhotos: jest.fn<Promise<PickedFile[]>, [number]>().mockResolvedValue([]),
     takePhoto: jest.fn<Promise<PickedFile | null>, []>().mockResolvedValue(null),

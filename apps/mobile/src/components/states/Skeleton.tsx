@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from "react";
+import { type PropsWithChildren, type ReactElement, useEffect } from "react";
 import { View } from "react-native";
 import Animated, { useSharedValue, withRepeat, withTiming } from "react-native-reanimated";
 
@@ -17,20 +17,10 @@ interface SkeletonProps {
 
 export function Skeleton({ shape, count = 4 }: SkeletonProps): ReactElement {
   const styles = useStyles();
-  const opacity = useSharedValue(1);
   const indexes = Array.from({ length: count }, (_, index) => index);
 
-  useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true));
-  }, [opacity]);
-
   return (
-    <Animated.View
-      accessible
-      role="progressbar"
-      aria-label="Loading"
-      style={[styles.container, { opacity }]}
-    >
+    <SkeletonPulse>
       {shape === "rows" ? (
         <RowGroup>
           {indexes.map((index) => (
@@ -47,6 +37,27 @@ export function Skeleton({ shape, count = 4 }: SkeletonProps): ReactElement {
           </Card>
         ))
       )}
+    </SkeletonPulse>
+  );
+}
+
+/** Pulses placeholder shapes, and announces them as one loading indicator. */
+export function SkeletonPulse({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles();
+  const opacity = useSharedValue(1);
+
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true));
+  }, [opacity]);
+
+  return (
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={[styles.container, { opacity }]}
+    >
+      {children}
     </Animated.View>
   );
 }

@@ -3,6 +3,7 @@ import { getAdapter } from "axios";
 
 import type { Network } from "../Network";
 import { openWebSocket } from "../openWebSocket";
+import { streamAdapter } from "../streamAdapter";
 
 export function createDeviceNetwork(): Network {
   // By default NetInfo polls a third party's host to compute `isInternetReachable`.
@@ -10,6 +11,7 @@ export function createDeviceNetwork(): Network {
 
   return {
     httpAdapter: getAdapter("xhr"),
+    streamAdapter,
     openSocket: openWebSocket,
     // `isConnected` is null while it is unknown.
     subscribeToConnectivity: (listener) =>

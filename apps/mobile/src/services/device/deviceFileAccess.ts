@@ -4,6 +4,7 @@ import type { FileAccess } from "../FileService";
 
 export const deviceFileAccess: FileAccess = {
   getSizeBytes: async (uri) => new File(uri).size,
+  readBase64: (uri) => new File(uri).base64(),
 
   appendFilePart: async (form, fieldName, { uri, name, mimeType }) => {
     // React Native streams such a part from disk, and Android rejects one without a type.

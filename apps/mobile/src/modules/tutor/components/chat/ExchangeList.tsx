@@ -1,0 +1,68 @@
+import { FlashList } from "@shopify/flash-list";
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+
+import { IconButton } from "@/components/IconButton";
+import { makeStyles, radius, space } from "@/theme";
+
+import type { Chat } from "../../hooks/useChat";
+import { useScrollToEnd } from "../../hooks/useScrollToEnd";
+import type { Exchange } from "../../model/exchanges";
+import { PageLoader } from "../PageLoader";
+import { ExchangeView } from "./ExchangeView";
+
+// FlashList aligns short content with the bottom edge when it starts rendering from there, so
+// that option is used only with enough exchanges to fill the screen.
+const SCREEN_FILLING_EXCHANGE_COUNT = 6;
+
+export function ExchangeList({ chat }: { chat: Chat }): ReactElement {
+  const styles = useStyles();
+  const { exchanges, settings, canSend, hasOlderPage, hasOlderPageFailed, loadOlderPage } = chat;
+  const [startRenderingFromBottom] = useState(exchanges.length >= SCREEN_FILLING_EXCHANGE_COUNT);
+  const lastMessageId = exchanges.at(-1)?.messageId;
+  const { listProps, isAtEnd, scrollToEnd } = useScrollToEnd<Exchange>(lastMessageId);
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        {...listProps}
+        data={exchanges}
+        keyExtractor={(exchange) => exchange.messageId}
+        renderItem={({ item }) => (
+          <ExchangeView
+            exchange={item}
+            settings={settings}
+            canRetry={canSend}
+            isLast={item.messageId === lastMessageId}
+          />
+        )}
+        ListHeaderComponent={
+          hasOlderPage ? (
+            <PageLoader hasFailed={hasOlderPageFailed} onRetry={loadOlderPage} />
+          ) : null
+        }
+        onStartReached={hasOlderPage ? loadOlderPage : undefined}
+        onStartReachedThreshold={1}
+        maintainVisibleContentPosition={{ startRenderingFromBottom }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+      />
+      {!isAtEnd && (
+        <View style={styles.endButton}>
+          <IconButton icon="arrow-down" label="Scroll to latest" onPress={scrollToEnd} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ shadows }) => ({
+  container: { flex: 1 },
+  endButton: {
+    position: "absolute",
+    right: space.lg,
+    bottom: space.sm,
+    borderRadius: radius.pill,
+    boxShadow: shadows.floating,
+  },
+}));

@@ -1,0 +1,35 @@
+import type { FormulaToken, MarkdownToken } from "./parseMarkdown";
+
+const STEP_LABEL_PATTERN = /^step \d+:?$/i;
+const SENTENCE_BREAK_PATTERN = /[.!?]\s/;
+
+export function isStepLabel(text: string): boolean {
+  return STEP_LABEL_PATTERN.test(text);
+}
+
+export function isSingleQuestion(text: string): boolean {
+  return text.endsWith("?") && !SENTENCE_BREAK_PATTERN.test(text);
+}
+
+/** Splits a paragraph into runs of inline tokens and the display formulas between them. */
+export function splitAtDisplayFormulas(
+  tokens: readonly MarkdownToken[],
+): (MarkdownToken[] | FormulaToken)[] {
+  const parts: (MarkdownToken[] | FormulaToken)[] = [];
+  for (const token of tokens) {
+    const lastPart = parts.at(-1);
+    if (token.type === "formula" && token.isDisplay) {
+      parts.push(token);
+    } else if (Array.isArray(lastPart)) {
+      lastPart.push(token);
+    } else {
+      parts.push([token]);
+    }
+  }
+  // The full stop after a display formula would otherwise be a line of its own.
+  return parts.filter((part, index) => index === 0 || !isPunctuationOnly(part));
+}
+
+function isPunctuationOnly(part: MarkdownToken[] | FormulaToken): boolean {
+  return Array.isArray(part) && part.every((token) => ["", ".", ","].includes(token.raw.trim()));
+}
