@@ -18,17 +18,27 @@ interface BannerProps {
 }
 
 export function Banner({ tone, icon, title, message, actions, style }: BannerProps): ReactElement {
-  const { foreground, fill } = useTheme().tones[tone];
+  const { colors, tones } = useTheme();
+  const { foreground, fill } = tones[tone];
+  // The primary fill is the colour of the background gradient, so that tone is drawn as a card.
+  const isCard = tone === "primary";
+  const surface = isCard
+    ? { backgroundColor: colors.surface, borderColor: colors.outline }
+    : { backgroundColor: fill, borderColor: fill };
 
   return (
-    <View style={[styles.banner, actions && styles.withActions, { backgroundColor: fill }, style]}>
+    <View style={[styles.banner, actions && styles.withActions, surface, style]}>
       {typeof icon === "string" ? <Icon name={icon} color={foreground} /> : icon}
       <View style={styles.body}>
-        <Text role={tone === "danger" ? "alert" : undefined} variant="rowTitle" color={tone}>
+        <Text
+          role={tone === "danger" ? "alert" : undefined}
+          variant="rowTitle"
+          color={isCard ? "text" : tone}
+        >
           {title}
         </Text>
         {message ? (
-          <Text variant="caption" color={tone}>
+          <Text variant="caption" color={isCard ? "textSecondary" : tone}>
             {message}
           </Text>
         ) : null}
@@ -52,6 +62,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderRadius: radius.card,
+    borderWidth: 1,
   },
   withActions: { alignItems: "flex-start", paddingBottom: 0 },
   body: { flex: 1 },

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useRef, useState } from "react";
 import { type LayoutRectangle, ScrollView, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
-import { durationMs, makeStyles, radius, size, space, useTheme } from "@/theme";
+import { applyOpacity, durationMs, makeStyles, radius, size, space, useTheme } from "@/theme";
 
 import type { Option } from "./Option";
 import { Text } from "./Text";
@@ -80,7 +80,11 @@ function Thumb({ frame: { x, width } }: { frame: LayoutRectangle }): ReactElemen
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  track: { overflow: "hidden", borderRadius: radius.pill, backgroundColor: colors.outline },
+  track: {
+    overflow: "hidden",
+    borderRadius: radius.pill,
+    backgroundColor: applyOpacity(colors.textSecondary, 0.13),
+  },
   segments: { flexGrow: 1, paddingHorizontal: space.xs },
   segment: {
     minHeight: size.touchTarget,

@@ -13,9 +13,9 @@ interface CourseItem {
 }
 
 interface CourseDotsProps {
-  /** Drawn first, as filled dots. */
+  /** Drawn first, at full size. */
   items: readonly CourseItem[];
-  /** Drawn as rings, while there is room. */
+  /** Drawn small and faint, while there is room. */
   secondaryItems?: readonly CourseItem[];
 }
 
@@ -29,15 +29,15 @@ export function CourseDots({ items, secondaryItems = [] }: CourseDotsProps): Rea
       {[...items, ...secondaryItems].slice(0, MAX_DOT_COUNT).map(({ id, courseId }, index) => {
         const course = courseId === null ? undefined : coursesById.get(courseId);
         const { foreground } = getCourseTone(course?.color);
-        const fill = index < items.length ? { backgroundColor: foreground } : styles.ring;
-        return <View key={id} style={[styles.dot, { borderColor: foreground }, fill]} />;
+        const dot = index < items.length ? styles.dot : styles.secondaryDot;
+        return <View key={id} style={[dot, { backgroundColor: foreground }]} />;
       })}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  dots: { height: DOT_SIZE, flexDirection: "row", gap: 2 },
-  dot: { width: DOT_SIZE, borderRadius: radius.pill },
-  ring: { borderWidth: 1, opacity: 0.6 },
+  dots: { height: DOT_SIZE, flexDirection: "row", alignItems: "center", gap: 2 },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: radius.pill },
+  secondaryDot: { width: 3, height: 3, borderRadius: radius.pill, opacity: 0.5 },
 });

@@ -5,7 +5,7 @@ import { Chip } from "@/components/Chip";
 import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
 import { useTimeSettings } from "@/lib/ClockProvider";
-import { space } from "@/theme";
+import { space, useTheme } from "@/theme";
 
 import { formatPeriod } from "../model/labels";
 import { type CalendarMode, getPeriodStart } from "../model/periods";
@@ -18,13 +18,20 @@ interface PeriodBarProps {
 
 /** Names the visible week or month, and pages without a gesture. */
 export function PeriodBar({ mode, offset, onOffsetChange }: PeriodBarProps): ReactElement {
+  const { colors } = useTheme();
   const settings = useTimeSettings();
   return (
     <View style={styles.bar}>
       <Text aria-live="polite" variant="captionStrong" color="textSecondary" style={styles.period}>
         {formatPeriod(mode, getPeriodStart(mode, offset, settings), settings)}
       </Text>
-      {offset !== 0 && <Chip label="Today" onPress={() => onOffsetChange(0)} />}
+      {offset !== 0 && (
+        <Chip
+          label="Today"
+          tone={{ foreground: colors.primary, fill: colors.surface }}
+          onPress={() => onOffsetChange(0)}
+        />
+      )}
       <IconButton
         variant="plain"
         icon="chevron-back"

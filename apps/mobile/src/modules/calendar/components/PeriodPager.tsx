@@ -32,7 +32,7 @@ export function PeriodPager({
   style,
 }: PeriodPagerProps): ReactElement {
   const { width } = useWindowDimensions();
-  const [height, setHeight] = useState<number>();
+  const [height, setHeight] = useState(0);
   const [initialIndex] = useState(offset + MAX_PERIOD_OFFSET);
   const list = useRef<FlatList<number>>(null);
   const scrolledOffset = useRef(offset);

@@ -1,4 +1,5 @@
 import { type ReactElement, useMemo, useState } from "react";
+import { View } from "react-native";
 
 import { ScreenList } from "@/components/layout/ScreenList";
 import { RowGroupItem } from "@/components/RowGroup";
@@ -6,6 +7,7 @@ import { QuickAddAssignmentSheet } from "@/modules/assignments/components/QuickA
 import { TimeZoneBanner } from "@/modules/profile/components/TimeZoneBanner";
 import { ReminderPermissionBanner } from "@/modules/reminders/components/ReminderPermissionBanner";
 import { useRefreshControl } from "@/sync/useRefreshControl";
+import { space } from "@/theme";
 
 import { useAgenda } from "../hooks/useAgenda";
 import {
@@ -25,8 +27,10 @@ const INITIAL_VIEW: AgendaView = {
 
 const LIST_HEADER = (
   <>
-    <TimeZoneBanner />
-    <ReminderPermissionBanner />
+    <View style={{ gap: space.sm, paddingTop: space.xs }}>
+      <TimeZoneBanner />
+      <ReminderPermissionBanner />
+    </View>
     <TodaysClasses />
   </>
 );
