@@ -1,8 +1,8 @@
-import { type AxiosAdapter, AxiosError } from "axios";
+import { type AxiosAdapter, AxiosError, type InternalAxiosRequestConfig } from "axios";
 
 import type { AuthenticateFrame, ServerFrame } from "@/api/generated";
 import { createEmitter } from "@/lib/createEmitter";
-import type { Network, Socket, SocketHandlers } from "@/services/Network";
+import type { Network, Socket, SocketHandlers, TextStream } from "@/services/Network";
 import { UNAUTHORIZED_CLOSE_CODE } from "@/sync/engine/LiveConnection";
 
 import { ConnectionLostError, type FakeServer, type HttpError } from "./FakeServer";
@@ -34,7 +34,25 @@ export class FakeNetwork implements Network {
     return this.connectivityChanges.subscribe(listener);
   }
 
-  readonly httpAdapter: AxiosAdapter = async (config) => {
+  readonly httpAdapter: AxiosAdapter = async (config) => (await this.sendRequest(config)).response;
+
+  /** Encodes the iterator that a route returns as server-sent events. */
+  readonly streamAdapter: AxiosAdapter = async (config) => {
+    const { response, body } = await this.sendRequest(config);
+    const events = body as AsyncIterator<unknown>;
+    const aborted = new Promise<IteratorResult<unknown>>((resolve) =>
+      config.signal?.addEventListener?.("abort", () => resolve({ done: true, value: undefined })),
+    );
+    const stream: TextStream = {
+      readChunk: async () => {
+        const { done, value } = await Promise.race([aborted, events.next()]);
+        return done ? null : `data: ${JSON.stringify(value)}\n\n`;
+      },
+    };
+    return { ...response, data: stream };
+  };
+
+  private async sendRequest(config: InternalAxiosRequestConfig) {
     const networkError = new AxiosError("Network Error", AxiosError.ERR_NETWORK, config);
     if (!this.isOnline) {
       throw networkError;
@@ -57,8 +75,8 @@ export class FakeNetwork implements Network {
     if (status >= 400) {
       throw new AxiosError(`status=${status}`, AxiosError.ERR_BAD_RESPONSE, config, null, response);
     }
-    return response;
-  };
+    return { response, body };
+  }
 
   openSocket(_url: string, { onOpen, onMessage, onClose }: SocketHandlers): Socket {
     const subscriptions = [this.socketDisconnections.subscribe(() => closeFromServer())];

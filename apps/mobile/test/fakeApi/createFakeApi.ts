@@ -7,6 +7,7 @@ import { FakeServer } from "./FakeServer";
 import { addPlannerRoutes } from "./plannerRoutes";
 import { addRewardRoutes } from "./rewardRoutes";
 import { addSessionRoutes } from "./sessionRoutes";
+import { addTutorRoutes } from "./tutorRoutes";
 
 export type FakeApi = ReturnType<typeof createFakeApi>;
 
@@ -24,5 +25,6 @@ export function createFakeApi({ rows, profile }: FakeApiOptions = {}) {
   return Object.assign(server, {
     account: server.addAccount(buildPlanner({ ...rows, user: buildUser(profile) })),
     rewards: addRewardRoutes(server),
+    tutor: addTutorRoutes(server),
   });
 }

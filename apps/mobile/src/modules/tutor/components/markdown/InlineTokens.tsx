@@ -1,8 +1,8 @@
 import type { Token, Tokens } from "marked";
 import type { ReactElement, ReactNode } from "react";
-import { Linking, Text as NativeText, type StyleProp, type TextStyle } from "react-native";
+import { Text as NativeText, type StyleProp, type TextStyle } from "react-native";
 
-import { showToast } from "@/components/overlays/toast";
+import { openLink } from "@/components/openLink";
 import { fontFamily, makeStyles } from "@/theme";
 
 import { type MarkdownToken, narrowTokens } from "../../model/markdown/parseMarkdown";
@@ -62,12 +62,6 @@ function Link({ token }: { token: Tokens.Link }): ReactElement {
     <NativeText role="link" style={styles.link} onPress={() => openLink(token.href)}>
       {label}
     </NativeText>
-  );
-}
-
-function openLink(url: string): void {
-  Linking.openURL(url).catch(() =>
-    showToast({ message: "Couldn't open that link.", isError: true }),
   );
 }
 
