@@ -18,13 +18,14 @@ import {
   toClockTime,
   toLocalDateTime,
 } from "@/lib/time";
-import { SESSION_KIND_LABELS } from "@/modules/courses/model/labels";
+import { getCourseLabel, SESSION_KIND_LABELS } from "@/modules/courses/model/labels";
 
 import type { TimedItem } from "./calendarDays";
 import type { CalendarMode } from "./periods";
 
 const MAX_MARKER_LENGTH = 7;
 const NUMBER_PATTERN = /^#?\d{1,2}$/;
+const ROOM_PREFIX_PATTERN = /^room\s+/i;
 const SUBTITLE_PATTERN = /\s*(?:[:(]|\s[-–—]\s).*/;
 
 const SHORT_KIND_LABELS: Record<AssignmentKind, string> = {
@@ -34,6 +35,20 @@ const SHORT_KIND_LABELS: Record<AssignmentKind, string> = {
   project: "Proj",
   other: "Task",
 };
+
+/** The text of a block in the week's grid. */
+export interface BlockLabel {
+  title: string;
+  location?: string;
+}
+
+export function getBlockLabel(item: TimedItem, course: Course | undefined): BlockLabel {
+  if (item.type === "event") {
+    return { title: item.event.title };
+  }
+  const location = item.session.location?.replace(ROOM_PREFIX_PATTERN, "");
+  return { title: course ? getCourseLabel(course) : "", location };
+}
 
 /** "Biology lecture". */
 export function formatSessionTitle(session: ClassSession, course: Course | undefined): string {

@@ -3,18 +3,14 @@ import type { ViewStyle } from "react-native";
 
 import { Touchable } from "@/components/Touchable";
 import { useTimeSettings } from "@/lib/ClockProvider";
-import { getCourseLabel } from "@/modules/courses/model/labels";
 import { useRow } from "@/sync/hooks";
-import { fontFamily, makeStyles, radius, useTheme } from "@/theme";
+import { makeStyles, radius, useTheme } from "@/theme";
 
 import type { TimedItem } from "../../model/calendarDays";
 import type { Placement } from "../../model/dayLayout";
-import { describeTimedItem } from "../../model/labels";
+import { describeTimedItem, getBlockLabel } from "../../model/labels";
 import { toTimetableOffset } from "../../model/timetable";
-import { GRID_LINE_HEIGHT, GridText } from "./GridText";
-
-const MAX_TITLE_LINE_COUNT = 3;
-const VERTICAL_PADDING = 3;
+import { RotatedBlockLabel, StackedBlockLabel } from "./BlockLabel";
 
 interface TimedBlockProps {
   placement: Placement<TimedItem>;
@@ -36,37 +32,19 @@ export function TimedBlock({ placement, onPress }: TimedBlockProps): ReactElemen
     width: `${100 / columnCount}%`,
     height,
   };
-  const lineCount = Math.floor((height - 2 * VERTICAL_PADDING) / GRID_LINE_HEIGHT);
-  const isSession = item.type === "session";
-  const title = isSession ? course && getCourseLabel(course) : item.event.title;
-  // One word a line: wrapping in so narrow a column would break inside words.
-  const titleLines = title?.split(" ").slice(0, Math.min(lineCount, MAX_TITLE_LINE_COUNT)) ?? [];
-  const hasRoomForLocation = columnCount === 1 && lineCount > titleLines.length;
+  const surface =
+    item.type === "session"
+      ? { backgroundColor: fill }
+      : [styles.event, { borderColor: foreground }];
+  const Label = columnCount === 1 ? StackedBlockLabel : RotatedBlockLabel;
 
   return (
     <Touchable
       aria-label={describeTimedItem(item, course, settings)}
       onPress={() => onPress(item)}
-      style={[
-        styles.block,
-        frame,
-        isSession ? { backgroundColor: fill } : [styles.event, { borderColor: foreground }],
-      ]}
+      style={[styles.block, frame, surface]}
     >
-      {titleLines.map((word, index) => (
-        <GridText
-          key={index}
-          ellipsizeMode={columnCount === 1 ? "tail" : "clip"}
-          style={[styles.title, { color: foreground }]}
-        >
-          {word}
-        </GridText>
-      ))}
-      {isSession && hasRoomForLocation && (
-        <GridText style={[styles.location, { color: foreground }]}>
-          {item.session.location}
-        </GridText>
-      )}
+      <Label {...getBlockLabel(item, course)} color={foreground} blockHeight={height} />
     </Touchable>
   );
 }
@@ -75,12 +53,9 @@ const useStyles = makeStyles(({ colors }) => ({
   block: {
     position: "absolute",
     overflow: "hidden",
-    paddingVertical: VERTICAL_PADDING,
     borderRadius: radius.block,
     borderWidth: 1,
     borderColor: colors.background,
   },
   event: { borderStyle: "dashed", backgroundColor: colors.surface },
-  title: { fontFamily: fontFamily.bold },
-  location: { fontFamily: fontFamily.medium, fontSize: 10 },
 }));
