@@ -3,7 +3,7 @@ import pytest
 from sundue.extraction.course.finder import find_course
 from tests.extraction.text_documents import build_calendar, build_text_document
 
-BODY = "\n\n" + "This course is about how the living things of the sea depend on each other.\n" * 6
+BODY = "\n" + "This course is about how the living things of the sea depend on each other.\n" * 6
 
 
 def extract_course(text):
@@ -78,7 +78,7 @@ def test_name_keeps_its_numbers_and_punctuation(name):
 
 
 def test_wrapped_name_is_joined():
-    course = extract_course("# BIO 214: Introduction to\n# Marine Ecology")
+    course = extract_course("# BIO 214: Introduction to<br/>Marine Ecology")
 
     assert course.name == "Introduction to Marine Ecology"
 
@@ -102,7 +102,7 @@ def test_code_stands_in_for_a_missing_name_and_is_flagged():
         ("Instructors: Ada Quill and Omar Reyes", "Ada Quill"),
         ("Instructor(s) name: Ada Quill", "Ada Quill"),
         ("Professor: Inés de la Peña", "Inés de la Peña"),
-        ("Course coordinator     Dr. Ada Hall", "Dr. Ada Hall"),
+        ("Course coordinator\tDr. Ada Hall", "Dr. Ada Hall"),
         ("# Instructor\nAda Quill", "Ada Quill"),
         ("# Instructor Information\nName: Ada Quill", "Ada Quill"),
         ("| Instructor | Office |\n| Ada Quill  | Elm 7  |", "Ada Quill"),

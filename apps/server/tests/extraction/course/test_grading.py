@@ -11,13 +11,13 @@ def extract_grading_notes(text):
 @pytest.mark.parametrize(
     "text",
     [
-        "Homework: 40%\n\nFinal exam: 60%",
-        "1. Homework ........ 40%\n\n2. Final exam ...... 60%\n\nTotal ...... 100%",
-        "40% Homework\n\n60% Final exam",
-        "Homework (8 at 5% each): 40%\n\nFinal exam (60%)",
+        "Homework: 40%\nFinal exam: 60%",
+        "1. Homework ........ 40%\n2. Final exam ...... 60%\nTotal ...... 100%",
+        "40% Homework\n60% Final exam",
+        "Homework (8 at 5% each): 40%\nFinal exam (60%)",
         "Your grade is based on homework (40%) and final exam (60%).",
         "| Component  | Weight |\n| Homework   | 40     |\n| Final exam | 60     |",
-        "A   93%\n\nB   83%\n\nHomework   40%\n\nFinal exam   60%",
+        "A\t93%\nB\t83%\nHomework\t40%\nFinal exam\t60%",
     ],
 )
 def test_breakdown_lists_one_component_per_line(text):
@@ -25,13 +25,13 @@ def test_breakdown_lists_one_component_per_line(text):
 
 
 def test_points_that_add_up_to_a_total_are_a_breakdown():
-    text = "Essays: 300 points\n\nExam: 200 points\n\nTotal: 500 points"
+    text = "Essays: 300 points\nExam: 200 points\nTotal: 500 points"
 
     assert extract_grading_notes(text) == "Essays: 300 points\nExam: 200 points"
 
 
 def test_percentages_that_do_not_add_up_are_omitted():
-    assert extract_grading_notes("Attendance: 80%\n\nPenalty: 10%") is None
+    assert extract_grading_notes("Attendance: 80%\nPenalty: 10%") is None
 
 
 def test_prose_is_quoted_without_a_breakdown():

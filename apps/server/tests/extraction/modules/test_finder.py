@@ -57,7 +57,7 @@ def test_week_headings_name_modules():
     topics = ["Tides", "Currents", "Plankton", "Reefs", "Estuaries", "Fisheries"]
     headings = [f"Week {number}: {topic}" for number, topic in enumerate(topics, start=1)]
 
-    assert list_titles("".join(f"# {text}\nRead the notes.\n\n" for text in headings)) == headings
+    assert list_titles("".join(f"# {text}\nRead the notes.\n" for text in headings)) == headings
 
 
 def test_named_units_collect_the_lessons_under_them():
@@ -80,10 +80,10 @@ def test_named_units_collect_the_lessons_under_them():
 
 
 def test_topic_list_is_used_without_a_schedule():
-    text = "# Topics Covered\n\n1. Water: tides; currents\n\n2. Plankton\n\n3. Reefs"
+    text = "# Topics Covered\n1. Water: tides; currents\n2. Plankton\n3. Reefs"
 
     assert list_titles(text) == ["Water", "Plankton", "Reefs"]
 
 
 def test_important_dates_are_not_modules():
-    assert list_titles("Jan 22: Term begins\n\nFeb 5: Census day\n\nMay 3: Commencement") == []
+    assert list_titles("Jan 22: Term begins\nFeb 5: Census day\nMay 3: Commencement") == []

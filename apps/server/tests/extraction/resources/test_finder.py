@@ -18,8 +18,8 @@ def extract_resources(text, **page_fields):
     "text",
     [
         f"Textbook: {CITATION}",
-        f"# Course Materials\n\n1. {CITATION}. You can rent it at the bookstore.",
-        f"# Textbook\n\nThe textbook for this course is {CITATION}.",
+        f"# Course Materials\n1. {CITATION}. You can rent it at the bookstore.",
+        f"# Textbook\nThe textbook for this course is {CITATION}.",
         f"| Credits | {'4':<50} |\n| Text    | {CITATION:<50} |",
     ],
 )
@@ -38,8 +38,8 @@ def test_note_has_the_status_and_the_isbn():
     [
         "Textbook: None",
         "Textbook: There is no required textbook.",
-        "# Materials\n\nA notebook and a pencil",
-        "# Textbook\n\n# Attendance\n\nRules of the Senate, 2020",
+        "# Materials\nA notebook and a pencil",
+        "# Textbook\n# Attendance\nRules of the Senate, 2020",
     ],
 )
 def test_text_that_names_no_book_is_ignored(text):

@@ -11,7 +11,7 @@ from tests.extraction.sessions.helpers import extract_sessions
         ("Laboratory: Wed 1-4pm", "lab"),
         ("Meetings: Wed 1-4pm (lab)", "lab"),
         ("Recitation: Wed 1-2pm", "discussion"),
-        ("Tutorial     Wed 1-2pm", "discussion"),
+        ("Tutorial\tWed 1-2pm", "discussion"),
         ("Student hours: Wed 1-2pm", "office_hours"),
         ("OH: Wed 1-2", "office_hours"),
         ("Office hours: after class and Wed 1-2pm", "office_hours"),
@@ -23,13 +23,13 @@ from tests.extraction.sessions.helpers import extract_sessions
         ("# Lab\nTime: Wed 1-2pm", "lab"),
         ("Office hours: by appointment\nTime: Wed 1-2pm", "lecture"),
         ("# Office Hours\nBy appointment\n# Meeting Times\nWed 1-2pm", "lecture"),
-        ("Office hours     By appointment\nMeets            Wed 1-2pm", "lecture"),
+        ("Office hours\tBy appointment\nMeets\tWed 1-2pm", "lecture"),
         ("Office: Elm 12\nWed 1-4pm", "lecture"),
         ("Final exam: May 6\nTime: Wed 1-4pm", "lecture"),
         ("Class: Student Services 210, Wed 1-4pm", "lecture"),
         ("# PSY 410: Introduction to Counseling\nWed 1-4pm", "lecture"),
         (
-            "Office hours: by appointment     Class\nPhone: 555 0100                  Wed 1-4pm",
+            "| Office hours: by appointment | Class |\n| Phone: 555 0100 | Wed 1-4pm |",
             "lecture",
         ),
     ],
@@ -43,6 +43,7 @@ def test_nearest_label_gives_the_kind(text, expected_kind):
     [
         "Homework is due on Fridays at 5 pm.",
         "Lecture videos are posted Mondays at 9 am.",
+        "Discussion: Sundays 11:59 pm",
         "Evening exams: Tuesdays 7-9 pm",
         "The Writing Center is open Mon-Thu 1-5 pm.",
         "# Tutoring\nMon and Wed 6-8 pm",
@@ -70,8 +71,8 @@ def test_assistant_hours_are_optional(text):
 
 def test_instructor_hours_beside_an_assistant_are_not_optional():
     sessions = extract_sessions("""
-        Instructor: Ada Quill        TA: Omar Reyes
-        Office hours: Mon 2-3        Office hours: Fri 10-11
+        | Instructor: Ada Quill | TA: Omar Reyes          |
+        | Office hours: Mon 2-3 | Office hours: Fri 10-11 |
     """)
 
     assert [session.optional_reason for session in sessions] == [None, "assistant_hours"]

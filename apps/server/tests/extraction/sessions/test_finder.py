@@ -17,7 +17,7 @@ from tests.extraction.sessions.helpers import extract_sessions
         ("Lecture: MW 9-10\nElm Hall 120", "Elm Hall 120"),
         ("Office: Elm 7\nOffice hours: MW 9-10 or by appointment", "Elm 7"),
         ("Lecture: MW 9-10 (3 credits), Spring 2024", None),
-        ("Lecture: MW 9-10     Office: Elm 7", None),
+        ("Lecture: MW 9-10\tOffice: Elm 7", None),
     ],
 )
 def test_location_is_found(text, expected_location):
@@ -42,13 +42,13 @@ def test_stated_date_range_is_used():
 
 
 def test_date_range_defaults_to_the_term():
-    [session] = extract_sessions("Term dates: January 15 - May 3, 2024\n\nClass: Mondays 6-9pm")
+    [session] = extract_sessions("Term dates: January 15 - May 3, 2024\nClass: Mondays 6-9pm")
 
     assert (session.start_date, session.end_date) == (date(2024, 1, 15), date(2024, 5, 3))
 
 
 def test_date_range_without_a_term_spans_the_dated_items():
-    [session] = extract_sessions("Class: Mondays 6-9pm\n\nJan 22: Cells\n\nApr 15: Ecosystems")
+    [session] = extract_sessions("Class: Mondays 6-9pm\nJan 22: Cells\nApr 15: Ecosystems")
 
     assert (session.start_date, session.end_date) == (date(2024, 1, 22), date(2024, 4, 15))
 
@@ -60,6 +60,6 @@ def test_date_range_without_any_date_is_sixteen_weeks_from_the_upload():
 
 
 def test_session_quotes_its_line():
-    [session] = extract_sessions("Instructor: Ada Quill\nLecture:   MW 9-10")
+    [session] = extract_sessions("Instructor: Ada Quill\nLecture:\tMW 9-10")
 
     assert (session.source_page, session.source_text) == (1, "Lecture: MW 9-10")

@@ -15,7 +15,7 @@ from tests.extraction.sessions.helpers import describe_sessions
         "Class: Tuesday and Thursday afternoons from 2 to 3:15",
         "Class: TR, Elm Hall 12, 2:00-3:15",
         "Class: T/R Periods 7-8 (2:00-3:15)",
-        "Days: TR    Time: 2:00-3:15",
+        "Days: TR\tTime: 2:00-3:15",
         "Days: TR\nRoom: Elm 12\nTime: 2:00-3:15",
         "Time: 2:00-3:15\nDays: Tuesday, Thursday",
         "Tuesdays and Thursdays\n2:00-3:15 pm",
@@ -49,7 +49,7 @@ def test_second_range_shares_the_weekday_of_the_first():
 
 
 def test_repeated_class_time_is_listed_once():
-    text = "Lecture: MW 9:00-9:50\n\nThe class meets Mondays and Wednesdays, 9:00-9:50 am."
+    text = "Lecture: MW 9:00-9:50\nThe class meets Mondays and Wednesdays, 9:00-9:50 am."
 
     assert describe_sessions(text) == ["lecture MW 09:00-09:50"]
 
@@ -67,6 +67,6 @@ def test_dated_event_is_not_weekly(text):
 
 
 def test_chapter_range_in_a_schedule_is_not_a_time():
-    text = "Some text.\n" * 45 + "Day    Chapters\nMon    1-2\nWed    3-4"
+    text = "Some text.\n" * 45 + "Day\tChapters\nMon\t1-2\nWed\t3-4"
 
     assert describe_sessions(text) == []

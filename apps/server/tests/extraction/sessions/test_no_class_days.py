@@ -38,10 +38,10 @@ def test_class_that_starts_on_a_holiday_first_meets_on_its_next_weekday():
     "schedule",
     [
         "Spring break: March 11-15",
-        "March 11-15   NO CLASSES",
+        "March 11-15\tNO CLASSES",
         "Week of March 11: Break",
-        "Mar 8   Enzymes\n\nMar 11   Spring Break\n\nMar 18   Membranes",
-        "Week 8 (Mar 4): Enzymes\n\nWeek 9: Spring Break\n\nWeek 10 (Mar 18): Membranes",
+        "Mar 8\tEnzymes\nMar 11\tSpring Break\nMar 18\tMembranes",
+        "Week 8 (Mar 4): Enzymes\nWeek 9: Spring Break\nWeek 10 (Mar 18): Membranes",
         "There will be no class on March 11, 13 and 15.",
     ],
 )
@@ -62,18 +62,18 @@ def test_table_row_gives_the_date_of_its_notice():
 
 @pytest.mark.parametrize("notice", ["No class Monday", "Presidents' Day", "No class on 2/19"])
 def test_holiday_in_a_weekly_row_skips_only_its_day(notice):
-    assert list_skipped_dates(f"Feb 19-23: Enzymes\n\n{notice}") == ["02-19"]
+    assert list_skipped_dates(f"Feb 19-23: Enzymes\n{notice}") == ["02-19"]
 
 
 @pytest.mark.parametrize(
     "schedule",
     [
-        "Mar 8   Enzymes\n\nSpring Break\n\nMar 18   Membranes",
+        "Mar 8\tEnzymes\nSpring Break\nMar 18\tMembranes",
         "The essay is due March 8, before spring break.",
         "Classes resume March 18 after the break",
-        "Feb 5   The holiday season in retail",
-        "Feb 5   How proteins break",
-        "Feb 5-9   Enzymes (no class one day)",
+        "Feb 5\tThe holiday season in retail",
+        "Feb 5\tHow proteins break",
+        "Feb 5-9\tEnzymes (no class one day)",
     ],
 )
 def test_mention_of_a_break_does_not_skip_a_class_day(schedule):

@@ -8,6 +8,7 @@ from sundue.extraction.course.title_block import TitleBlock
 from sundue.extraction.dates.patterns import MONTH
 from sundue.extraction.labels import SpanCursor, compile_label_pattern, find_labelled_values
 
+MAX_CANDIDATE_COUNT = 100
 LABEL_SCORE = 6
 ABBREVIATION_SCORE = 1.5
 SPAN_START_SCORE = 1
@@ -72,7 +73,7 @@ def find_course_code(title_block: TitleBlock) -> CourseCode | None:
     ]
     candidates = [
         (match, cursor) for cursor in title_block.cursors for match in _find_matches(cursor.text)
-    ]
+    ][:MAX_CANDIDATE_COUNT]
     matches = [match for match, _ in candidates]
     best_score, best_code = float(MIN_SCORE), None
     for match, cursor in candidates:

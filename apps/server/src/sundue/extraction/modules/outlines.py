@@ -8,10 +8,11 @@ from datetime import date
 from sundue.extraction.modules.lessons import Lesson
 from sundue.extraction.modules.topics import parse_topic
 from sundue.extraction.schedule.segment import Segment
+from sundue.extraction.vocabulary import FINITE_VERB_PATTERN, NUMBER_WORD, ROMAN_NUMERAL
 
 MAX_UNIT_TITLE_WORD_COUNT = 12
 
-UNIT_NUMBER = r"\d\d?|[ivx]+|[a-f]|one|two|three|four|five|six|seven|eight|nine|ten"
+UNIT_NUMBER = rf"\d\d?|[a-f]|{ROMAN_NUMERAL}|{NUMBER_WORD}"
 UNIT_HEADING_PATTERN = re.compile(
     rf"\W*(?P<name>unit|module|part|theme|block) #?(?P<number>{UNIT_NUMBER})"
     r"(?:\s*[-:.\u2013\u2014]\s*|\t)(?=\D)",
@@ -24,7 +25,6 @@ TOPIC_LIST_HEADING_PATTERN = re.compile(
 )
 SUBTOPIC_PATTERN = re.compile(r"[^:;\u2022]+")
 LIST_NUMBER_PATTERN = re.compile(r"(?:chapter )?\d\d?[.):]\s", re.IGNORECASE)
-SENTENCE_PATTERN = re.compile(r"\b(?:will|is|are|you|we)\b", re.IGNORECASE)
 
 
 @dataclass
@@ -97,7 +97,7 @@ def _outline_list_item(item: Segment) -> ModuleOutline | None:
         item.text.get_slice(*part.span()) for part in SUBTOPIC_PATTERN.finditer(item.text.masked)
     )
     topics = list(filter(None, map(parse_topic, parts)))
-    if not topics or SENTENCE_PATTERN.search(topics[0]):
+    if not topics or FINITE_VERB_PATTERN.search(topics[0]):
         return None
     return ModuleOutline(topics[0], item, topics[1:])
 

@@ -60,7 +60,8 @@ def iterate_labels_above(cursor: SpanCursor) -> Iterator[Label]:
     """Yield the headings, column headers and field labels above `cursor`, nearest first."""
     for above in cursor.list_above(HEADING_LINE_COUNT):
         if label := _parse_label(above.text):
-            yield label
+            has_value_beside = above.span_index < cursor.span_index and bool(above.list_right())
+            yield Label(label.text, label.has_value or has_value_beside)
         yield from (Label(text, has_value=True) for text in list_row_labels(above))
 
 
