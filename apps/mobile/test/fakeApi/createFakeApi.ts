@@ -4,6 +4,7 @@ import type { User } from "@/api/generated";
 import type { Planner } from "@/sync/model/planner";
 
 import { FakeServer } from "./FakeServer";
+import { addImportRoutes } from "./importRoutes";
 import { addPlannerRoutes } from "./plannerRoutes";
 import { addRewardRoutes } from "./rewardRoutes";
 import { addSessionRoutes } from "./sessionRoutes";
@@ -25,6 +26,7 @@ export function createFakeApi({ rows, profile }: FakeApiOptions = {}) {
   return Object.assign(server, {
     account: server.addAccount(buildPlanner({ ...rows, user: buildUser(profile) })),
     rewards: addRewardRoutes(server),
+    imports: addImportRoutes(server),
     tutor: addTutorRoutes(server),
   });
 }

@@ -7,7 +7,7 @@ import { Card } from "@/components/Card";
 import { IconButton } from "@/components/IconButton";
 import { Tag } from "@/components/Tag";
 import type { PickedFile } from "@/services/FileService";
-import { makeStyles, space, useTheme } from "@/theme";
+import { makeStyles, size, space, useTheme } from "@/theme";
 
 const CELL_PADDING = space.md / 2;
 
@@ -73,7 +73,7 @@ const useStyles = makeStyles(({ colors }) => ({
   cell: { width: "50%", padding: CELL_PADDING },
   card: { padding: 0, overflow: "hidden" },
   photo: { aspectRatio: 1, backgroundColor: colors.outline },
-  number: { position: "absolute", top: space.sm, left: space.sm },
+  number: { position: "absolute", right: space.sm, bottom: size.touchTarget + space.sm },
   actions: {
     flexDirection: "row",
     justifyContent: "space-between",

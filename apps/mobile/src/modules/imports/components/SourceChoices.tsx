@@ -21,13 +21,13 @@ const SOURCES: { source: PickerSource; icon: IconName; title: string; subtitle: 
     source: "pdf",
     icon: "document-text",
     title: "Upload a PDF",
-    subtitle: `Fastest and most accurate · up to ${MAX_PDF_MEGABYTES} MB`,
+    subtitle: `Reads best · up to ${MAX_PDF_MEGABYTES} MB`,
   },
   {
     source: "library",
     icon: "images",
     title: "Choose photos",
-    subtitle: `Up to ${MAX_PHOTO_COUNT} photos or screenshots`,
+    subtitle: `Up to ${MAX_PHOTO_COUNT} pages`,
   },
   { source: "camera", icon: "camera", title: "Take photos", subtitle: "For a syllabus on paper" },
 ];

@@ -17,7 +17,7 @@ export function writePendingImports(
   const pendingIds = new Set(pendingImports.map(({ id }) => id));
   for (const { id } of readPendingImports(storage)) {
     if (!pendingIds.has(id)) {
-      storage.remove(getDraftKey(id));
+      removeDraft(storage, id);
     }
   }
   storage.write(PENDING_IMPORTS_KEY, pendingImports);
@@ -29,6 +29,10 @@ export function readDraft(storage: AccountStorage, importId: string): ReviewDraf
 
 export function writeDraft(storage: AccountStorage, importId: string, draft: ReviewDraft): void {
   storage.write(getDraftKey(importId), draft);
+}
+
+export function removeDraft(storage: AccountStorage, importId: string): void {
+  storage.remove(getDraftKey(importId));
 }
 
 function getDraftKey(importId: string): string {

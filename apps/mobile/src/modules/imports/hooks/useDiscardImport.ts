@@ -5,14 +5,16 @@ import { toApiError } from "@/api/ApiError";
 import { getErrorMessage } from "@/api/errorMessages";
 import { discardImport } from "@/api/generated";
 import { showToast } from "@/components/overlays/toast";
-import { useApiClient } from "@/session/hooks";
+import { useAccountStorage, useApiClient } from "@/session/hooks";
 
 import { getImportKey, removePendingImport } from "../data/importQueries";
+import { removeDraft } from "../data/importStorage";
 
 /** The mutation's argument navigates away once the import is deleted. */
 export function useDiscardImport(importId: string): UseMutationResult<unknown, Error, () => void> {
   const client = useApiClient();
   const queryClient = useQueryClient();
+  const storage = useAccountStorage();
   const navigation = useNavigation();
 
   return useMutation({
@@ -20,6 +22,7 @@ export function useDiscardImport(importId: string): UseMutationResult<unknown, E
     mutationFn: () => discardImport({ client, path: { id: importId } }).catch(ignoreNotFound),
     onSuccess: (_response, navigateAway) => {
       removePendingImport(queryClient, importId);
+      removeDraft(storage, importId);
       if (navigation.isFocused()) {
         navigateAway();
       }

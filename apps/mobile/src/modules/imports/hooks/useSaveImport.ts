@@ -3,10 +3,11 @@ import { router, useNavigation } from "expo-router";
 
 import { type Course, saveImport } from "@/api/generated";
 import { showToast } from "@/components/overlays/toast";
-import { useApiClient } from "@/session/hooks";
+import { useAccountStorage, useApiClient } from "@/session/hooks";
 import { useSyncEngine } from "@/sync/hooks";
 
 import { getImportKey, removePendingImport } from "../data/importQueries";
+import { removeDraft } from "../data/importStorage";
 import { synchronizeOrThrow } from "../data/synchronizeOrThrow";
 import type { Review } from "../model/review";
 import { buildSaveRequest } from "../model/saveRequest";
@@ -16,6 +17,7 @@ export function useSaveImport(importId: string): UseMutationResult<Course, Error
   const client = useApiClient();
   const queryClient = useQueryClient();
   const engine = useSyncEngine();
+  const storage = useAccountStorage();
   const navigation = useNavigation();
 
   return useMutation({
@@ -31,6 +33,7 @@ export function useSaveImport(importId: string): UseMutationResult<Course, Error
     },
     onSuccess: (course) => {
       removePendingImport(queryClient, importId);
+      removeDraft(storage, importId);
       showToast({ message: `${course.name} is in your planner` });
       if (navigation.isFocused()) {
         router.dismissTo(`/course/${course.id}?tab=assignments`);

@@ -91,11 +91,11 @@ export function overridesManualDate({ movedAssignment }: ItemMatch): boolean {
 }
 
 function suggestTime(
-  { item, isChecked, isPast }: ReviewEntry,
+  { item, isChecked, isDone }: ReviewEntry,
   classes: readonly ItemFields["sessions"][],
   timeZone: string,
 ): Pick<ReviewEntry, "isTimeMissing" | "classTime"> {
-  if (!isChecked || isPast || item.type !== "assignments" || item.fields.dueAt === null) {
+  if (!isChecked || isDone || item.type !== "assignments" || item.fields.dueAt === null) {
     return {};
   }
   const isExamOrQuiz = item.fields.kind === "exam" || item.fields.kind === "quiz";

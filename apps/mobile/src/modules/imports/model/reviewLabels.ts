@@ -18,7 +18,6 @@ import {
   SESSION_KIND_LABELS,
 } from "@/modules/courses/model/labels";
 import { formatLink } from "@/modules/courses/model/links";
-import { listSkippedOccurrences } from "@/modules/courses/model/sessionOccurrences";
 import type { ToneName } from "@/theme";
 
 import type { DraftItem, ItemFields, ItemType } from "./draft";
@@ -121,14 +120,14 @@ export function listEntryTags(entry: ReviewEntry, settings: TimeSettings): Entry
 }
 
 function describeSession(session: ItemFields["sessions"], settings: TimeSettings): string {
-  const skippedCount = listSkippedOccurrences([session]).length;
+  const skippedCount = session.skippedDates.length;
   const times = joinDetails(formatSessionTimes(session, settings), session.location);
   const dates = joinDetails(
     `${formatShortDate(session.startDate, settings)} – ${formatShortDate(session.endDate, settings)}`,
     session.intervalWeeks > 1 && formatInterval(session.intervalWeeks),
     skippedCount > 0 && `${formatCount(skippedCount, "day")} off`,
   );
-  return joinDetails(times, dates);
+  return `${times}\n${dates}`;
 }
 
 function formatUntimedDueAt(dueAt: string, settings: TimeSettings): string {

@@ -1,4 +1,3 @@
-import { useIsMutating } from "@tanstack/react-query";
 import { router, useLocalSearchParams } from "expo-router";
 import type { PropsWithChildren, ReactElement } from "react";
 
@@ -15,7 +14,6 @@ import { FirstLoadBoundary } from "@/sync/FirstLoadBoundary";
 import { ImportFailure } from "../components/ImportFailure";
 import { ExtractionProgress } from "../components/ImportProgress";
 import { ImportReview } from "../components/review/ImportReview";
-import { getImportKey } from "../data/importQueries";
 import { useImport } from "../hooks/useImport";
 import { getFlowTitle } from "../model/importStatus";
 
@@ -29,10 +27,8 @@ const SKELETON = (
 export function ImportScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { data: syllabusImport, error, isFetching, refetch } = useImport(id);
-  // This screen's own save or discard removes the import before it navigates away.
-  const isClosing = useIsMutating({ mutationKey: getImportKey(id) }) > 0;
 
-  if (error && toApiError(error).code === "not_found" && !isClosing) {
+  if (error && toApiError(error).code === "not_found") {
     return (
       <Frame>
         <EmptyState

@@ -72,7 +72,7 @@ export function ImportReview({ syllabusImport, syllabus }: ImportReviewProps): R
       {editedItem && (
         <ItemSheet
           item={editedItem}
-          isNew={!review.draft.items.some(({ id }) => id === editedItem.id)}
+          entry={review.entries.find(({ item }) => item.id === editedItem.id)}
           onSubmit={(item) =>
             updateDraft((draft) => upsertItem(draft, { ...item, isConfirmed: true }))
           }

@@ -4,8 +4,13 @@ import type { ComponentType, ReactElement } from "react";
 import { FormSheet } from "@/components/form/FormSheet";
 import type { Form, FormConfig } from "@/components/form/useForm";
 import { useTimeSettings } from "@/lib/ClockProvider";
-import { AssignmentFormFields } from "@/modules/assignments/components/AssignmentFormFields";
 import {
+  AssignmentFormFields,
+  DueFields,
+  TitleField,
+} from "@/modules/assignments/components/AssignmentFormFields";
+import {
+  type AssignmentFormValues,
   createAssignmentSchema,
   toAssignmentFormValues,
 } from "@/modules/assignments/model/assignmentForm";
@@ -17,18 +22,20 @@ import { resourceSchema, toResourceFormValues } from "@/modules/courses/model/re
 import { sessionSchema, toSessionFormValues } from "@/modules/courses/model/sessionForm";
 
 import type { DraftItem } from "../../model/draft";
+import type { ReviewEntry } from "../../model/review";
 import { ITEM_NOUNS } from "../../model/reviewLabels";
 import { SourceQuote } from "./SourceQuote";
 
 interface ItemSheetProps {
   item: DraftItem;
-  isNew: boolean;
+  /** Undefined for an item that is being added. */
+  entry: ReviewEntry | undefined;
   onSubmit: (item: DraftItem) => void;
   onClose: () => void;
 }
 
 /** Edits a draft item with the planner's own form for its type. */
-export function ItemSheet({ item, isNew, onSubmit, onClose }: ItemSheetProps): ReactElement {
+export function ItemSheet({ item, entry, onSubmit, onClose }: ItemSheetProps): ReactElement {
   const { timeZone } = useTimeSettings();
 
   function renderSheet<Values extends FormikValues, Output>(
@@ -37,8 +44,8 @@ export function ItemSheet({ item, isNew, onSubmit, onClose }: ItemSheetProps): R
   ): ReactElement {
     return (
       <FormSheet
-        title={`${isNew ? "Add" : "Edit"} ${ITEM_NOUNS[item.type]}`}
-        submitLabel={isNew ? "Add" : "Done"}
+        title={`${entry ? "Edit" : "Add"} ${ITEM_NOUNS[item.type]}`}
+        submitLabel={entry ? "Done" : "Add"}
         onClose={onClose}
         {...config}
       >
@@ -60,7 +67,7 @@ export function ItemSheet({ item, isNew, onSubmit, onClose }: ItemSheetProps): R
         onSubmit: (input) => onSubmit({ ...item, fields: { ...item.fields, ...input } }),
       });
     case "assignments":
-      return renderSheet(AssignmentFormFields, {
+      return renderSheet(entry?.movedAssignment ? MoveFields : AssignmentFormFields, {
         initialValues: toAssignmentFormValues(item.fields, timeZone),
         schema: createAssignmentSchema(timeZone),
         onSubmit: (fields) => onSubmit({ ...item, fields }),
@@ -78,4 +85,14 @@ export function ItemSheet({ item, isNew, onSubmit, onClose }: ItemSheetProps): R
         onSubmit: (fields) => onSubmit({ ...item, fields }),
       });
   }
+}
+
+/** A move changes only the due time. A different title makes the item a new assignment. */
+function MoveFields({ form }: { form: Form<AssignmentFormValues> }): ReactElement {
+  return (
+    <>
+      <TitleField form={form} />
+      <DueFields form={form} />
+    </>
+  );
 }
