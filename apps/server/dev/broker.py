@@ -1,5 +1,5 @@
 from celery import Celery
-from kombu.transport.sqlalchemy import Transport
+from kombu.transport.sqlalchemy import Channel, Transport
 from sqlalchemy import NullPool, make_url
 
 from dev.settings import DevSettings
@@ -11,11 +11,14 @@ Transport.polling_interval = 0.1
 
 def create_dev_broker(settings: DevSettings) -> Broker:
     """Use CELERY_BROKER_URL if it is set, and otherwise tables in the dev database."""
-    if settings.celery_broker_url:
-        return Broker(settings.celery_broker_url)
-    url = make_url(settings.database_url).set(drivername="sqla+postgresql+psycopg")
+    url = settings.celery_broker_url or build_database_broker_url(settings.database_url)
     # Forked processes would share pooled connections and lose messages.
-    return Broker(url.render_as_string(hide_password=False), {"poolclass": NullPool})
+    return Broker(url, {"poolclass": NullPool} if url.startswith("sqla+") else {})
+
+
+def build_database_broker_url(database_url: str) -> str:
+    url = make_url(database_url).set(drivername="sqla+postgresql+psycopg")
+    return url.render_as_string(hide_password=False)
 
 
 def declare_default_queue(broker: Broker) -> None:
@@ -24,3 +27,6 @@ def declare_default_queue(broker: Broker) -> None:
     with app.connection_for_write(transport_options=broker.transport_options) as connection:
         connection.ensure_connection(max_retries=0)
         connection.SimpleQueue(app.conf.task_default_queue).close()
+        # The SQLAlchemy transport leaves its transaction open when its connection closes.
+        if isinstance(connection.default_channel, Channel):
+            connection.default_channel.session.close()

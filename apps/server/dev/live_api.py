@@ -55,10 +55,11 @@ def is_api_healthy(base_url: str) -> bool:
 
 @contextmanager
 def run_api(environment: Mapping[str, str], *, port: int | None = None) -> Iterator[str]:
-    """Run one API process, and yield its base URL once it is healthy."""
+    """Run one API process, yield its base URL once it is healthy, and kill it on exit."""
     port = port or find_free_port()
     settings = DevSettings(api_host=LOOPBACK_HOST, api_port=port, api_reload=False)
     base_url = f"http://{LOOPBACK_HOST}:{port}"
-    with run_module([*build_api_command(settings), "--log-level=warning"], environment):
+    with run_module([*build_api_command(settings), "--log-level=warning"], environment) as process:
         wait_until(lambda: is_api_healthy(base_url))
         yield base_url
+        process.kill()
