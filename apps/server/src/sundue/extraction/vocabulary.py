@@ -5,62 +5,80 @@ import re
 EXAM_NOUN = (
     r"exam(?:ination)?s?|(?:mid|end)[- ]?(?:term|sem)s?|prelims?|tests?|practicals?|practicum"
 )
-QUIZ_NOUN = r"quiz(?:z?es)?|[it]rats?"
+QUIZ_NOUN = r"quiz(?:z?es)?|[it]rats?|^(?-i:R?Q)(?=\d\d?$)"
 PROJECT_NOUN = (
     r"projects?|proj|prj|proposals?|prospectus|presentations?|portfolios?|posters?|thesis"
-    r"|milestones?|drafts?|outlines?|bibliograph(?:y|ies)|pitch(?:es)?|slides|abstracts?"
+    r"|milestones?|drafts?|outlines?|bibliograph(?:y|ies)|pitch(?:es)?|(?<!lecture )slides|abstracts?"
     r"|checkpoints?|deliverables?|demos?|prototypes?|capstone|speech(?:es)?|talks?"
+    r"|final (?:version|copy)|(?<=[,;] )(?:final|revision)(?= due)"
 )
 HOMEWORK_NOUN = (
-    r"home ?works?|hws?|hm?wk|assignments?|assign|asst|(?:problem|p)[- ]?sets?|ps|essays?|papers?"
-    r"|reflections?|responses?|journals?|exercises?|worksheets?|labs?|reports?|posts?|memos?"
+    r"home ?works?|hws?|hm?wk|assignments?|ass[nt]|(?:problem|p)[- ]?sets?|ps|essays?|papers?"
+    r"|reflections?|responses?|journals?|exercises?|worksheets?|labs?|reports?|(?<!to )posts?(?!-| an? )|memos?"
     r"|summar(?:y|ies)|case stud(?:y|ies)|critiques?|write[- ]?ups?|entry|entries|prompts?"
-    r"|analys[ie]s|notebooks?|blogs?|briefs?|annotations?|assessments?|checks?|check-?ins?"
-    r"|(?:literature|lit|book|article|film|peer) reviews?|discussion (?:boards?|questions?|forums?)"
-    r"|(?:program|discussion|activity|task|challenge|case)(?= ?#?\d)"
+    r"|analys[ie]s|notebooks?|blogs?|annotations?|assessments?|check-?ins?|checks?|pr[eé]cis"
+    r"|commentar(?:y|ies)|(?:case|policy|research) briefs?|(?:final|your) article"
+    r"|(?:topic|thesis|problem|personal|artist) statements?|(?:practice|\d) problems|concept maps?"
+    r"|(?:lesson|business|marketing|unit|research) plans?"
+    r"|(?:literature|lit|book|article|film|peer|critical|paper) reviews?"
+    r"|(?:discussion|reading|study) (?:boards?|questions?|forums?)"
+    r"|(?:program|discussion|activity|task|challenge|case|brief|assign)(?=\.? ?#?\d)"
 )
 FORM_NOUN = r"surveys?|evaluations?|forms?|agreements?|contracts?|logs?|questionnaires?|training"
 CODE = r"(?-i:[AHP]|[A-Z]A|MP)(?=\d\d?\b(?!\.\d))"
 NOUN = (
     rf"\b(?:(?:{EXAM_NOUN}|{QUIZ_NOUN}|{PROJECT_NOUN}|{HOMEWORK_NOUN}|{FORM_NOUN})(?![a-z])|{CODE})"
 )
-NUMBER_WORDS = "one two three four five six seven eight nine ten".split()  # noqa: SIM905
-ORDINAL_WORDS = "first second third fourth fifth sixth seventh eighth ninth tenth".split()  # noqa: SIM905
-ROMAN_NUMERALS = "i ii iii iv v vi vii viii ix x".split()  # noqa: SIM905
+# In a schedule, these usually name a topic, a class activity or its material.
+CLASS_ACTIVITY_NOUN = (
+    r"\b(?:lab(?!s? ?#?\w* ?(?:report|write))|discussion(?! post| board)|activity|case(?: study)?"
+    r"|exercise|practical|practicum|talk|demo|worksheet|analysis|assessment|evaluation|survey|form"
+    r"|training|thesis|contract|summary|entry|slide|notebook)s?(?![a-z])"
+)
+
+NUMBER_WORD = "one|two|three|four|five|six|seven|eight|nine|ten"
+ORDINAL_WORD = "first|second|third|fourth|fifth|sixth|seventh|eighth|ninth|tenth"
+ROMAN_NUMERAL = "i|ii|iii|iv|v|vi|vii|viii|ix|x"
 ITEM_NUMBER = (
     r"(?:[ -]?(?:# ?|no\. ?)?\d\d?(?:\.\d\d?)?[a-d]?"
-    rf"| #?(?:{'|'.join(ROMAN_NUMERALS + NUMBER_WORDS)}|(?-i:[A-F])))(?![\w'\u2019])"
+    rf"| #?(?:{ROMAN_NUMERAL}|{NUMBER_WORD}|(?-i:[A-F])))(?![\w'\u2019])"
 )
+NUMBERED_NOUN = rf"{NOUN}(?: set)?{ITEM_NUMBER}"
 
-DUE_WORD = r"\b(?:due(?! to (?:the|a|an|covid|illness|weather)\b| process| diligence)|deadlines?)\b"
-SUBMIT_VERB = (
-    r"\b(?:submit(?:ted)?|(?:turn|hand)(?:ed)?[- ]in|upload(?:ed)?|closes|submission(?= of| *$))\b"
+NOT_A_DEADLINE = (
+    r"(?! to (?!(?:the |your )?(?:me|instructor|partner|peer|ta|canvas)\b)| process| dilig)"
 )
-DUE_CUE = rf"(?:{DUE_WORD}|{SUBMIT_VERB})"
+DUE_WORD = rf"\b(?:due{NOT_A_DEADLINE}|deadlines?)\b"
+SUBMIT_VERB = r"\b(?:submit|(?:turn|hand)[- ]in|upload|submission of)\b"
+SUBMITTED = r"\b(?:submitted|(?:turned|handed)[- ]in|uploaded|collected|closes|submission\W*$)"
+DUE_CUE = rf"(?:{DUE_WORD}|{SUBMIT_VERB}|{SUBMITTED})"
 RELEASE_CUE = (
-    r"\b(?:assigned|released?|(?<!-)out(?![- ]of)|posted|opens|open(?![- ](?:book|note))|available"
+    r"\b(?:assigned|released?|(?<!-)out(?![- ]of)|posted|opens|(?<!- )open(?![- ](?:book|note))|available"
     r"|distributed|announced|issued|introduced|begins|starts|launch(?:es)?|handouts?|returned"
-    r"|solutions?|grades|results|(?:handed|given) back|cancell?ed)\b"
+    r"|solutions?\W*$|grades|results\W*$|(?:handed|given) back|cancell?ed)(?!\w)"
 )
+FINITE_VERB = r"\b(?:will|must|should|shall|can|may|have|has|you|we|is|are|was|were)\b"
 
 NOUN_PATTERN = re.compile(NOUN, re.IGNORECASE)
-NUMBERED_NOUN_PATTERN = re.compile(rf"{NOUN}(?: set)?{ITEM_NUMBER}", re.IGNORECASE)
+NUMBERED_NOUN_PATTERN = re.compile(NUMBERED_NOUN, re.IGNORECASE)
 DUE_CUE_PATTERN = re.compile(DUE_CUE, re.IGNORECASE)
 RELEASE_CUE_PATTERN = re.compile(RELEASE_CUE, re.IGNORECASE)
+FINITE_VERB_PATTERN = re.compile(FINITE_VERB, re.IGNORECASE)
 IN_CLASS_PATTERN = re.compile(
     r"\b(?:in[- ]|during (?:the |our |regular )*(?:\W+ )?|(?:beginning|start) of (?:the |each )?"
     r"|before )(?:class|lecture)\b",
     re.IGNORECASE,
 )
 UNDECIDED_PATTERN = re.compile(
-    r"\b(?:tb[adc]|to be (?:announced|determined|scheduled|confirmed|arranged)|registrar"
-    r"|exam(?:ination)? (?:period|week)|finals week)\b",
+    r"\b(?:(?<!location )(?<!room )(?<!place )(?<!time )tb[adc]|registrar|finals week"
+    r"|to be (?:announced|determined|decided|scheduled|confirmed|arranged)"
+    r"|exam(?:ination)?s? (?:period|week))\b",
     re.IGNORECASE,
 )
 ADMINISTRATION_PATTERN = re.compile(
     r"\b(?:(?:add|drop)\b(?! ?box)|withdraw|tuition|refund|regist(?:er\b|ration)|enrol|fees?\b"
-    r"|grades\b|census|accommodation|incomplete|graduation|regrade|office hours|make-? ?up"
-    r"|pass/|audit\b|conflict\w* (?:exam|request)|deferred|supplementa)",
+    r"|grades\b|census date|accommodation|incomplete|graduation|regrade|office hours|make-? ?up"
+    r"|pass/|conflict\w* (?:exam|request)|deferred|supplementa)",
     re.IGNORECASE,
 )
 PLURAL_ENDING_PATTERN = re.compile(

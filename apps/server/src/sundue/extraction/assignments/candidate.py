@@ -17,6 +17,7 @@ class Evidence(IntEnum):
     """Why a title counts as an assignment, from the weakest reason to the strongest."""
 
     RECURRENCE_RULE = auto()
+    UNKNOWN_NAME = auto()
     NAME_ONLY = auto()
     COURSEWORK_COLUMN = auto()
     SENTENCE = auto()
@@ -59,9 +60,18 @@ class Candidate:
     due_time: time | None = None
     is_in_class: bool = False
     weight_pct: float | None = None
-    mention_count: int = 1
+    other_keys: tuple[TitleKey, ...] = ()
+    """The titles of the other mentions that were merged into this one."""
     conflicting_date: ConflictingDate | None = None
 
     @cached_property
     def key(self) -> TitleKey:
         return build_title_key(self.title)
+
+    @property
+    def keys(self) -> tuple[TitleKey, ...]:
+        return (self.key, *self.other_keys)
+
+    @property
+    def evidence(self) -> Evidence:
+        return self.mention.evidence

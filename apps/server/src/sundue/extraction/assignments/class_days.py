@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 from datetime import date, time, timedelta
 
 from sundue.extraction.dates.course_calendar import CourseCalendar
-from sundue.extraction.schedule.segment import Segment
+from sundue.extraction.schedule.segment import Segment, group_dates_by_list
 from sundue.extraction.schemas import ExtractedClassSession
 from sundue.kinds import ClassSessionKind
 
@@ -18,6 +18,13 @@ def find_class_start(day: date, sessions: Sequence[ExtractedClassSession]) -> ti
     return next((session.start_time for session in meetings), None)
 
 
+def list_class_weekdays(sessions: Sequence[ExtractedClassSession]) -> set[int]:
+    classes = _list_classes(sessions)
+    return {
+        day for session in classes if session.kind is classes[0].kind for day in session.weekdays
+    }
+
+
 def list_class_dates(
     segments: Sequence[Segment],
     sessions: Sequence[ExtractedClassSession],
@@ -25,7 +32,7 @@ def list_class_dates(
     no_class_dates: Collection[date],
 ) -> list[date]:
     """Return the dates of the longest schedule, or else the class days of the stated term."""
-    dates = _list_schedule_dates(segments)
+    dates = max(group_dates_by_list(segments).values(), key=len, default=set())
     if len(dates) < MIN_SCHEDULE_ENTRY_COUNT:
         dates = _list_term_dates(sessions, calendar)
     return sorted(day for day in dates if day not in no_class_dates)
@@ -37,22 +44,12 @@ def _list_classes(sessions: Sequence[ExtractedClassSession]) -> list[ExtractedCl
     return sorted(classes, key=lambda session: session.kind is not ClassSessionKind.LECTURE)
 
 
-def _list_schedule_dates(segments: Sequence[Segment]) -> set[date]:
-    dates_by_list: dict[int, set[date]] = {}
-    for segment in segments:
-        if segment.anchor:
-            dates = dates_by_list.setdefault(segment.list_index, set())
-            dates.update(mention.first_date for mention in segment.anchor.mentions)
-    return max(dates_by_list.values(), key=len, default=set())
-
-
 def _list_term_dates(
     sessions: Sequence[ExtractedClassSession], calendar: CourseCalendar
 ) -> set[date]:
     start_date, end_date = calendar.start_date, calendar.end_date
     if not (start_date and end_date and calendar.is_start_stated):
         return set()
-    classes = _list_classes(sessions)
-    weekdays = classes[0].weekdays if classes else [start_date.isoweekday()]
+    weekdays = list_class_weekdays(sessions) or {start_date.isoweekday()}
     days = (start_date + timedelta(days=index) for index in range((end_date - start_date).days + 1))
     return {day for day in days if day.isoweekday() in weekdays}

@@ -1,63 +1,74 @@
-"""Splits a segment into sentences, and a terse sentence into one clause per item."""
+"""Splits a segment into clauses: sentences of prose, and the single items of terse text."""
 
 import re
 from collections.abc import Iterator
+from dataclasses import dataclass
 from itertools import pairwise
 
-from sundue.extraction.assignments.titles import select_title_phrase
+from sundue.extraction.assignments.title_phrases import select_title_phrase
 from sundue.extraction.schedule.masking import DATE_MARK, WEEKDAY_MARK, MaskedText
+from sundue.extraction.schedule.segment import Segment
 from sundue.extraction.vocabulary import (
     DUE_WORD,
+    FINITE_VERB,
     NOUN_PATTERN,
-    NUMBERED_NOUN_PATTERN,
+    NUMBERED_NOUN,
     RELEASE_CUE,
 )
 
-MAX_TERSE_WORD_COUNT = 22
+MAX_TERSE_WORD_COUNT = 24
+MAX_TITLE_WORD_COUNT = 7
 
-NOT_AN_ABBREVIATION = r"(?<!\b[A-Za-z])(?<!\b(?i:ch|pp|dr|vs|no|wk|st))(?<!\b(?i:chs|sec))"
-SENTENCE_END_PATTERN = re.compile(
-    rf"[.!?](?<=.{NOT_AN_ABBREVIATION}.)[\"\u201d)]? +(?=[A-Z\u201c({DATE_MARK}])"
-)
-CLAUSE_END_PATTERN = re.compile(r"\([^()]*\)|(?P<separator>[;\t|\u2022\u25cf]+| // )")
 DAY_MARK = f"[{DATE_MARK}{WEEKDAY_MARK}]"
-TIMING_PATTERN = re.compile(rf"{DAY_MARK}+|{DUE_WORD}(?!:)|{RELEASE_CUE}", re.IGNORECASE)
-ITEM_SEPARATOR_PATTERN = re.compile(r"(?:,|&|\+|/|\band\b|\.) *|(?<= )(?=[A-Z])")
-LEADING_DAY_PATTERN = re.compile(rf"[^\w{DATE_MARK}{WEEKDAY_MARK}]*{DAY_MARK}")
-LATER_DAY_LABEL_PATTERN = re.compile(rf"(?<=[\w)][ ,]) ?(?={DAY_MARK}+ ?:|(?i:due):[ \w]{{4}})")
-FINITE_VERB_PATTERN = re.compile(
-    r"\b(?:will|must|should|shall|can|may|have|has|you|we|is|are|was|were)\b(?! due)(?![^(]*\))",
-    re.IGNORECASE,
+NOT_AN_ABBREVIATION = r"(?<!\b[A-HJ-Za-z]\.)(?<!\b(?i:ch|pp|dr|vs|no|wk|st)\.)(?<!\b(?i:chs|sec)\.)"
+SENTENCE_END = rf"[.!?](?<!\.\.){NOT_AN_ABBREVIATION}[\"\u201d)]? +(?=[A-Z\u201c*]|(?<!{DAY_MARK}. ){DATE_MARK})"
+DAY_LABEL_START = rf"(?<=[\w),]) (?={DAY_MARK}+ ?: ?[A-Za-z])"
+DUE_LABEL_START = rf"(?<=[\w).]) (?=(?i:due: ?{NUMBERED_NOUN}))"
+CLAUSE_END_PATTERN = re.compile(
+    rf"\([^()]*\)|(?P<end>{SENTENCE_END}|[;\t|\u2022\u25cf]+| // | \*+(?=\w)"
+    rf"|{DAY_LABEL_START}|{DUE_LABEL_START})"
 )
+HEAD_END_PATTERN = re.compile(r"\([^()]*\)|(?P<end>: | [-\u2013\u2014] )")
 PARENTHESES_PATTERN = re.compile(r"\([^()]*\)")
+PROSE_VERB_PATTERN = re.compile(rf"{FINITE_VERB}(?! due\b[^{DATE_MARK}]*$)", re.IGNORECASE)
+TIMING_PATTERN = re.compile(rf"{DAY_MARK}+|{DUE_WORD}(?!:)|{RELEASE_CUE}", re.IGNORECASE)
+ITEM_SEPARATOR_PATTERN = re.compile(r"(?:[,&+/.]|\band\b) *|(?<=[^:] )(?=[A-Z])")
+LEADING_DAY_PATTERN = re.compile(rf"[^\w{DATE_MARK}{WEEKDAY_MARK}]*{DAY_MARK}")
+ENCLOSED_ITEM_PATTERN = re.compile(
+    rf"\((?={NUMBERED_NOUN}[^)]*(?:due|{RELEASE_CUE}))", re.IGNORECASE
+)
 
 
-def split_sentences(text: MaskedText) -> list[MaskedText]:
-    ends = [match.end() for match in SENTENCE_END_PATTERN.finditer(text.masked)]
-    return _join_details(_split_at(text, ends))
+@dataclass(frozen=True)
+class Clause:
+    text: MaskedText
+    segment: Segment
+    earlier_text: str
+    """The masked text of the segment before this clause."""
+    is_prose: bool
 
 
-def is_prose(sentence: MaskedText) -> bool:
-    word_count = len(PARENTHESES_PATTERN.sub("", sentence.masked).split())
-    is_long = word_count > MAX_TERSE_WORD_COUNT and not CLAUSE_END_PATTERN.search(sentence.masked)
-    return is_long or (
-        "\t" not in sentence.masked and bool(FINITE_VERB_PATTERN.search(sentence.masked))
+def split_clauses(segment: Segment) -> Iterator[Clause]:
+    ends = _find_ends(CLAUSE_END_PATTERN, segment.text)
+    parts = [part for sentence in _split_at(segment.text, ends) for part in _split_head(sentence)]
+    position = 0
+    for part in _join_details(parts):
+        is_prose = _is_prose(part)
+        item_starts = [] if is_prose else sorted(_find_item_starts(part.masked))
+        for text in _split_at(part, item_starts):
+            yield Clause(text, segment, segment.text.masked[:position], is_prose)
+            position += len(text.masked)
+
+
+def _is_prose(text: MaskedText) -> bool:
+    outer_text = PARENTHESES_PATTERN.sub("", text.masked)
+    return outer_text.count(" ") >= MAX_TERSE_WORD_COUNT or bool(
+        PROSE_VERB_PATTERN.search(outer_text)
     )
 
 
-def split_clauses(sentence: MaskedText) -> list[MaskedText]:
-    separators = CLAUSE_END_PATTERN.finditer(sentence.masked)
-    ends = [match.end() for match in separators if match["separator"]]
-    ends += [
-        match.end()
-        for match in LATER_DAY_LABEL_PATTERN.finditer(sentence.masked)
-        if sentence.masked[match.end()] not in "dD"
-    ]
-    return [
-        item
-        for clause in _join_details(_split_at(sentence, sorted(ends)))
-        for item in _split_at(clause, list(_find_item_starts(clause.masked)))
-    ]
+def _find_ends(pattern: re.Pattern[str], text: MaskedText) -> list[int]:
+    return [match.end() for match in pattern.finditer(text.masked) if match["end"]]
 
 
 def _split_at(text: MaskedText, positions: list[int]) -> list[MaskedText]:
@@ -68,29 +79,46 @@ def _split_at(text: MaskedText, positions: list[int]) -> list[MaskedText]:
     ]
 
 
+def _split_head(sentence: MaskedText) -> list[MaskedText]:
+    """Separate the terse head of "Essay 1 due: you will compare..." from its description."""
+    for end in _find_ends(HEAD_END_PATTERN, sentence)[:2]:
+        head, description = _split_at(sentence, [end])
+        if NOUN_PATTERN.search(head.masked) and not _is_prose(head) and _is_prose(description):
+            return [head, description]
+    return [sentence]
+
+
 def _join_details(parts: list[MaskedText]) -> list[MaskedText]:
-    """Append each part that has no title, such as "due Friday", to the part before it."""
+    """Append each part that has no title, such as "due Friday", to the title before it."""
     joined = parts[:1]
     for part in parts[1:]:
-        if select_title_phrase(part) and select_title_phrase(joined[-1]):
-            joined.append(part)
-        else:
+        if _are_one_item(joined[-1], part):
             joined[-1] = joined[-1].append_text(part)
+        else:
+            joined.append(part)
     return joined
 
 
+def _are_one_item(first: MaskedText, second: MaskedText) -> bool:
+    if (
+        _is_prose(first)
+        or _is_prose(second)
+        or (first.masked.rstrip().endswith(".") and first.masked.count(" ") > MAX_TITLE_WORD_COUNT)
+    ):
+        return False
+    if not select_title_phrase(first):
+        return True
+    is_sentence = first.masked.rstrip().endswith(".") and not NOUN_PATTERN.search(first.masked)
+    return not is_sentence and not select_title_phrase(second)
+
+
 def _find_item_starts(text: str) -> Iterator[int]:
-    """Yield where the next item starts in "HW 1 due, HW 2 out" or "Quiz 1 (9/3), Quiz 2 (9/10)"."""
+    """Yield where the next item starts in "HW 1 due, HW 2 out" or "Quiz 1 (9/3), Quiz 2 (9/9)"."""
+    yield from (match.end() for match in ENCLOSED_ITEM_PATTERN.finditer(text))
     is_date_first = LEADING_DAY_PATTERN.match(text)
     for previous_noun, noun in pairwise(NOUN_PATTERN.finditer(text)):
         timings = list(TIMING_PATTERN.finditer(text, previous_noun.end(), noun.start()))
         is_enclosed = text.rfind("(", 0, noun.start()) > text.rfind(")", 0, noun.start())
-        if (
-            is_enclosed
-            and NUMBERED_NOUN_PATTERN.match(text, noun.start())
-            and text[noun.start() - 1] == "("
-        ):
-            yield noun.start()
         if not timings or is_enclosed:
             continue
         if is_date_first and LEADING_DAY_PATTERN.match(timings[-1][0]):

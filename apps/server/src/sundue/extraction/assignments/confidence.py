@@ -14,7 +14,8 @@ CONFIDENCE_BY_EVIDENCE = {
     Evidence.EVENT: 0.85,
     Evidence.SENTENCE: 0.7,
     Evidence.COURSEWORK_COLUMN: 0.7,
-    Evidence.NAME_ONLY: 0.5,
+    Evidence.NAME_ONLY: 0.55,
+    Evidence.UNKNOWN_NAME: 0.7,
     Evidence.RECURRENCE_RULE: 0.45,
 }
 REPEATED_MENTION_BONUS = 0.08
@@ -33,7 +34,7 @@ def assess_confidence(
     candidate: Candidate, calendar: CourseCalendar
 ) -> tuple[float, FlagReason | None]:
     confidence = CONFIDENCE_BY_EVIDENCE[candidate.mention.evidence]
-    if candidate.mention_count > 1:
+    if candidate.other_keys:
         confidence += REPEATED_MENTION_BONUS
     if not NOUN_PATTERN.search(candidate.title) and candidate.weight_pct is None:
         confidence -= UNKNOWN_NOUN_PENALTY

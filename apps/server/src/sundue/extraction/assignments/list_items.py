@@ -3,164 +3,117 @@
 import re
 from collections.abc import Iterator
 
+from sundue.extraction import vocabulary
 from sundue.extraction.assignments.candidate import Evidence, TitleMention
 from sundue.extraction.assignments.clause_dates import select_due_mentions
-from sundue.extraction.assignments.noun_phrases import find_noun_phrases
-from sundue.extraction.assignments.titles import ENCLOSED_PATTERN, select_title_phrase, split_titles
-from sundue.extraction.schedule.masking import MaskedText
-from sundue.extraction.schedule.segment import Role, Segment
-from sundue.extraction.vocabulary import (
-    ADMINISTRATION_PATTERN,
-    DUE_CUE_PATTERN,
-    ITEM_NUMBER,
-    NOUN,
-    NOUN_PATTERN,
-    NUMBERED_NOUN_PATTERN,
-    ORDINAL_WORDS,
-    RELEASE_CUE_PATTERN,
+from sundue.extraction.assignments.clauses import Clause
+from sundue.extraction.assignments.column_titles import build_column_title, qualify_stage
+from sundue.extraction.assignments.events import find_event_title
+from sundue.extraction.assignments.non_deadlines import (
+    is_activity,
+    is_citation,
+    is_never_coursework,
 )
+from sundue.extraction.assignments.title_phrases import select_title_phrase
+from sundue.extraction.assignments.titles import split_titles
+from sundue.extraction.schedule.roles import is_mixed_label
+from sundue.extraction.schedule.segment import Role
 
-TEST_MODIFIER = (
-    rf"unit|term|class|chapter|lab|module|final|online|written|oral|{'|'.join(ORDINAL_WORDS)}"
+WORD_PATTERN = re.compile(r"[^\W\d]{3}|[^\W\d]{2}[ -]?#?\d|[^\W\d]\d|\w\w-\w\w")
+CLASS_ACTIVITY_PATTERN = re.compile(vocabulary.CLASS_ACTIVITY_NOUN, re.IGNORECASE)
+LEADING_NUMBERED_NOUN_PATTERN = re.compile(
+    rf"(?:\S+ ){{0,2}}?({vocabulary.NUMBERED_NOUN})", re.IGNORECASE
 )
-EVENT_PATTERN = re.compile(
-    r"(?:\b(?:exam|(?<!self-)examination|(?:mid|end)[- ]?(?:term|sem)|prelim|quiz|[it]rat"
-    rf"|(?:{TEST_MODIFIER}|\d|midterm) (?:test|practical)|(?:midterm|final) assessment"
-    r"|(?:final|group|team|project|student|oral|poster|class|lab) presentation|presentations)"
-    rf"(?:{ITEM_NUMBER})?|\btest{ITEM_NUMBER}|^test)$",
+NOUN_PHRASE_PATTERN = re.compile(rf"(?:\S+ ){{0,4}}{vocabulary.NOUN}(?: \S+){{0,2}}", re.IGNORECASE)
+MAJOR_WORK_PATTERN = re.compile(
+    rf"(?:{vocabulary.ORDINAL_WORD}|final|midterm|in[- ]class) (?:\w+ )?"
+    r"(?:paper|essay|assignment|report|draft|portfolio)",
     re.IGNORECASE,
 )
-FINAL_EXAM_PATTERN = re.compile(
-    r"(?:(?:cumulative|comprehensive|take[- ]home|in[- ]class|written|lab|lecture) )?final",
-    re.IGNORECASE,
-)
-PRESENTATION_OF_PATTERN = re.compile(rf"presentations? of .*(?:{NOUN}|\d$)", re.IGNORECASE)
-NEGATION_PATTERN = re.compile(
-    r"(?:^|\b(?=no ))(?:no|none|nothing|not|n/?a)\b(?!\. ?\d)", re.IGNORECASE
-)
-NOTHING_DUE_PATTERN = re.compile(r"\b(?:nothing|none|not)(?: is)? due\b", re.IGNORECASE)
-# Class time spent on an assignment is not its deadline.
-ACTIVITY_PATTERN = re.compile(
-    r"\b(?:(?<!peer )(?<!literature )(?<!book )(?<!article )reviews?|revision for|prep(?:are|aration|aring)?"
-    r"|(?<!case )study|practice|work(?:ing)? (?:on|days?|time|sessions?)|(?<!your )work$|work ?days?"
-    r"|workshops?|discuss(?:ing|ion of)?|intro(?:duce|duction)? (?:to|of)|introduce|overview|begin|start"
-    r"|continue|brainstorm\w*|go(?:ing)? over|return|feedback on|debrief|recap|q ?& ?a|help|tips"
-    r"|how to|instructions|guidelines|break|recess|holiday|(?<=[ms] )(?:week|period)|sample|preview"
-    r"|consultations?|conferences?|meetings?|assign(?= [a-z]))\b",
-    re.IGNORECASE,
-)
-READING_PATTERN = re.compile(
-    r"(?:p?re-?)?read(?:ings?)?\b(?! (?:quiz|respon|reflec|question|journal|summar|check|memo|note))"
-    r"|(?:watch|listen|view|skim|bring|be|come|see|finish reading)\b|[\"\u201c\u2018]",
-    re.IGNORECASE,
-)
-CITATION_PATTERN = re.compile(
-    r"\b(?:ch(?:ap(?:ter)?)?s?|pp?|pages?|sections?)\b\.? ?\d|\b(?:19|20)\d\d\b|et al|\d-\d|§",
-    re.IGNORECASE,
-)
-CLASS_ACTIVITY_NOUN_PATTERN = re.compile(
-    r"(?:lab|discussion|activity|case|case study|exercise|practical|practicum|talk|demo|worksheet)s?(?![a-z])(?! ?#?\w+ (?:report|write))",
-    re.IGNORECASE,
-)
-COLUMN_NOUN_PATTERN = re.compile(
-    r"\b(?:homework|hw|quiz|exam|test|problem set|pset|project|essay|paper|lab(?: report)?)",
-    re.IGNORECASE,
-)
-BARE_NUMBER_PATTERN = re.compile(r"#? ?\d\d?[a-d]?")
-CHECK_MARK_PATTERN = re.compile(r"[*\u2217\u2713\u2714x]|yes", re.IGNORECASE)
-PREPOSITION_ENDING_PATTERN = re.compile(
-    r"\b(?:for|of|on|to|about|after|before|from) (?:the )?$", re.IGNORECASE
-)
-WORD_PATTERN = re.compile(r"[^\W\d]{3}|[^\W\d]\d")
 
 
-def find_list_items(clause: MaskedText, segment: Segment) -> Iterator[TitleMention]:
-    for title in _list_titles(clause, segment):
-        event_title = _find_event_title(title)
-        if evidence := _weigh_evidence(title, clause, segment, is_event=bool(event_title)):
-            for own_date in select_due_mentions(clause) or [None]:
-                yield TitleMention(event_title or title, evidence, clause, segment, own_date)
+def find_list_items(clause: Clause) -> Iterator[TitleMention]:
+    own_dates = select_due_mentions(clause.text)
+    titles = _list_titles(clause)
+    for title in titles:
+        if is_never_coursework(title, clause.text.masked) or not WORD_PATTERN.search(title):
+            continue
+        event_title = find_event_title(title, date_count=len(own_dates))
+        is_released = not own_dates and _is_released(event_title, clause.text.masked)
+        evidence = _find_stated_evidence(title, clause)
+        if evidence is None and not is_released and not is_activity(title):
+            evidence = _infer_evidence(title, clause, is_event=bool(event_title))
+        if evidence:
+            for own_date in own_dates or [None]:
+                yield TitleMention(
+                    event_title or title, evidence, clause.text, clause.segment, own_date
+                )
 
 
-def _list_titles(clause: MaskedText, segment: Segment) -> list[str]:
-    """Return the titles, completed by a column header such as "HW" where they lack a noun."""
-    phrase = select_title_phrase(clause)
-    if NOTHING_DUE_PATTERN.search(clause.masked):
-        return []
-    if NOUN_PATTERN.search(phrase):
-        return split_titles(phrase)
-    if enclosed := list(filter(EVENT_PATTERN.match, ENCLOSED_PATTERN.findall(clause.masked))):
-        return enclosed
-    label = segment.label.original
-    column_nouns = COLUMN_NOUN_PATTERN.findall(label)
-    if BARE_NUMBER_PATTERN.fullmatch(phrase) and segment.role in (Role.DUE, Role.COURSEWORK):
-        nouns = column_nouns or NOUN_PATTERN.findall(label)
-        return [f"{nouns[0].removesuffix('s')} {phrase}"] if nouns else []
-    if len(column_nouns) == 1 and CHECK_MARK_PATTERN.fullmatch(clause.masked):
-        return column_nouns
-    if (
-        len(column_nouns) == 1
-        and phrase
-        and segment.role is Role.DUE
-        and not NEGATION_PATTERN.match(phrase)
-        and not READING_PATTERN.match(phrase)
-        and not FINAL_EXAM_PATTERN.fullmatch(phrase)
-    ):
-        return [f"{column_nouns[0]}: {phrase}"]
-    return split_titles(phrase)
+def _list_titles(clause: Clause) -> list[str]:
+    phrase = select_title_phrase(clause.text)
+    if vocabulary.NOUN_PATTERN.search(phrase):
+        titles = split_titles(phrase)
+        is_one_graded_item = len(titles) > 1 and clause.segment.row_details.weights
+        return (
+            [phrase] if is_one_graded_item else [qualify_stage(title, clause) for title in titles]
+        )
+    column_title = build_column_title(phrase, clause)
+    return [column_title] if column_title else split_titles(phrase)
 
 
-def _find_event_title(title: str) -> str | None:
-    """Return the name of the exam, quiz or presentation that `title` announces."""
-    if FINAL_EXAM_PATTERN.fullmatch(title):
-        return title
-    phrase = next(find_noun_phrases(title), None)
-    if phrase is None or PREPOSITION_ENDING_PATTERN.search(title, 0, phrase.start):
+def _is_released(event_title: str | None, text: str) -> bool:
+    """A release cue applies to an event only if it is adjacent: not in "Quiz 1, HW 2 out"."""
+    if event_title:
+        before, _, after = text.partition(event_title)
+        text = " ".join(before.split()[-1:] + after.split()[:2])
+    return vocabulary.RELEASE_CUE_PATTERN.search(text) is not None
+
+
+def _find_stated_evidence(title: str, clause: Clause) -> Evidence | None:
+    text, row_details = clause.text.masked, clause.segment.row_details
+    if is_citation(title, text) and clause.segment.role is Role.DUE:
         return None
-    if PRESENTATION_OF_PATTERN.search(title):
-        return title
-    return phrase.text if EVENT_PATTERN.search(phrase.text) else None
-
-
-def _weigh_evidence(
-    title: str, clause: MaskedText, segment: Segment, *, is_event: bool
-) -> Evidence | None:
-    has_noun = NOUN_PATTERN.search(title)
-    is_reading = READING_PATTERN.match(title) or (
-        not has_noun and CITATION_PATTERN.search(clause.masked)
-    )
-    if is_reading or NEGATION_PATTERN.search(title) or ADMINISTRATION_PATTERN.search(title):
-        return None
-    if not WORD_PATTERN.search(title) and not has_noun:
-        return None
-    if DUE_CUE_PATTERN.search(clause.masked) or DUE_CUE_PATTERN.search(segment.row_details.masked):
+    if vocabulary.DUE_CUE_PATTERN.search(f"{row_details.masked} {text}"):
         return Evidence.DUE_WORD
-    if segment.role is Role.DUE and segment.row_details.dates:
-        return Evidence.DUE_COLUMN
-    if ACTIVITY_PATTERN.search(title) or (
-        RELEASE_CUE_PATTERN.search(clause.masked) and not select_due_mentions(clause)
-    ):
-        return None
-    if segment.role is Role.DUE:
+    is_graded_row = row_details.dates and row_details.weights and not clause.earlier_text
+    return Evidence.DUE_COLUMN if is_graded_row else None
+
+
+def _infer_evidence(title: str, clause: Clause, *, is_event: bool) -> Evidence | None:
+    role = clause.segment.role
+    has_noun = vocabulary.NOUN_PATTERN.search(title)
+    is_description = clause.earlier_text.rstrip().endswith(".") and not has_noun
+    if is_citation(title, clause.text.masked):
+        return Evidence.UNKNOWN_NAME if role in (Role.DUE, Role.COURSEWORK) else None
+    if role is Role.DUE and not is_description:
         return Evidence.DUE_COLUMN
     if is_event:
         return Evidence.EVENT
-    return _weigh_name(title, clause, segment) if has_noun else None
-
-
-def _weigh_name(title: str, clause: MaskedText, segment: Segment) -> Evidence | None:
-    """Weigh the name of coursework that stands beside a date without a due cue."""
-    if segment.role is Role.RELEASED:
+    if role is Role.RELEASED:
         return None
-    if clause.weights and (clause.dates or segment.anchor):
-        return Evidence.DUE_COLUMN
-    numbered = NUMBERED_NOUN_PATTERN.search(title)
+    is_category = clause.segment.row_details.weights
     if (
-        numbered
-        and CLASS_ACTIVITY_NOUN_PATTERN.match(title, numbered.start())
-        and (segment.role is not Role.COURSEWORK or title.lower().startswith("lab"))
+        clause.text.weights
+        and not is_category
+        and (clause.text.dates or (has_noun and clause.segment.anchor))
     ):
-        return None
-    if segment.role is Role.COURSEWORK:
+        return Evidence.DUE_COLUMN
+    if role is Role.COURSEWORK and not is_mixed_label(clause.segment.label.masked):
+        return Evidence.COURSEWORK_COLUMN if has_noun else Evidence.UNKNOWN_NAME
+    if role is Role.COURSEWORK and has_noun and not CLASS_ACTIVITY_PATTERN.match(title):
         return Evidence.COURSEWORK_COLUMN
-    return Evidence.NAME_ONLY if numbered and len(title[: numbered.start()].split()) <= 2 else None
+    return _infer_evidence_from_name(title, clause)
+
+
+def _infer_evidence_from_name(title: str, clause: Clause) -> Evidence | None:
+    """Weigh a name that stands beside a date with no due cue and no telling column."""
+    if numbered := LEADING_NUMBERED_NOUN_PATTERN.match(title):
+        is_class_activity = CLASS_ACTIVITY_PATTERN.match(title, numbered.start(1))
+        return None if is_class_activity else Evidence.NAME_ONLY
+    if MAJOR_WORK_PATTERN.fullmatch(title):
+        return Evidence.NAME_ONLY
+    is_dated_name = (
+        clause.text.dates and not clause.segment.anchor and NOUN_PHRASE_PATTERN.fullmatch(title)
+    )
+    return Evidence.NAME_ONLY if is_dated_name and not CLASS_ACTIVITY_PATTERN.match(title) else None

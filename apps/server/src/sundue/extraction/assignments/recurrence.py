@@ -20,7 +20,6 @@ EVERY_CLASS_PATTERN = re.compile(
     r"\bdue\b.*\bbefore (?:the \w+ of )?(?:each|every) (?:class|lecture|seminar|session)",
     re.IGNORECASE,
 )
-PREVIOUS_DAY_PATTERN = re.compile(r"\b(?:day|night|evening) before\b", re.IGNORECASE)
 IRREGULAR_PATTERN = re.compile(
     r"\b(?:most|some|approximately|roughly|about|almost|nearly|usually|typically|generally|normally"
     r"|may|other|occasional\w*|for which|optional|choose|at least)\b",
@@ -72,6 +71,6 @@ def _list_due_dates(rule: DueRule, class_dates: Sequence[date]) -> list[date]:
         due_dates = (find_next_weekday(monday, rule.weekday) for monday in sorted(mondays))
         return [due_date for due_date in due_dates if due_date > class_dates[0]]
     if EVERY_CLASS_PATTERN.search(text):
-        offset = timedelta(days=bool(PREVIOUS_DAY_PATTERN.search(text)))
+        offset = timedelta(days=rule.is_day_before_class)
         return [day - offset for day in class_dates]
     return []

@@ -1,13 +1,17 @@
 """Compares titles: "HW1", "Homework #1" and "the first homework" name one assignment."""
 
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
-from sundue.extraction.vocabulary import NUMBER_WORDS, ORDINAL_WORDS, ROMAN_NUMERALS
+from sundue.extraction.vocabulary import NUMBER_WORD, ORDINAL_WORD, ROMAN_NUMERAL
 
 MIN_SHARED_WORD_SHARE = 0.6
 
 STOP_WORDS = frozenset({"an", "and", "the", "of", "for", "in", "on", "to", "your", "class"})
+# These words name one stage of a larger piece of work.
+STAGE_WORDS = frozenset(
+    {"topic", "proposal", "outline", "draft", "bibliography", "presentation", "revision", "peer"}
+)
 SYNONYMS = {
     "hw": "homework",
     "hwk": "homework",
@@ -24,11 +28,12 @@ SYNONYMS = {
     "summarie": "summary",
 } | {
     word: str(number)
-    for words in (NUMBER_WORDS, ORDINAL_WORDS, ROMAN_NUMERALS)
-    for number, word in enumerate(words, start=1)
+    for words in (NUMBER_WORD, ORDINAL_WORD, ROMAN_NUMERAL)
+    for number, word in enumerate(words.split("|"), start=1)
 }
 
 TOKEN_PATTERN = re.compile(r"(?!(?<=\d)(?:st|nd|rd|th)\b)(?<![^\W\d])[^\W\d_]+|\d+(?:\.\d+)?")
+NUMBER_RANGE_PATTERN = re.compile(r"(?<=s )#?(\d\d?) ?[-\u2013] ?(\d\d?)$")
 MIDTERM_PATTERN = re.compile(r"mid[- ]term")
 
 
@@ -36,6 +41,11 @@ MIDTERM_PATTERN = re.compile(r"mid[- ]term")
 class TitleKey:
     words: frozenset[str]
     numbers: frozenset[str]
+    initials: str = field(compare=False)
+    """The abbreviation of a title of several words: "pa" for "Programming assignments"."""
+
+    def is_nested(self, other: "TitleKey") -> bool:
+        return self.words <= other.words or other.words <= self.words
 
     def has_other_number(self, other: "TitleKey") -> bool:
         return bool(self.numbers and other.numbers) and not (
@@ -50,11 +60,19 @@ class TitleKey:
 
 def build_title_key(title: str) -> TitleKey:
     tokens = set()
-    for token in TOKEN_PATTERN.findall(MIDTERM_PATTERN.sub("midterm", title.lower())):
+    text = NUMBER_RANGE_PATTERN.sub(
+        _expand_number_range, MIDTERM_PATTERN.sub("midterm", title.lower())
+    )
+    for token in TOKEN_PATTERN.findall(text):
         singular = token if token in SYNONYMS or token in STOP_WORDS else token.removesuffix("s")
         tokens.update(SYNONYMS.get(singular, singular).split())
     numbers = {token for token in tokens if token[0].isdigit()}
     words = tokens - numbers - STOP_WORDS
     if words in ({"midterm"}, {"final"}):
         words.add("exam")
-    return TitleKey(frozenset(words), frozenset(number.lstrip("0") for number in numbers))
+    initials = "".join(word[0] for word in title.lower().split()) if " " in title else ""
+    return TitleKey(frozenset(words), frozenset(number.lstrip("0") for number in numbers), initials)
+
+
+def _expand_number_range(match: re.Match[str]) -> str:
+    return " ".join(map(str, range(int(match[1]), int(match[2]) + 1)))

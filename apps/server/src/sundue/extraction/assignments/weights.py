@@ -1,122 +1,89 @@
-"""Finds the weights in a grading breakdown, and matches them to assignments."""
+"""Gives an assignment the weight that is stated for it. A category's total is never divided."""
 
-import re
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass, replace
+from dataclasses import replace
 
 from sundue.extraction.assignments.candidate import Candidate
-from sundue.extraction.assignments.kinds import classify_kind
-from sundue.extraction.assignments.noun_phrases import find_noun_phrases
-from sundue.extraction.assignments.title_keys import TitleKey, build_title_key
-from sundue.extraction.assignments.titles import REMARK_PATTERN, strip_filler
-from sundue.extraction.layout.document import Document
-from sundue.extraction.schedule.masking import WEIGHT_PATTERN
+from sundue.extraction.assignments.stated_weights import StatedWeight
+from sundue.extraction.assignments.title_keys import STAGE_WORDS, TitleKey
 from sundue.kinds import AssignmentKind
 
-MAX_LABEL_WORD_COUNT = 7
-MAX_WEIGHT_PCT = 100
-
-EACH_BEFORE_PATTERN = re.compile(
-    r"\beach\b[^,;%]*$|\d ?[x\u00d7*] ?$|^\W*\d+ \D*(?:@|at) ?$", re.IGNORECASE
+EXACT_SCORE = 1.0
+SYNONYM_SCORE = 0.9
+PER_ITEM_SCORE = 0.6
+MIN_SCORE = 0.3
+INTERCHANGEABLE_WORDS = frozenset(
+    {"final", "term", "research", "group", "team", "individual", "course", "version", "submission"}
 )
-EACH_AFTER_PATTERN = re.compile(r" ?(?:for |/)?(?:each|apiece|per\b)", re.IGNORECASE)
-PENALTY_PATTERN = re.compile(
-    r"\b(?:late|penal\w+|deduct\w*|lose|reduc\w+|at least|below|above)\b", re.IGNORECASE
-)
-WORTH_PATTERN = re.compile(
-    r"\b(?:worth|counts?|accounts?|contributes?|constitutes?|weighted|comprises?|is|are|be)\b",
-    re.IGNORECASE,
-)
-LABEL_END_PATTERN = re.compile(r"\t|\.{2,}|\u2026|[(\[=@]|\bdue\b", re.IGNORECASE)
-SENTENCE_END_PATTERN = re.compile(r"(?<=[a-z)]{2})\. ")
-PLURAL_PATTERN = re.compile(r"(?<![siu])s$", re.IGNORECASE)
-COUNT_PATTERN = re.compile(r"^(?:\d\d?|two|three|four|five|six) (?=\D)", re.IGNORECASE)
+ROUTINE_WORDS = frozenset({"homework", "assignment", "problem", "set", "weekly"})
 
 
-@dataclass(frozen=True)
-class StatedWeight:
-    key: TitleKey
-    kind: AssignmentKind
-    weight_pct: float
-    is_per_item: bool
-    is_plural: bool
-
-
-def assign_weights(candidates: Sequence[Candidate], document: Document) -> list[Candidate]:
-    texts = [passage.text for passage in document.passages] + [
-        line.text for line in document.lines if "\t" in line.text
+def assign_weights(
+    candidates: Sequence[Candidate], weights: Sequence[StatedWeight]
+) -> list[Candidate]:
+    matches = [
+        (score, index, weight.weight_pct)
+        for weight in weights
+        for score, index in _match_weight(weight, candidates)
     ]
-    weights = dict.fromkeys(
-        weight
-        for text in texts
-        if "%" in text or "percent" in text.lower()
-        for weight in _parse_weights(text)
-    )
     assigned = list(candidates)
-    for is_exact in (True, False):
-        for weight in weights:
-            indexes = _match_candidates(weight, candidates, is_exact=is_exact)
-            for index in indexes:
-                if assigned[index].weight_pct is None:
-                    assigned[index] = replace(assigned[index], weight_pct=weight.weight_pct)
+    for _, index, weight_pct in sorted(matches, key=lambda match: -match[0]):
+        if assigned[index].weight_pct is None:
+            assigned[index] = replace(assigned[index], weight_pct=weight_pct)
     return assigned
 
 
-def _match_candidates(
-    weight: StatedWeight, candidates: Sequence[Candidate], *, is_exact: bool
-) -> list[int]:
-    """A category's total applies only if the category has a single item."""
-    exact = [i for i, candidate in enumerate(candidates) if candidate.key == weight.key]
-    similar = [
-        index
+def _match_weight(
+    weight: StatedWeight, candidates: Sequence[Candidate]
+) -> Iterator[tuple[float, int]]:
+    """Yield the score and index of each candidate to which `weight` applies."""
+    scores = {
+        index: score
         for index, candidate in enumerate(candidates)
-        if (weight.key.words <= candidate.key.words or candidate.key.words <= weight.key.words)
-        and candidate.key.is_similar(weight.key)
-        and candidate.kind is weight.kind
-        and weight.key.numbers <= candidate.key.numbers
-        and (
-            weight.kind is not AssignmentKind.EXAM
-            or ("final" in weight.key.words) == ("final" in candidate.key.words)
-        )
-    ]
+        if (score := max(_score_key(weight, key, candidate.kind) for key in candidate.keys))
+        >= MIN_SCORE
+    }
     if weight.is_per_item:
-        return [] if is_exact else similar
-    indexes = exact if is_exact or exact else similar
-    is_single = len(indexes) == 1 and not (weight.is_plural and candidates[indexes[0]].key.numbers)
-    return indexes if is_single else []
-
-
-def _parse_weights(text: str) -> Iterator[StatedWeight]:
-    matches = list(WEIGHT_PATTERN.finditer(text))
-    is_weight_first = bool(matches) and not strip_filler(text[: matches[0].start()])
-    label = ""
-    for index, match in enumerate(matches):
-        before = text[matches[index - 1].end() if index else 0 : match.start()]
-        before = SENTENCE_END_PATTERN.split(before)[-1]
-        after = text[match.end() : matches[index + 1].start() if index + 1 < len(matches) else None]
-        is_per_item = bool(
-            EACH_BEFORE_PATTERN.search(before)
-            and not EACH_AFTER_PATTERN.match(before if index else "")
-        ) or bool(EACH_AFTER_PATTERN.match(after))
-        own_label = _find_label(after if is_weight_first else before)
-        label = own_label or (label if is_per_item else "")
-        weight_pct = float(match["before"] or match["after"])
-        if label and 0 < weight_pct <= MAX_WEIGHT_PCT and not PENALTY_PATTERN.search(before):
-            is_plural = bool(PLURAL_PATTERN.search(label))
-            yield StatedWeight(
-                build_title_key(label), classify_kind(label), weight_pct, is_per_item, is_plural
-            )
-
-
-def _find_label(text: str) -> str:
-    if verb := WORTH_PATTERN.search(REMARK_PATTERN.sub("", text)):
-        subject = next(find_noun_phrases(verb.string[: verb.start()]), None)
-        return subject.text if subject else ""
-    label = next(
-        filter(
-            lambda part: not part.isdigit(),
-            filter(None, map(strip_filler, LABEL_END_PATTERN.split(text))),
-        ),
-        "",
+        yield from ((score * PER_ITEM_SCORE, index) for index, score in scores.items())
+        return
+    best_score = max(scores.values(), default=0)
+    best_indexes = [index for index, score in scores.items() if score == best_score]
+    if len(best_indexes) != 1:
+        return
+    related_count = sum(weight.key.words <= candidate.key.words for candidate in candidates)
+    is_series_member = candidates[best_indexes[0]].key.numbers > weight.key.numbers
+    is_category = is_series_member or (
+        best_score < SYNONYM_SCORE and (weight.is_plural or related_count > 1)
     )
-    return COUNT_PATTERN.sub("", label) if len(label.split()) <= MAX_LABEL_WORD_COUNT else ""
+    if not is_category:
+        yield best_score, best_indexes[0]
+
+
+def _score_key(weight: StatedWeight, key: TitleKey, kind: AssignmentKind) -> float:
+    label = weight.key
+    if label == key:
+        return EXACT_SCORE
+    is_in_range = weight.is_per_item and key.numbers and key.numbers <= label.numbers
+    if not (label.numbers <= key.numbers or is_in_range) or (label.words ^ key.words) & STAGE_WORDS:
+        return 0
+    if AssignmentKind.EXAM in (kind, weight.kind) or AssignmentKind.QUIZ in (kind, weight.kind):
+        return _score_exam(label, key) if kind is weight.kind else 0
+    shared_words = label.words & key.words
+    if label.words <= ROUTINE_WORDS and key.words <= ROUTINE_WORDS:
+        return SYNONYM_SCORE
+    if shared_words - INTERCHANGEABLE_WORDS and label.words ^ key.words <= INTERCHANGEABLE_WORDS:
+        return SYNONYM_SCORE
+    if label.initials in key.words or (label.numbers and shared_words):
+        return SYNONYM_SCORE
+    return len(shared_words) / len(label.words | key.words) if label.is_similar(key) else 0
+
+
+def _score_exam(label: TitleKey, key: TitleKey) -> float:
+    """Exams are told apart by their number and by "final", whatever else they are called."""
+    if (label.words ^ key.words) & {"final", "lab", "syllabus"}:
+        return 0
+    overlap = len(label.words & key.words) / len(label.words | key.words)
+    if label.numbers or "final" in label.words:
+        return SYNONYM_SCORE
+    is_same_series = label.is_nested(key) or (key.numbers and "quiz" not in key.words)
+    return max(MIN_SCORE, min(overlap, SYNONYM_SCORE)) if is_same_series else 0

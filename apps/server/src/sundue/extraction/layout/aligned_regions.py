@@ -3,18 +3,31 @@
 An anchor is a line with a date or a week label at the start of a column. Each anchor has a row.
 """
 
+import re
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 
-from sundue.extraction.dates.patterns import LEADING_DATE_PATTERN, WEEK_LABEL_PATTERN
+from sundue.extraction.dates.patterns import (
+    LEADING_DATE_PATTERN,
+    ORDINAL_SUFFIX,
+    WEEK_LABEL,
+    WEEK_LABEL_PATTERN,
+    WEEKDAY_PREFIX,
+)
 from sundue.extraction.layout.columns import list_gaps
 from sundue.extraction.layout.document import Line, Span
-from sundue.extraction.layout.headers import is_header_line
+from sundue.extraction.layout.headers import TIME_COLUMN_NAME_PATTERN, is_header_line
 
 MIN_ANCHOR_COUNT_WITHOUT_HEADER = 3
 MAX_ROW_LINE_COUNT = 40
 MAX_FIRST_ANCHOR_OFFSET = 8
 MAX_LAST_ROW_GAP_RATIO = 2.5
+MAX_REFERENCE_COUNT = 6
+
+ANCHOR_PATTERN = re.compile(f"{LEADING_DATE_PATTERN.pattern}|{WEEK_LABEL}", re.IGNORECASE)
+SHORT_ANCHOR_PATTERN = re.compile(
+    rf"{WEEK_LABEL}|(?:{WEEKDAY_PREFIX})?\d\d?{ORDINAL_SUFFIX}$", re.IGNORECASE
+)
 
 
 @dataclass(frozen=True)
@@ -38,16 +51,16 @@ def find_aligned_regions(lines: Sequence[Line]) -> Iterator[AlignedRegion]:
 def _read_region(lines: Sequence[Line], start: int) -> AlignedRegion | None:
     first_line = lines[start]
     header = first_line if is_header_line(first_line) else None
-    date_spans = [span for span in first_line.spans[:-1] if LEADING_DATE_PATTERN.match(span.text)]
+    date_spans = [span for span in first_line.spans[:-1] if ANCHOR_PATTERN.match(span.text)]
     if not header and not date_spans:
         return None
     gaps = [gap for gap in list_gaps(first_line) if header or gap[0] == date_spans[0].right]
     region_lines = lines[start : _find_end(lines, start, gaps, has_header=bool(header))]
-    anchors = _find_anchors(region_lines)
+    anchors = _find_anchors(region_lines, header)
     min_anchor_count = 1 if header else MIN_ANCHOR_COUNT_WITHOUT_HEADER
     if len(anchors) < min_anchor_count or anchors[0] > MAX_FIRST_ANCHOR_OFFSET:
         return None
-    end = _find_last_row_end(region_lines, anchors[-1], first_column_right=gaps[0][0])
+    end = _find_last_row_end(region_lines, anchors[-1], gaps[0])
     return AlignedRegion(start, region_lines[:end], anchors, header)
 
 
@@ -58,7 +71,7 @@ def _find_end(
     last_anchor = start
     for index in range(start + 1, len(lines)):
         line = lines[index]
-        if _list_anchor_spans(line):
+        if _has_anchor(line) or SHORT_ANCHOR_PATTERN.match(line.spans[0].text):
             last_anchor = index
         # Below a header, a single wide line is a banner within the table.
         wide_lines = lines[index : index + 1 + has_header]
@@ -80,36 +93,52 @@ def _starts_table(lines: Sequence[Line], index: int, start: int) -> bool:
     return index > start + 2 and is_in_first_column and is_header_line(lines[index])
 
 
-def _list_anchor_spans(line: Line) -> list[Span]:
-    return [
-        span
-        for span in line.spans
-        if LEADING_DATE_PATTERN.match(span.text) or WEEK_LABEL_PATTERN.match(span.text)
-    ]
+def _has_anchor(line: Line) -> bool:
+    return any(ANCHOR_PATTERN.match(span.text) for span in line.spans)
 
 
-def _find_anchors(lines: Sequence[Line]) -> list[int]:
+def _find_anchors(lines: Sequence[Line], header: Line | None) -> list[int]:
     """Return the indexes of the lines in the column that has the most anchors."""
-    columns: list[tuple[Span, list[int]]] = []
+    references = [span for line in lines for span in line.spans if ANCHOR_PATTERN.match(span.text)]
+    references = references[:MAX_REFERENCE_COUNT]
+    if header:
+        references += [span for span in header.spans if TIME_COLUMN_NAME_PATTERN.search(span.text)]
+    return max((_find_column_anchors(lines, span) for span in references), key=len, default=[])
+
+
+def _find_column_anchors(lines: Sequence[Line], reference: Span) -> list[int]:
+    anchors: list[int] = []
+    is_below_week_label = False
     for index, line in enumerate(lines):
-        for span in _list_anchor_spans(line):
-            column = next((column for column in columns if _are_aligned(span, column[0])), None)
-            if column is None:
-                columns.append((span, [index]))
-            else:
-                column[1].append(index)
-    return max((sorted(set(indexes)) for _, indexes in columns), key=len, default=[])
+        words = (
+            word for span in line.spans if _are_aligned(span, reference) for word in span.words
+        )
+        text = " ".join(word.text for word in words if word.right > reference.left)
+        is_date = LEADING_DATE_PATTERN.match(text)
+        # "Week 3" with its date on the next line is one cell.
+        if (is_date and not is_below_week_label) or (
+            not is_date and SHORT_ANCHOR_PATTERN.match(text)
+        ):
+            anchors.append(index)
+        if text:
+            is_below_week_label = WEEK_LABEL_PATTERN.fullmatch(text.rstrip(":")) is not None
+    return anchors
 
 
 def _are_aligned(first: Span, second: Span) -> bool:
     return min(first.right, second.right) - max(first.left, second.left) > 0
 
 
-def _find_last_row_end(lines: Sequence[Line], last_anchor: int, first_column_right: float) -> int:
+def _find_last_row_end(
+    lines: Sequence[Line], last_anchor: int, first_gap: tuple[float, float]
+) -> int:
     for index in range(last_anchor + 1, len(lines)):
         line = lines[index]
         gap = line.box.top - lines[index - 1].box.bottom
-        is_alone_in_first_column = len(line.spans) == 1 and line.box.left < first_column_right
+        is_wrapped_cell = line.box.right < first_gap[1] and gap < line.font_size / 2
+        is_alone_in_first_column = (
+            len(line.spans) == 1 and line.box.left < first_gap[0] and not is_wrapped_cell
+        )
         if is_alone_in_first_column or gap > line.font_size * MAX_LAST_ROW_GAP_RATIO:
             return index
     return len(lines)

@@ -18,7 +18,8 @@ def find_margin_lines(pages: Sequence[Page], lines_by_page: Sequence[list[Line]]
     for page, lines in zip(pages, lines_by_page, strict=True):
         margin_height = page.height * MARGIN_HEIGHT_RATIO
         for line in {*lines[:MAX_MARGIN_LINE_COUNT], *lines[-MAX_MARGIN_LINE_COUNT:]}:
-            if line.box.top < margin_height or line.box.bottom > page.height - margin_height:
+            is_in_margin = not margin_height < line.box.center_y < page.height - margin_height
+            if is_in_margin or (line is lines[-1] and line.text == str(page.number)):
                 lines_by_text[_mask_page_number(line, len(pages))].append(line)
     min_repeat_count = max(2, len(pages) * MIN_REPEAT_SHARE)
     return {

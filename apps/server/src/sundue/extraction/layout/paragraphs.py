@@ -22,6 +22,7 @@ BULLET_PATTERN = re.compile(
 )
 LIST_NUMBER_PATTERN = re.compile(r"\(?(?:\d\d?|[a-h])[.)]\s+(?=\D)")
 LABEL_PATTERN = re.compile(r"[A-Z][\w/#-]*(?: [\w/#&-]+){0,2}:(?:\s|$)")
+COURSEWORK_START_PATTERN = re.compile(r"(?:hw|homework|problem set) ?#?\d|read\b", re.IGNORECASE)
 OPEN_ENDING_PATTERN = re.compile(
     rf"(?:[,&@(/+#]|\w-|\b(?:(?-i:a)|an|the|and|or|of|on|by|at|to|for|from|with|is|are|{MONTH}))$",
     re.IGNORECASE,
@@ -90,8 +91,7 @@ def _is_continuation(previous: Line, line: Line, frame: TextFrame) -> bool:
     return (
         pitch_ratio <= MAX_LINE_PITCH_RATIO
         and abs(line.font_size - previous.font_size) <= MAX_FONT_SIZE_DIFFERENCE
-        and previous.spans[-1].words[-1].is_bold >= line.is_bold
-        and previous.is_bold <= line.spans[0].words[0].is_bold
+        and previous.spans[-1].words[-1].is_bold == line.spans[0].words[0].is_bold
         and _is_wrapped(previous, line, frame)
         and not _starts_item(previous, line)
     )
@@ -110,7 +110,12 @@ def _starts_item(previous: Line, line: Line) -> bool:
     if LEADING_DATE_PATTERN.match(line.text):
         last_word = previous.spans[-1].words[-1].text.lower()
         return not (last_word.endswith(("day", ":")) or last_word in ("due", "before", "until"))
-    item_patterns = (LIST_NUMBER_PATTERN, LABEL_PATTERN, WEEK_LABEL_PATTERN)
+    item_patterns = (
+        COURSEWORK_START_PATTERN,
+        LIST_NUMBER_PATTERN,
+        LABEL_PATTERN,
+        WEEK_LABEL_PATTERN,
+    )
     return any(pattern.match(line.text) for pattern in item_patterns)
 
 

@@ -15,6 +15,7 @@ from sundue.extraction.schedule.masking import (
     MaskedText,
 )
 from sundue.extraction.schedule.segment import Anchor, find_next_weekday
+from sundue.extraction.vocabulary import NOUN, NOUN_PATTERN
 
 ENTRY_NAME = r"(?:week|class|lecture|lec|session|day|module|unit|lesson|meeting|topic|seminar|part)"
 ENTRY_NUMBER = r"(?:\d\d?[a-z]?|[ivx]+|[a-z]{3,9})\b"
@@ -32,6 +33,8 @@ TRAILING_ANCHOR_PATTERN = re.compile(rf"{DATE_LIST}\W*$", re.IGNORECASE)
 ANCHOR_COLUMN_PATTERN = re.compile(rf"\t{DATE_LIST}\t")
 ENTRY_LABEL_PATTERN = re.compile(rf"{PUNCTUATION}(?!\d){ENTRY_LABEL}", re.IGNORECASE)
 WEEK_TITLE_PATTERN = re.compile(rf"{WEEK_MARK}+ \w")
+PLAIN_HEADING_PATTERN = re.compile(rf"[^\"\u201c]{{3,70}}(?: \({DATE_LIST}\)|\t{DATE_LIST})")
+NOT_A_TOPIC_PATTERN = re.compile(rf"{NOUN}|\bfinal\b|\b20\d\d\)", re.IGNORECASE)
 DUE_WORD_PATTERN = re.compile(r"\b(?:due|deadline|by)\b", re.IGNORECASE)
 WEEK_START_PATTERN = re.compile(
     r"\b(?:week|wk)\.? (?:of|beginning|starting|commencing|begins|start)\b|\bw/[bc]\b",
@@ -39,7 +42,9 @@ WEEK_START_PATTERN = re.compile(
 )
 
 
-def split_anchor(text: MaskedText, current: Anchor | None) -> tuple[Anchor | None, MaskedText]:
+def split_anchor(
+    text: MaskedText, current: Anchor | None, *, is_heading: bool = False
+) -> tuple[Anchor | None, MaskedText]:
     """Return the anchor that `text` sets, if any, and the text without a leading anchor."""
     if (
         current
@@ -47,11 +52,18 @@ def split_anchor(text: MaskedText, current: Anchor | None) -> tuple[Anchor | Non
         and WEEK_TITLE_PATTERN.match(text.masked)
     ):
         return None, text
-    if ENTRY_LABEL_PATTERN.match(text.masked) and not DUE_WORD_PATTERN.search(text.masked):
+    is_topic_heading = (
+        text.dates
+        and (is_heading or PLAIN_HEADING_PATTERN.fullmatch(text.masked))
+        and not NOT_A_TOPIC_PATTERN.search(text.original)
+    )
+    is_entry = is_topic_heading or ENTRY_LABEL_PATTERN.match(text.masked)
+    if is_entry and not DUE_WORD_PATTERN.search(text.masked):
         trailing = TRAILING_ANCHOR_PATTERN.search(text.masked)
         if trailing and len(text.get_slice(trailing.start()).dates) == len(text.dates) > 0:
             return build_anchor(text, current), text.get_slice(0, trailing.start())
-    if column := ANCHOR_COLUMN_PATTERN.search(text.masked):
+    column = ANCHOR_COLUMN_PATTERN.search(text.masked)
+    if column and not NOUN_PATTERN.search(text.masked, 0, column.start()):
         return build_anchor(text.get_slice(0, column.end()), current), text
     if leading := LEADING_ANCHOR_PATTERN.match(text.masked):
         anchor = build_anchor(text.get_slice(0, leading.end()), current)

@@ -6,9 +6,9 @@ from dataclasses import replace
 from sundue.extraction.dates.course_calendar import CourseCalendar
 from sundue.extraction.layout.document import Cell, Row, Table
 from sundue.extraction.schedule.anchors import build_anchor, narrow_anchor
-from sundue.extraction.schedule.date_cells import DateCellReader
 from sundue.extraction.schedule.masking import DATE_MARK, mask_text
 from sundue.extraction.schedule.outline import OutlineReader
+from sundue.extraction.schedule.partial_dates import PartialDateReader
 from sundue.extraction.schedule.segment import Anchor, Role, Segment
 from sundue.extraction.schedule.table_columns import WEEK_CELL_PATTERN, Column, ColumnKind
 
@@ -27,7 +27,7 @@ def is_calendar_grid(columns: Sequence[Column]) -> bool:
 def read_calendar_grid(
     table: Table, columns: Sequence[Column], context: Segment, calendar: CourseCalendar
 ) -> Iterator[Segment]:
-    date_reader = DateCellReader(calendar)
+    date_reader = PartialDateReader(calendar)
     date_reader.note_month(context.heading.original)
     week: Anchor | None = None
     # The dates may have a row of their own, above the row of their content.
@@ -62,6 +62,6 @@ def _read_week(row: Row, columns: Sequence[Column], calendar: CourseCalendar) ->
     return anchor and replace(anchor, is_week_start=True)
 
 
-def _read_day(cell: Cell, date_reader: DateCellReader) -> Anchor | None:
-    text = date_reader.read_leading_date(cell.paragraphs[0].lines[0].text)
+def _read_day(cell: Cell, date_reader: PartialDateReader) -> Anchor | None:
+    text = date_reader.mask_date_cell(cell.paragraphs[0].lines[0].text)
     return Anchor((text.dates[0],)) if text.masked.lstrip("(").startswith(DATE_MARK) else None

@@ -21,14 +21,13 @@ def find_entry_date_column(columns: Sequence[Column], column: Column) -> Column 
 
 
 def pair_due_columns(columns: Sequence[Column]) -> dict[Column, Column]:
-    """Map each column of assignment titles to the column of their due dates."""
+    """Map each column of due dates to the column of the titles that they belong to."""
     text_columns = select_columns(columns, ColumnKind.TEXT)
     title_columns = [column for column in text_columns if column.role in TITLE_ROLES]
-    pairs: dict[Column, Column] = {}
-    for due_column in _find_due_columns(columns, title_columns):
+    pairs = {}
+    for due_column in _find_due_columns(columns, title_columns) if text_columns else ():
         preceding = [column for column in title_columns if column.index < due_column.index]
-        for title_column in preceding[-1:] or title_columns[:1] or text_columns[:1]:
-            pairs.setdefault(title_column, due_column)
+        pairs[due_column] = (preceding[::-1] or title_columns or text_columns)[0]
     return pairs
 
 
@@ -38,7 +37,9 @@ def _find_due_columns(columns: Sequence[Column], title_columns: Sequence[Column]
         return due_columns
     date_columns = _list_first_date_columns(columns)
     has_topics = any(column.role is Role.TOPIC for column in columns)
-    is_grading_table = bool(select_columns(columns, ColumnKind.WEIGHT)) and not has_topics
+    is_grading_table = (
+        bool(select_columns(columns, ColumnKind.WEIGHT, ColumnKind.POINTS)) and not has_topics
+    )
     ends_with_second_dates = (
         len(date_columns) > 1
         and columns[date_columns[-1].index - 1] in title_columns

@@ -26,8 +26,11 @@ TIME_HINT_PATTERN = re.compile(r"\d(?::\d| ?[ap]\.?m|h\d)|noon|midnight", re.IGN
 WEIGHT_PATTERN = re.compile(
     r"(?<![\d.])(?P<before>\d\d?(?:\.\d+)?) ?(?:%|per ?cent\b)|%(?P<after>\d\d?)\b", re.IGNORECASE
 )
+WEEKDAY_CODE = r"(?-i:M|Tu?|W|Th|R|F)"
 LONE_WEEKDAY_PATTERN = re.compile(
-    rf"\b(?=[mtwfs]){patterns.WEEKDAY}(?<!the sun)(?<!thus)", re.IGNORECASE
+    rf"\b(?=[mtwrfs])(?:{patterns.WEEKDAY}(?<!the sun)(?<!thus)"
+    rf"|^{WEEKDAY_CODE}(?=[:\t])|(?:(?<=\()|(?<=due )){WEEKDAY_CODE}(?=\)|$))",
+    re.IGNORECASE,
 )
 
 
@@ -83,6 +86,10 @@ class MaskedText:
             f"{self.masked} {other.masked}",
             (*self.marks, *shifted),
         )
+
+    def remove_dates(self) -> str:
+        pairs = zip(self.original, self.masked, strict=True)
+        return "".join(character for character, symbol in pairs if symbol != DATE_MARK)
 
     def _list_numbers(self, symbol: str) -> list[float]:
         values = (mark.value for mark in self.marks if mark.symbol == symbol)

@@ -6,11 +6,11 @@ from sundue.extraction.schedule.segment import Role
 
 DUE = r"due|deadlines?|deliverables?|submi(?:t|ssions?)|(?:turn|hand)[- ]in"
 COURSEWORK = (
-    r"assignments?|homeworks?|hws?|assessments?|evaluations?(?! criteria)|problem sets?|psets?|quiz(?:zes)?"
-    r"|exams?|tests?|projects?|milestones?|tasks?|to[- ]dos?|requirements?|(?:course)?work"
-    r"|components?|essays?|writing"
+    r"assignments?|homeworks?|hws?|assessments?|evaluations?(?! criteria)|problem sets?|psets?"
+    r"|quiz(?:zes)?|exams?|tests?|projects?|milestones?|tasks?|to[- ]dos?|requirements?"
+    r"|(?:course)?work|components?|essays?|writing|graded|(?:important|key) dates"
 )
-RELEASED = r"assign(?:ed)?|released?|(?:handed |given )?out|posted|issued|opens?|available|starts?"
+RELEASED = r"assign(?:ed)?|released?|(?:handed |given )?out|posted|issued|opens?|available|starts?|for next \w+"
 READING = r"readings?|read|chapters?|text(?:book)?s?|watch|videos?|resources?|materials?"
 TOPIC = r"topics?|themes?|lectures?|subjects?|contents?|agenda|in[- ]class|class activit(?:y|ies)"
 LABEL_MODIFIER = r"required|recommended|optional|suggested|weekly|assigned|what(?:'s| is)|items?"
@@ -22,10 +22,15 @@ RELEASED_PATTERN = re.compile(rf"\b(?:{RELEASED})\b(?![- ]of)", re.IGNORECASE)
 READING_PATTERN = re.compile(rf"\b(?:{READING})\b", re.IGNORECASE)
 TOPIC_PATTERN = re.compile(rf"\b(?:{TOPIC})\b", re.IGNORECASE)
 LIST_LABEL_PATTERN = re.compile(
-    rf"\W*{LABEL_WORD}(?:\(s\))?(?:(?:[ /&]|and)+(?:{LABEL_WORD}|today|this week)){{0,3}}"
-    r" ?(?::\s*|\t|$)",
+    rf"\W*{LABEL_WORD}(?:\(s\))?(?:(?:[ /&]|and)+(?:{LABEL_WORD}|dates|today|this week)){{0,3}}"
+    r" ?(?::\s*|\t|$)|.*\b(?:deadlines|due dates)\b[^.]*:$",
     re.IGNORECASE,
 )
+
+
+def is_mixed_label(label: str) -> bool:
+    """Return whether readings or topics share the column with coursework."""
+    return bool(READING_PATTERN.search(label) or TOPIC_PATTERN.search(label))
 
 
 def classify_label(label: str) -> Role:

@@ -1,5 +1,6 @@
 """A piece of text together with everything that its position in the document says about it."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date, timedelta
 from enum import Enum, auto
@@ -57,8 +58,10 @@ class Segment:
     """The due date, time and weight cells of the same table row."""
     heading: MaskedText = EMPTY_TEXT
     """The nearest heading above."""
-    run_in_heading: MaskedText = EMPTY_TEXT
-    """The start of `text`, if it reads like "Final report: At the end of the term..."."""
+    subject: MaskedText = EMPTY_TEXT
+    """The nearest heading, run-in heading or list introduction."""
+    is_in_weekly_list: bool = False
+    """Whether the list has one entry per week, so that a date may stand for its whole week."""
     list_index: int = 0
     """Shared by the segments of one table or one dated list."""
 
@@ -66,3 +69,13 @@ class Segment:
 def find_next_weekday(start_date: date, weekday: int) -> date:
     """Return the first date on or after `start_date` with the ISO `weekday`."""
     return start_date + timedelta(days=(weekday - start_date.isoweekday()) % DAYS_PER_WEEK)
+
+
+def group_dates_by_list(segments: Iterable[Segment]) -> dict[int, set[date]]:
+    """Return the entry dates for each `list_index`."""
+    dates_by_list: dict[int, set[date]] = {}
+    for segment in segments:
+        if segment.anchor:
+            dates = dates_by_list.setdefault(segment.list_index, set())
+            dates.update(mention.first_date for mention in segment.anchor.mentions)
+    return dates_by_list

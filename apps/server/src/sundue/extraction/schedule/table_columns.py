@@ -9,13 +9,15 @@ from sundue.extraction.dates import patterns
 from sundue.extraction.dates.course_calendar import CourseCalendar
 from sundue.extraction.layout.document import Table
 from sundue.extraction.schedule.masking import MaskedText, mask_text
+from sundue.extraction.schedule.partial_dates import MONTH_ONLY_PATTERN
 from sundue.extraction.schedule.roles import DUE_PATTERN, classify_label
 from sundue.extraction.schedule.segment import Role
-from sundue.extraction.vocabulary import NOUN_PATTERN
+from sundue.extraction.vocabulary import CLASS_ACTIVITY_NOUN, NOUN, NOUN_PATTERN
 
 MIN_MATCHING_CELL_SHARE = 0.5
 MIN_DATE_SHARE_UNDER_DATE_HEADER = 0.2
 MAX_WORD_COUNT_BESIDE_DATE = 4
+MIN_COURSEWORK_CELL_COUNT = 3
 
 DATE_HEADER_PATTERN = re.compile(r"\b(?:dates?|when|deadlines?|due)\b", re.IGNORECASE)
 CLOSING_HEADER_PATTERN = re.compile(r"\bclos(?:es?|ing)\b", re.IGNORECASE)
@@ -31,19 +33,22 @@ WEEKDAY_CELL_PATTERN = re.compile(
 PARTIAL_DATE_CELL_PATTERN = re.compile(
     rf"(?:{patterns.WEEKDAY_PREFIX})?\d\d?(?:\W{{1,3}}\d\d?)?\D{{0,7}}", re.IGNORECASE
 )
+POINTS_HEADER_PATTERN = re.compile(r"\b(?:points?|pts|marks?|value)\b", re.IGNORECASE)
+GRADED_WORK_PATTERN = re.compile(rf"(?:\S+ ){{0,2}}(?!{CLASS_ACTIVITY_NOUN}){NOUN}", re.IGNORECASE)
 CONTENT_WORD_PATTERN = re.compile(r"\b(?!week|module|unit|due|class)[^\W\d]{3,}", re.IGNORECASE)
 
 
 class ColumnKind(Enum):
     TEXT = auto()
     WEEK_NUMBER = auto()
+    MONTH = auto()
     WEEKDAY = auto()
     CLASS_DATE = auto()
     RELEASE_DATE = auto()
     DUE_DATE = auto()
     GRADING_DATE = auto()
-    TIME = auto()
     WEIGHT = auto()
+    POINTS = auto()
 
 
 @dataclass(frozen=True, eq=False)
@@ -60,12 +65,27 @@ def classify_columns(table: Table, calendar: CourseCalendar) -> list[Column]:
     for index, header in enumerate(table.headers):
         cells = {cell for row in body_rows for cell in row.cells if cell.column_index == index}
         texts = [mask_text(cell.single_line_text, calendar) for cell in cells]
-        kind = _classify_column(header, texts) if texts else ColumnKind.TEXT
-        columns.append(Column(index, kind, classify_label(header), mask_text(header, calendar)))
+        # Beside a column of months, bare numbers are dates whatever their header.
+        follows_months = columns and columns[-1].kind is ColumnKind.MONTH
+        kind = _classify_column("date" if follows_months else header, texts)
+        columns.append(Column(index, kind, _find_role(header, texts), mask_text(header, calendar)))
     return columns
 
 
+def _find_role(header: str, texts: Sequence[MaskedText]) -> Role:
+    """A column headed "Notes", or not at all, lists coursework if most of its cells name some."""
+    role = classify_label(header)
+    if role is Role.NONE and len(texts) >= MIN_COURSEWORK_CELL_COUNT:
+        is_coursework = _is_typical(texts, lambda text: GRADED_WORK_PATTERN.match(text.masked))
+        return Role.COURSEWORK if is_coursework else role
+    return role
+
+
 def _classify_column(header: str, texts: Sequence[MaskedText]) -> ColumnKind:
+    if not texts:
+        return ColumnKind.TEXT
+    if _is_typical(texts, lambda text: MONTH_ONLY_PATTERN.fullmatch(text.original)):
+        return ColumnKind.MONTH
     if _is_date_column(header, texts):
         return _classify_date_column(header)
     is_week_column = WEEK_HEADER_PATTERN.match(header) or any(text.week_numbers for text in texts)
@@ -75,11 +95,17 @@ def _classify_column(header: str, texts: Sequence[MaskedText]) -> ColumnKind:
         return ColumnKind.WEEK_NUMBER
     if _is_typical(texts, lambda text: WEEKDAY_CELL_PATTERN.fullmatch(text.original)):
         return ColumnKind.WEEKDAY
-    if not _is_typical(texts, lambda text: _count_content_words(text) <= bool(text.weights)):
-        return ColumnKind.TEXT
-    if WEIGHT_HEADER_PATTERN.search(header) or _is_typical(texts, lambda text: text.weights):
+    has_weights = WEIGHT_HEADER_PATTERN.search(header) or _is_typical(
+        texts, lambda text: text.weights
+    )
+    is_numeric = _is_typical(texts, lambda text: _count_content_words(text) <= bool(text.weights))
+    if has_weights and is_numeric:
         return ColumnKind.WEIGHT
-    return ColumnKind.TIME if _is_typical(texts, lambda text: text.times) else ColumnKind.TEXT
+    return (
+        ColumnKind.POINTS
+        if is_numeric and POINTS_HEADER_PATTERN.search(header)
+        else ColumnKind.TEXT
+    )
 
 
 def _is_date_column(header: str, texts: Sequence[MaskedText]) -> bool:
@@ -88,6 +114,8 @@ def _is_date_column(header: str, texts: Sequence[MaskedText]) -> bool:
     if _is_typical(texts, lambda text: NOUN_PATTERN.search(text.masked)):
         return False
     if _is_typical(texts, _is_date_cell, MIN_DATE_SHARE_UNDER_DATE_HEADER):
+        return True
+    if DUE_PATTERN.search(header) and _is_typical(texts, lambda text: text.week_numbers):
         return True
     return "date" in header.lower() and _is_typical(
         texts, lambda text: PARTIAL_DATE_CELL_PATTERN.fullmatch(text.original)

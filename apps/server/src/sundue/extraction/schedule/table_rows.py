@@ -15,13 +15,19 @@ from sundue.extraction.schedule.column_pairs import (
     pair_due_columns,
     select_columns,
 )
-from sundue.extraction.schedule.date_cells import DateCellReader
 from sundue.extraction.schedule.masking import MaskedText, mask_text
 from sundue.extraction.schedule.outline import OutlineReader
+from sundue.extraction.schedule.partial_dates import PartialDateReader
 from sundue.extraction.schedule.segment import Anchor, Role, Segment
 from sundue.extraction.schedule.stacked_dates import list_paragraph_anchors
-from sundue.extraction.schedule.table_columns import WEEK_CELL_PATTERN, Column, ColumnKind
+from sundue.extraction.schedule.table_columns import (
+    CONTENT_WORD_PATTERN,
+    WEEK_CELL_PATTERN,
+    Column,
+    ColumnKind,
+)
 
+FINAL_EXAM_PATTERN = re.compile(r"\bfinals?(?: exam| week|$)", re.IGNORECASE)
 NUMBER_PATTERN = re.compile(r"\d\d?(?:\.\d+)?")
 
 
@@ -34,9 +40,9 @@ class TableReader:
         self._columns = columns
         self._context = context
         self._calendar = calendar
-        self._due_columns = pair_due_columns(columns)
+        self._title_columns = pair_due_columns(columns)
         self._date_readers = {
-            column: DateCellReader(calendar)
+            column: PartialDateReader(calendar)
             for column in select_columns(columns, *ENTRY_DATE_KINDS, ColumnKind.DUE_DATE)
         }
         self._week = context.anchor
@@ -48,9 +54,10 @@ class TableReader:
         for row in table.rows:
             self._update_week(row)
             self._update_anchors(row)
+            details = self._read_details(row)
             for cell in row.cells:
                 if cell not in read_cells:
-                    yield from self._read_cell(cell, row)
+                    yield from self._read_cell(cell, row, details)
             read_cells.update(row.cells)
 
     def _update_week(self, row: Row) -> None:
@@ -77,9 +84,10 @@ class TableReader:
         date_cell = row.get_cell(column.index)
         if date_cell is None:
             # A row without a date continues the row above, unless it leads with its title.
-            is_own_item = column in self._due_columns.values() and column.index > 0
+            is_own_item = column in self._title_columns and column.index > 0
+            is_own_item = is_own_item or FINAL_EXAM_PATTERN.search(row.text) is not None
             return None if is_own_item else self._column_anchors.get(column)
-        text = date_reader.read_date_cell(date_cell.single_line_text)
+        text = date_reader.mask_date_cell(date_cell.single_line_text)
         anchor = anchors.build_anchor(text, self._find_enclosing_week(column))
         if anchor and anchors.WEEK_START_PATTERN.search(column.header.original):
             return replace(anchor, is_week_start=True)
@@ -94,18 +102,28 @@ class TableReader:
             else self._week
         )
 
-    def _read_cell(self, cell: Cell, row: Row) -> Iterator[Segment]:
+    def _read_cell(self, cell: Cell, row: Row, details: MaskedText) -> Iterator[Segment]:
         column = self._columns[cell.column_index]
-        date_column = find_entry_date_column(self._columns, column)
         context = self._context
+        due_cells = {}
         is_banner = cell.column_span >= max(2, len(self._columns) - 1)
         if column.kind is ColumnKind.TEXT and not is_banner:
-            details = self._read_details(row)
             context = replace(context, role=column.role, label=column.header, row_details=details)
-            due_column = self._due_columns.get(column)
-            if due_column and (due_cell := row.get_cell(due_column.index)):
-                context = self._apply_due_cell(context, due_cell, due_column)
-                date_column = due_column
+            due_cells = {
+                due_column: due_cell
+                for due_column, title_column in self._title_columns.items()
+                if title_column is column and (due_cell := row.get_cell(due_column.index))
+            }
+        for due_column, due_cell in due_cells.items():
+            due_context = self._apply_due_cell(context, due_cell, due_column)
+            yield from self._read_paragraphs(cell, row, due_column, due_context)
+        if not due_cells:
+            date_column = find_entry_date_column(self._columns, column)
+            yield from self._read_paragraphs(cell, row, date_column, context)
+
+    def _read_paragraphs(
+        self, cell: Cell, row: Row, date_column: Column | None, context: Segment
+    ) -> Iterator[Segment]:
         pairs = zip(self._list_anchors(cell, row, date_column), cell.paragraphs, strict=True)
         for anchor, group in groupby(pairs, key=lambda pair: pair[0]):
             reader = OutlineReader(replace(context, anchor=anchor), self._calendar)
@@ -134,7 +152,13 @@ class TableReader:
             f"{text}%" if NUMBER_PATTERN.fullmatch(text) else text
             for text in self._list_texts(row, ColumnKind.WEIGHT)
         ]
-        return mask_text(" ".join(self._list_texts(row, ColumnKind.TIME) + weights), self._calendar)
+        texts = (mask_text(cell.single_line_text, self._calendar) for cell in row.cells)
+        times = [
+            text.remove_dates()
+            for text in texts
+            if text.times and not CONTENT_WORD_PATTERN.search(text.masked)
+        ]
+        return mask_text(" ".join(times + weights), self._calendar)
 
     def _list_texts(self, row: Row, kind: ColumnKind) -> list[str]:
         return [
