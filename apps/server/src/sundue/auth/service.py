@@ -8,7 +8,6 @@ from sundue.auth.models import SignIn
 from sundue.auth.schemas import SignInResponse
 from sundue.auth.tokens import TokenClaims, decode_token, encode_token
 from sundue.clock import get_current_time
-from sundue.database import Database
 from sundue.errors import AccountDeletedError, ErrorCode, UnauthorizedError
 from sundue.revisions.notifications import SignInsRevoked, publish_notification
 from sundue.services import Services
