@@ -5,6 +5,7 @@ import subprocess
 import sys
 from collections.abc import Iterator, Mapping, Sequence
 from contextlib import contextmanager, suppress
+from typing import IO
 
 from dev.settings import SERVER_DIRECTORY, DevSettings
 
@@ -42,13 +43,18 @@ def build_beat_command(settings: DevSettings) -> list[str]:
 
 @contextmanager
 def run_module(
-    command: Sequence[str], environment: Mapping[str, str] | None = None
+    command: Sequence[str],
+    environment: Mapping[str, str] | None = None,
+    *,
+    output_file: IO[bytes] | None = None,
 ) -> Iterator[subprocess.Popen[bytes]]:
     """Run `python -m <command>` until the block exits, with `environment` added to this one's."""
     process = subprocess.Popen(
         [sys.executable, "-m", *command],
         cwd=SERVER_DIRECTORY,
         env={**os.environ, "PYTHONUNBUFFERED": "1", **(environment or {})},
+        stdout=output_file,
+        stderr=output_file,
     )
     try:
         yield process

@@ -12,6 +12,8 @@ from sundue.models import metadata
 from sundue.services import Services, set_worker_services
 from tests.builders import create_course, create_signed_in_client, create_user
 
+pytest_plugins = ["tests.auth.fixtures"]
+
 TOKEN_SECRET = "test-token-secret-of-at-least-32-bytes"
 
 settings.register_profile(

@@ -11,6 +11,7 @@ from websockets.sync.client import connect
 
 from dev.live_api import build_environment, run_api
 from sundue.revisions.notifications import ImportChangedFrame, publish_notification
+from tests.auth.builders import reset_password
 from tests.builders import build_body, create_course, create_signed_in_client, pull_changes
 
 READY_FRAME = {"type": "ready"}
@@ -116,6 +117,18 @@ def test_sign_out_closes_the_socket_of_that_sign_in(client, socket):
     client.post("/auth/sign-out")
 
     assert receive_close(socket) == (4401, "unauthorized")
+
+
+def test_password_reset_closes_the_socket(anonymous_client, user, receive_code, socket):
+    reset_password(anonymous_client, receive_code("password_reset", user.email), user.email)
+
+    assert receive_close(socket) == (4401, "unauthorized")
+
+
+def test_account_deletion_closes_the_socket(client, socket):
+    client.delete("/account")
+
+    assert receive_close(socket) == (4401, "account_deleted")
 
 
 def test_sign_out_on_another_device_leaves_the_socket_open(app, user, client, socket):
