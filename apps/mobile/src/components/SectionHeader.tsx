@@ -23,7 +23,7 @@ export function SectionHeader({
 }: SectionHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="heading" color={color} style={styles.title}>
+      <Text role="heading" variant="heading" color={color} numberOfLines={2} style={styles.title}>
         {title}
       </Text>
       {secondaryAction && <TextButton {...secondaryAction} />}

@@ -25,6 +25,7 @@ test.each([
 
 test.each([
   ["bio quiz", ["Mendel’s laws", "Quiz 1"]],
+  ["econ 201 quiz", ["Quiz 2 (C++)"]],
   ["quiz 1", ["Quiz 1"]],
   ["mendel's", ["Mendel’s laws"]],
   ["(c++", ["Quiz 2 (C++)"]],

@@ -9,6 +9,7 @@ import { Text } from "@/components/Text";
 import { useTimeSettings } from "@/lib/ClockProvider";
 import { space, useTheme } from "@/theme";
 
+import { useIsNarrowLayout } from "../hooks/useIsNarrowLayout";
 import { getCardLabels } from "../model/cardLabels";
 import type { CourseSummary } from "../model/courseSummary";
 import { CourseAvatar } from "./CourseAvatar";
@@ -22,6 +23,18 @@ export function CourseCard({ summary, isImporting }: CourseCardProps): ReactElem
   const { course, totalCount, doneCount } = summary;
   const tone = useTheme().getCourseTone(course.color);
   const labels = getCardLabels(summary, useTimeSettings());
+  const isNarrow = useIsNarrowLayout();
+
+  const counts = (
+    <View style={isNarrow ? styles.inlineCounts : styles.stackedCounts}>
+      <Tag size="large" label={labels.open} tone={tone} />
+      {labels.overdue ? (
+        <Text variant="label" color="danger">
+          {labels.overdue}
+        </Text>
+      ) : null}
+    </View>
+  );
 
   return (
     <Card
@@ -41,17 +54,18 @@ export function CourseCard({ summary, isImporting }: CourseCardProps): ReactElem
             </Text>
           ) : null}
         </View>
-        <View style={styles.counts}>
-          <Tag size="large" label={labels.open} tone={tone} />
-          {labels.overdue ? (
-            <Text variant="label" color="danger">
-              {labels.overdue}
-            </Text>
-          ) : null}
-        </View>
+        {!isNarrow && counts}
       </View>
       {totalCount > 0 && (
-        <ProgressBar label="Assignments done" fraction={doneCount / totalCount} tone={tone} />
+        <View style={styles.row}>
+          <ProgressBar
+            label="Assignments done"
+            fraction={doneCount / totalCount}
+            tone={tone}
+            style={styles.flexible}
+          />
+          {isNarrow && counts}
+        </View>
       )}
       <View style={styles.row}>
         <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.flexible}>
@@ -69,5 +83,6 @@ const styles = StyleSheet.create({
   card: { gap: 10, padding: 14 },
   row: { flexDirection: "row", alignItems: "center", gap: space.md },
   flexible: { flex: 1 },
-  counts: { alignItems: "center", gap: 2 },
+  stackedCounts: { alignItems: "center", gap: 2 },
+  inlineCounts: { flexDirection: "row-reverse", alignItems: "center", gap: space.sm },
 });

@@ -1,3 +1,4 @@
+import { useQueryClient } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { type ReactElement, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -9,6 +10,7 @@ import { SectionHeader } from "@/components/SectionHeader";
 import { EmptyState } from "@/components/states/EmptyState";
 import { useNowMs } from "@/lib/ClockProvider";
 import { PendingImportCard } from "@/modules/imports/components/PendingImportCard";
+import { PENDING_IMPORTS_QUERY_KEY } from "@/modules/imports/data/importQueries";
 import { usePendingImports } from "@/modules/imports/hooks/usePendingImports";
 import { isImportRunning } from "@/modules/imports/model/importStatus";
 import { useRows } from "@/sync/hooks";
@@ -23,7 +25,10 @@ const PAST_HEADER = "pastHeader";
 type ListItem = CourseSummary | typeof PAST_HEADER;
 
 export function CourseList(): ReactElement {
-  const refreshControl = useRefreshControl();
+  const queryClient = useQueryClient();
+  const refreshControl = useRefreshControl(() =>
+    queryClient.refetchQueries({ queryKey: PENDING_IMPORTS_QUERY_KEY }),
+  );
   const { currentCourses, pastCourses } = useCoursesByStatus();
   const currentSummaries = useCourseSummaries(currentCourses);
   const pastSummaries = useCourseSummaries(pastCourses);

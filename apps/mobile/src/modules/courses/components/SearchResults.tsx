@@ -49,7 +49,7 @@ export const SearchResults = memo(function SearchResults({
         icon="book"
         iconTone={getCourseTone(row.color)}
         title={row.name}
-        subtitle={joinDetails(row.code, row.term, row.instructor)}
+        subtitle={joinDetails(row.code, row.term)}
         onPress={() => router.navigate(`/course/${row.id}`)}
       />
     );

@@ -51,8 +51,8 @@ export function SessionDraftsField({
             key={draft.id}
             icon={SESSION_KIND_ICONS[draft.input.kind]}
             iconTone={tone}
-            title={joinDetails(SESSION_KIND_LABELS[draft.input.kind], draft.input.location)}
-            subtitle={formatSessionTimes(draft.input, settings)}
+            title={SESSION_KIND_LABELS[draft.input.kind]}
+            subtitle={joinDetails(formatSessionTimes(draft.input, settings), draft.input.location)}
             onPress={() => editor.editRow(draft)}
           />
         ))}

@@ -45,15 +45,15 @@ export function formatInterval(intervalWeeks: number): string {
   return intervalWeeks === 1 ? "Every week" : "Every other week";
 }
 
-/** "Jan 11 – May 7", "From Jan 11" or "Until May 7". Undefined when both dates are missing. */
+/** "Jan 11 – May 7", "From Jan 11" or "Until May 7". Empty when both dates are missing. */
 export function formatDateRange(
   { startDate, endDate }: Pick<Course, "startDate" | "endDate">,
   settings: TimeSettings,
-): string | undefined {
+): string {
   const start = startDate && formatShortDate(startDate, settings);
   const end = endDate && formatShortDate(endDate, settings);
   if (start) {
     return end ? `${start} – ${end}` : `From ${start}`;
   }
-  return end ? `Until ${end}` : undefined;
+  return end ? `Until ${end}` : "";
 }

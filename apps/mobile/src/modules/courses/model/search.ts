@@ -5,6 +5,8 @@ import { ASSIGNMENT_KIND_LABELS } from "@/modules/assignments/model/labels";
 interface IndexEntry<Row> {
   row: Row;
   normalizedText: string;
+  /** Words that match only in full, so that "quiz 1" does not find every quiz of BIO 101. */
+  wholeWords?: string[];
 }
 
 export interface SearchIndex {
@@ -18,17 +20,12 @@ const APOSTROPHE_PATTERN = /['’]/g;
 const NUMBER_PATTERN = /\d+/g;
 const WHITESPACE_PATTERN = /\s+/g;
 
-/** An assignment also matches its kind and course, so "bio quiz" finds Biology's quizzes. */
 export function buildSearchIndex(
   courses: readonly Course[],
   assignments: readonly Assignment[],
 ): SearchIndex {
-  // Without its course number, "quiz 1" does not match every quiz of BIO 101.
   const courseTexts = new Map(
-    courses.map(({ id, name, code }) => [
-      id,
-      normalizeFields(name, code).replace(NUMBER_PATTERN, ""),
-    ]),
+    courses.map(({ id, name, code }) => [id, normalizeFields(name, code)]),
   );
 
   return {
@@ -36,13 +33,19 @@ export function buildSearchIndex(
       row,
       normalizedText: normalizeFields(row.name, row.code, row.instructor, row.term),
     })),
-    assignments: sortByDueTime(assignments).map((row) => ({
-      row,
-      normalizedText: [
-        normalizeFields(row.title, ASSIGNMENT_KIND_LABELS[row.kind]),
-        courseTexts.get(row.courseId),
-      ].join(" "),
-    })),
+    assignments: sortByDueTime(assignments).map((row) =>
+      indexAssignment(row, courseTexts.get(row.courseId) ?? ""),
+    ),
+  };
+}
+
+/** An assignment also matches its kind and course, so "bio quiz" finds Biology's quizzes. */
+function indexAssignment(row: Assignment, courseText: string): IndexEntry<Assignment> {
+  const ownText = normalizeFields(row.title, ASSIGNMENT_KIND_LABELS[row.kind]);
+  return {
+    row,
+    normalizedText: `${ownText} ${courseText.replace(NUMBER_PATTERN, "")}`,
+    wholeWords: courseText.match(NUMBER_PATTERN) ?? [],
   };
 }
 
@@ -50,7 +53,9 @@ export function buildSearchIndex(
 export function findMatches<Row>(entries: readonly IndexEntry<Row>[], query: string): Row[] {
   const words = normalizeFields(query).split(" ");
   return entries
-    .filter(({ normalizedText }) => words.every((word) => normalizedText.includes(word)))
+    .filter(({ normalizedText, wholeWords }) =>
+      words.every((word) => normalizedText.includes(word) || wholeWords?.includes(word)),
+    )
     .map(({ row }) => row);
 }
 

@@ -19,6 +19,7 @@ import { OverviewTab } from "../components/detail/OverviewTab";
 import { ResourcesTab } from "../components/detail/ResourcesTab";
 import { ScheduleTab } from "../components/detail/ScheduleTab";
 import { MissingRowScreen } from "../components/MissingRowScreen";
+import { useIsNarrowLayout } from "../hooks/useIsNarrowLayout";
 
 const TABS = [
   { value: "overview", label: "Overview", Content: OverviewTab },
@@ -33,6 +34,7 @@ export function CourseDetailScreen(): ReactElement {
   const { getCourseTone } = useTheme();
   const { mutate } = useMutations();
   const course = useRow("courses", id);
+  const isNarrow = useIsNarrowLayout();
   const [isClosing, setIsClosing] = useState(false);
 
   function deleteCourse(): void {
@@ -54,12 +56,14 @@ export function CourseDetailScreen(): ReactElement {
       <ScreenHeader action={<CourseMenu course={course} onDelete={deleteCourse} />} />
       <View style={styles.header}>
         <CourseHeading course={course} />
-        <SegmentedControl
-          options={TABS}
-          value={selectedTab.value}
-          onChange={(value) => router.setParams({ tab: value })}
-          selectedColor={tone.foreground}
-        />
+        <View style={isNarrow && styles.widenedTabs}>
+          <SegmentedControl
+            options={TABS}
+            value={selectedTab.value}
+            onChange={(value) => router.setParams({ tab: value })}
+            selectedColor={tone.foreground}
+          />
+        </View>
       </View>
       <selectedTab.Content course={course} />
     </Screen>
@@ -68,4 +72,6 @@ export function CourseDetailScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.xs },
+  // Reveals the start of the last tab, which shows that the tabs scroll.
+  widenedTabs: { marginHorizontal: -space.md },
 });

@@ -8,13 +8,14 @@ import { Text } from "@/components/Text";
 import { useNowMs } from "@/lib/ClockProvider";
 import { joinDetails } from "@/lib/text";
 import { useCourseRows } from "@/sync/hooks";
-import { space, useTheme } from "@/theme";
+import { applyOpacity, space, useTheme } from "@/theme";
 
 import { measureProgress } from "../../model/courseSummary";
 
+const TRACK_OPACITY = 0.16;
+
 export function CourseHeading({ course }: { course: Course }): ReactElement {
-  const { colors, getCourseTone } = useTheme();
-  const { foreground } = getCourseTone(course.color);
+  const { foreground } = useTheme().getCourseTone(course.color);
   const assignments = useCourseRows("assignments", course.id);
   const { doneCount, totalCount } = measureProgress(assignments, useNowMs());
   const details = joinDetails(course.code, course.term);
@@ -32,7 +33,7 @@ export function CourseHeading({ course }: { course: Course }): ReactElement {
           <ProgressBar
             label="Assignments done"
             fraction={doneCount / totalCount}
-            tone={{ foreground, fill: colors.surface }}
+            tone={{ foreground, fill: applyOpacity(foreground, TRACK_OPACITY) }}
             style={styles.bar}
           />
           <Text variant="caption" color="textSecondary">

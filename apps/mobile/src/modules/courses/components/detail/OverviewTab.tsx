@@ -53,7 +53,7 @@ export function OverviewTab({ course }: { course: Course }): ReactElement {
           icon="calendar-clear"
           iconTone={tone}
           title="Dates"
-          value={formatDateRange(course, settings) ?? UNSET_LABEL}
+          value={formatDateRange(course, settings) || UNSET_LABEL}
         />
       </RowGroup>
       <SectionHeader title="Grading notes" />

@@ -7,7 +7,6 @@ import { IconTile } from "@/components/IconTile";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { useTimeSettings } from "@/lib/ClockProvider";
-import { joinDetails } from "@/lib/text";
 import { space, useTheme } from "@/theme";
 
 import {
@@ -38,13 +37,10 @@ export function SessionRow({ session, course, onPress }: SessionRowProps): React
           {formatSessionTimes(session, settings)}
         </Text>
         {session.location ? <DetailLine icon="location" text={session.location} /> : null}
-        <DetailLine
-          icon="repeat"
-          text={joinDetails(
-            formatInterval(session.intervalWeeks),
-            formatDateRange(session, settings),
-          )}
-        />
+        <DetailLine icon="calendar-clear" text={formatDateRange(session, settings)} />
+        {session.intervalWeeks > 1 && (
+          <DetailLine icon="repeat" text={formatInterval(session.intervalWeeks)} />
+        )}
       </View>
       <View style={itemRowStyles.accessory}>
         <Icon name="chevron-forward" size={16} />
