@@ -61,13 +61,13 @@ export class LocalStore {
       planner = applyMutation(planner, entry);
       entries.push(entry);
     }
-    this.commitQueue(supersedeRejections([...queue, ...entries]), planner);
+    this.commitQueue([...queue, ...entries], planner);
     return entries;
   }
 
   setDelivery(entryId: number, delivery: Delivery): void {
     const { queue, planner } = this.state.getState();
-    this.commitQueue(supersedeRejections(setDelivery(queue, entryId, delivery)), planner);
+    this.commitQueue(setDelivery(queue, entryId, delivery), planner);
   }
 
   /** Removes entries and their dependents, which undoes them on screen. */
@@ -92,9 +92,14 @@ export class LocalStore {
     this.state.setState({ snapshot, queue, planner: applyQueue(snapshot, queue) });
   }
 
+  /** `planner` is the snapshot with `queue` applied, which callers can derive more cheaply. */
   private commitQueue(queue: Queue, planner: Planner): void {
-    this.storage.saveQueue(queue);
-    this.state.setState({ queue, planner });
+    const finalQueue = supersedeRejections(queue);
+    this.storage.saveQueue(finalQueue);
+    this.state.setState(({ snapshot }) => ({
+      queue: finalQueue,
+      planner: finalQueue === queue ? planner : applyQueue(snapshot, finalQueue),
+    }));
   }
 }
 

@@ -1,23 +1,29 @@
-import { type ReactElement, useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import type { ReactElement } from "react";
+import { AccessibilityInfo, Pressable, StyleSheet, View } from "react-native";
 import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
 
 import type { SunsetEntry } from "@/api/generated";
 import { Card } from "@/components/Card";
 import { Text } from "@/components/Text";
-import { useSyncEngine } from "@/sync/hooks";
 import { makeStyles, radius, space } from "@/theme";
 
 import { useExpiringState } from "../hooks/useExpiringState";
-import { findNewBonuses, formatAmount, getEntryLabel } from "../model/ledger";
+import { useOnNewBonuses } from "../hooks/useOnNewBonuses";
+import { formatAmount, getEntryLabel } from "../model/ledger";
 import { Sunburst } from "./Sunburst";
 
 export const CELEBRATION_DURATION_MS = 2600;
 
-/** Briefly shows each streak bonus or milestone that a pull brings. It blocks no touch. */
+/** Briefly shows each streak bonus or milestone that a pull brings. A touch dismisses it. */
 export function BonusCelebration(): ReactElement | null {
   const styles = useStyles();
-  const bonuses = useNewBonuses();
+  const [bonuses, setBonuses] = useExpiringState<SunsetEntry[]>(CELEBRATION_DURATION_MS);
+
+  useOnNewBonuses((newBonuses) => {
+    setBonuses(newBonuses);
+    AccessibilityInfo.announceForAccessibility(newBonuses.map(describeBonus).join(" "));
+  });
+
   if (!bonuses) {
     return null;
   }
@@ -41,33 +47,14 @@ export function BonusCelebration(): ReactElement | null {
           </View>
         ))}
       </Card>
+      <Pressable
+        role="button"
+        aria-label="Dismiss"
+        style={StyleSheet.absoluteFill}
+        onPress={() => setBonuses(null)}
+      />
     </Animated.View>
   );
-}
-
-function useNewBonuses(): SunsetEntry[] | null {
-  const { store } = useSyncEngine();
-  const [bonuses, setBonuses] = useExpiringState<SunsetEntry[]>(CELEBRATION_DURATION_MS);
-
-  useEffect(
-    () =>
-      store.state.subscribe(({ snapshot }, { snapshot: previous }) => {
-        // The first pull on a device brings the whole history.
-        if (snapshot === previous || previous.cursor === null) {
-          return;
-        }
-        const added = findNewBonuses(
-          previous.planner.sunsetEntries,
-          snapshot.planner.sunsetEntries,
-        );
-        if (added.length > 0) {
-          setBonuses(added);
-          AccessibilityInfo.announceForAccessibility(added.map(describeBonus).join(" "));
-        }
-      }),
-    [store, setBonuses],
-  );
-  return bonuses;
 }
 
 function describeBonus(bonus: SunsetEntry): string {
@@ -80,7 +67,6 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     justifyContent: "center",
     padding: space.xl,
     backgroundColor: colors.scrim,
-    pointerEvents: "none",
   },
   card: {
     minWidth: 256,

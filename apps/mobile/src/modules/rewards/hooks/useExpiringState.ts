@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 /** State that returns to null `lifetimeMs` after it was last set. */
 export function useExpiringState<Value>(
   lifetimeMs: number,
-): [Value | null, (value: Value) => void] {
+): [Value | null, (value: Value | null) => void] {
   const [value, setValue] = useState<Value | null>(null);
 
   useEffect(() => {

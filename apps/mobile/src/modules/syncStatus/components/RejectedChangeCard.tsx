@@ -39,7 +39,7 @@ export function RejectedChangeCard({ entry }: { entry: RejectedMutation }): Reac
     const isConfirmed = await confirmAction({
       title: "Discard this change?",
       message: `It will be undone on this phone${dependentCount > 0 ? `, along with ${dependents}` : ""}.`,
-      confirmLabel: "Discard",
+      confirmLabel: "Discard change",
       isDestructive: true,
     });
     if (isConfirmed) {

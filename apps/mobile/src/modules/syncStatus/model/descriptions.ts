@@ -1,5 +1,5 @@
 import { getCodeMessage } from "@/api/errorMessages";
-import type { Mutation } from "@/sync/model/mutation";
+import { getReferences, type Mutation } from "@/sync/model/mutation";
 import type { Queue } from "@/sync/model/queue";
 import type { QueuedMutation, Rejection } from "@/sync/model/queuedMutation";
 
@@ -44,7 +44,7 @@ export function describeDroppedEntries(entries: Queue): string {
 
 function describeDroppedEntry({ mutation, rowName }: QueuedMutation): string {
   const subject = rowName === null ? `Your ${TYPE_LABELS[mutation.type]}` : `“${rowName}”`;
-  return mutation.kind === "create"
+  return getReferences(mutation).courseId
     ? `${subject} wasn't saved, because its course was deleted on another device.`
     : `${subject} was deleted on another device, so your change wasn't saved.`;
 }
