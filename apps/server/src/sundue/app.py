@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Any
@@ -81,7 +82,7 @@ def _create_api() -> FastAPI:
         version="1",
         description="Each write of synced rows answers with a `Sync-Revision` header.",
         openapi_url=None,
-        lifespan=_run_notification_listener,
+        lifespan=_manage_lifespan,
         max_body_size=MAX_BODY_BYTES,
         generate_unique_id_function=lambda route: to_camel(route.name),
     )
@@ -93,6 +94,10 @@ def _create_api() -> FastAPI:
 
 
 @asynccontextmanager
-async def _run_notification_listener(app: FastAPI) -> AsyncIterator[None]:
+async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # A large pull triggers a full garbage collection. Without the freeze, traversing the objects
+    # of every imported module takes as long as reading the rows.
+    gc.freeze()
     async with app.state.notification_listener.run_in_background():
         yield
+    gc.unfreeze()

@@ -1,7 +1,8 @@
+from functools import cache
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Executable, bindparam, select
 from sqlalchemy.orm import Session
 
 from sundue.database import Base
@@ -18,16 +19,23 @@ def list_rows(
     user_id: UUID,
     after_revision: int = 0,
 ) -> list[SchemaT]:
-    """Return the user's rows of `model` that changed after `after_revision`, oldest first.
+    """Return the user's rows of `model` that changed after `after_revision`, in revision order.
 
-    It selects the columns that `schema` names, since building ORM entities is the largest cost
-    of a long list.
+    It selects the columns that `schema` names, since building ORM entities would be the largest
+    cost of a long list.
     """
-    columns = model.__table__.columns
-    field_names = list(schema.model_fields)
-    rows = session.execute(
-        select(*(columns[name] for name in field_names))
-        .where(columns.user_id == user_id, columns.revision > after_revision)
-        .order_by(columns.revision)
-    ).all()
+    field_names = tuple(schema.model_fields)
+    statement = _build_list_statement(model, field_names)
+    rows = session.execute(statement, {"user_id": user_id, "after_revision": after_revision}).all()
     return [schema.model_validate(dict(zip(field_names, row, strict=True))) for row in rows]
+
+
+@cache
+def _build_list_statement(model: type[Base], column_names: tuple[str, ...]) -> Executable:
+    columns = model.__table__.columns
+    return (
+        select(*(columns[name] for name in column_names))
+        .where(columns.user_id == bindparam("user_id"))
+        .where(columns.revision > bindparam("after_revision"))
+        .order_by(columns.revision)
+    )

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import bindparam, update
 from sqlalchemy.orm import Session
 
 from sundue.clock import get_current_time
@@ -12,6 +12,14 @@ from sundue.database import Database
 from sundue.errors import AccountDeletedError
 from sundue.revisions.notifications import RevisionCommittedFrame, publish_notification
 from sundue.users.models import User
+
+INCREMENT_REVISION = (
+    update(User)
+    .where(User.id == bindparam("user_id"), User.deletion_requested_at.is_(None))
+    .values(revision=User.revision + 1)
+    .returning(User)
+    .execution_options(synchronize_session=False)
+)
 
 
 @dataclass(frozen=True)
@@ -37,13 +45,7 @@ def begin_write(database: Database, user_id: UUID) -> Iterator[WriteTransaction]
     commit in revision order, and a pull cannot skip one.
     """
     with database.begin() as session:
-        user = session.scalar(
-            update(User)
-            .where(User.id == user_id, User.deletion_requested_at.is_(None))
-            .values(revision=User.revision + 1)
-            .returning(User),
-            execution_options={"synchronize_session": False},
-        )
+        user = session.scalar(INCREMENT_REVISION, {"user_id": user_id})
         if user is None:
             raise AccountDeletedError(user_id)
         yield WriteTransaction(session, user, get_current_time())

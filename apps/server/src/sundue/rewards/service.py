@@ -37,10 +37,12 @@ def award_completion(write: WriteTransaction, task: RewardedTask, *, completed_a
     active_dates = _refresh_progress(write)
 
     task_awards = _compute_task_awards(task, completed_at)
-    bonuses = [
-        *_find_unpaid_streak_bonuses(write, find_streak(active_dates, local_date)),
-        *_find_unpaid_milestones(write),
-    ]
+    # Without the flush, the user's progress and balance are written in one UPDATE.
+    with write.session.no_autoflush:
+        bonuses = [
+            *_find_unpaid_streak_bonuses(write, find_streak(active_dates, local_date)),
+            *_find_unpaid_milestones(write),
+        ]
     for award in task_awards + bonuses:
         _append_entry(write, task, award, completed_at)
     return sum(award.amount for award in task_awards)
