@@ -12,7 +12,8 @@ from sundue.errors import ServiceUnavailableError
 DEFAULT_POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 10
 CONNECTION_PARAMETERS: dict[str, Any] = {
-    "options": "-c timezone=UTC",
+    # The timeouts keep a process that stalls with a user's lock from exhausting every pool.
+    "options": "-c timezone=UTC -c lock_timeout=20s -c idle_in_transaction_session_timeout=60s",
     "connect_timeout": 5,
     # These detect a peer that disappeared without closing the connection.
     "keepalives_idle": 10,
