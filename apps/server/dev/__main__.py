@@ -34,12 +34,7 @@ def main() -> None:
     prepare_broker(settings)
     settings.data_directory.mkdir(parents=True, exist_ok=True)
     print(f"Sample syllabus: {write_sample_syllabus(settings.data_directory)}", flush=True)
-    if shutil.which("tesseract") is None:
-        print(
-            "Warning: Tesseract is not on PATH, so photo import will fail. Install it with"
-            " `brew install tesseract` or `apt install tesseract-ocr`.",
-            file=sys.stderr,
-        )
+    warn_if_tesseract_is_missing()
     run_until_stopped(
         {
             "API": build_api_command(settings),
@@ -79,6 +74,15 @@ def prepare_broker(settings: DevSettings) -> None:
     except BrokerError:
         sys.exit(
             "The broker at CELERY_BROKER_URL is not available. Start it or unset the variable."
+        )
+
+
+def warn_if_tesseract_is_missing() -> None:
+    if shutil.which("tesseract") is None:
+        print(
+            "Warning: Tesseract is not on PATH, so photo import will fail. Install it with"
+            " `brew install tesseract` or `apt install tesseract-ocr`.",
+            file=sys.stderr,
         )
 
 

@@ -2,6 +2,7 @@ import socket
 
 import httpx2
 
+from dev.__main__ import warn_if_tesseract_is_missing
 from dev.databases import create_temporary_database, drop_database
 from dev.live_api import build_environment, find_free_port, is_api_healthy, wait_until
 from dev.logins import DEV_PASSWORD, STUDENT_EMAIL
@@ -33,6 +34,15 @@ def test_occupied_port_fails_with_one_line(database_url, tmp_path, capfd):
 
     [line] = capfd.readouterr().err.splitlines()
     assert line.endswith("Free that port or set API_PORT.")
+
+
+def test_missing_tesseract_warns_with_one_line(tmp_path, monkeypatch, capsys):
+    monkeypatch.setenv("PATH", str(tmp_path))
+
+    warn_if_tesseract_is_missing()
+
+    [line] = capsys.readouterr().err.splitlines()
+    assert line.startswith("Warning: Tesseract is not on PATH")
 
 
 def test_server_runs_on_a_new_seeded_database_until_sigterm(tmp_path):
