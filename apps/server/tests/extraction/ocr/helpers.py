@@ -59,13 +59,16 @@ def render_syllabus():
 
 
 def simulate_photo(page):
-    """Lay `page` on a dark desk, seen at an angle and with a shadow across it."""
+    """Lay `page` on a dark desk, seen at an angle, with a shadow and sensor noise."""
     width, height = page.size
     corners = np.float32([[0, 0], [width, 0], [width, height], [0, height]])
     offsets = np.float32([[220, 140], [-160, 90], [-50, -120], [70, -60]])
     matrix = cv2.getPerspectiveTransform(corners, corners + offsets)
     warped = cv2.warpPerspective(np.asarray(page), matrix, page.size, borderValue=DESK_BRIGHTNESS)
-    return Image.fromarray((warped * np.linspace(1, 0.5, width)).astype(np.uint8))
+    grain = np.random.default_rng(seed=1).normal(scale=4, size=warped.shape)
+    return Image.fromarray(
+        (warped * np.linspace(0.9, 0.5, width) + grain).clip(0, 255).astype(np.uint8)
+    )
 
 
 def encode_image(image, image_format="JPEG", **options):

@@ -42,6 +42,7 @@ def test_class_that_starts_on_a_holiday_first_meets_on_its_next_weekday():
         "Week of March 11: Break",
         "Mar 8\tEnzymes\nMar 11\tSpring Break\nMar 18\tMembranes",
         "Week 8 (Mar 4): Enzymes\nWeek 9: Spring Break\nWeek 10 (Mar 18): Membranes",
+        "Mar 8\tEnzymes\nSpring Break\nMar 18\tMembranes",
         "There will be no class on March 11, 13 and 15.",
     ],
 )
@@ -68,7 +69,6 @@ def test_holiday_in_a_weekly_row_skips_only_its_day(notice):
 @pytest.mark.parametrize(
     "schedule",
     [
-        "Mar 8\tEnzymes\nSpring Break\nMar 18\tMembranes",
         "The essay is due March 8, before spring break.",
         "Classes resume March 18 after the break",
         "Feb 5\tThe holiday season in retail",

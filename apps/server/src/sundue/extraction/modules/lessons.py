@@ -24,8 +24,8 @@ class Lesson:
 
 def find_lessons(segments: Sequence[Segment]) -> list[Lesson]:
     """Read the topic column or, if there is none, the text that starts each dated entry."""
-    in_topic_column = _select_longest_run(_read_topic_column(segments))
-    in_headings = _select_longest_run(_read_entry_headings(segments))
+    in_topic_column = _read_topic_column(segments)
+    in_headings = _read_entry_headings(segments)
     lessons = in_topic_column if 2 * len(in_topic_column) >= len(in_headings) else in_headings
     return lessons if len(lessons) >= MIN_LESSON_COUNT else []
 
@@ -35,7 +35,7 @@ def _read_topic_column(segments: Sequence[Segment]) -> list[Lesson]:
     for first, *others in _group_by_anchor(item for item in segments if item.role is Role.TOPIC):
         column = [first, *(other for other in others if _is_further_topic(other, first))]
         entries += [column] if first.anchor else [[segment] for segment in column]
-    return list(filter(None, map(_build_lesson, entries)))
+    return _select_longest_run(entries)
 
 
 def _is_further_topic(segment: Segment, first: Segment) -> bool:
@@ -49,7 +49,7 @@ def _read_entry_headings(segments: Sequence[Segment]) -> list[Lesson]:
         item for item in segments if item.anchor and CONTENT_WORD_PATTERN.search(item.text.masked)
     )
     headings = (entry[:1] for entry in entries if entry[0].role in (Role.NONE, Role.TOPIC))
-    lessons = list(filter(None, map(_build_lesson, headings)))
+    lessons = _select_longest_run(headings)
     # A few dated lines are a list of important dates, not a schedule.
     return lessons if len({lesson.topics for lesson in lessons}) >= MIN_HEADING_COUNT else []
 
@@ -71,10 +71,10 @@ def _build_lesson(entry: list[Segment]) -> Lesson | None:
     )
 
 
-def _select_longest_run(lessons: list[Lesson]) -> list[Lesson]:
+def _select_longest_run(entries: Iterable[list[Segment]]) -> list[Lesson]:
     """Separate the main schedule from a lab schedule or a list of important dates."""
     runs: list[list[Lesson]] = []
-    for lesson in lessons:
+    for lesson in filter(None, map(_build_lesson, entries)):
         if not runs or _starts_over(runs[-1][-1], lesson):
             runs.append([])
         runs[-1].append(lesson)

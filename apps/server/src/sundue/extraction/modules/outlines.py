@@ -62,21 +62,20 @@ def outline_by_unit(segments: Sequence[Segment], lessons: Sequence[Lesson]) -> l
 
 def outline_by_week(lessons: Sequence[Lesson]) -> list[ModuleOutline]:
     """Return a module for each week, named after its first topic."""
-    weeks: list[ModuleOutline] = []
-    are_numbered = all(lesson.week_number is not None for lesson in lessons)
-    for previous, lesson in zip([None, *lessons], lessons, strict=False):
-        if previous is None or not _are_in_same_week(previous, lesson):
-            prefix = f"Week {lesson.week_number}: " if are_numbered else ""
-            weeks.append(ModuleOutline(prefix + lesson.topics[0], lesson.source))
-        weeks[-1].add_lesson(lesson)
-    return weeks
+    weeks: list[list[Lesson]] = []
+    for lesson in lessons:
+        if not weeks or not _are_in_same_week(weeks[-1][-1], lesson):
+            weeks.append([])
+        weeks[-1].append(lesson)
+    are_numbered = all(week[0].week_number is not None for week in weeks)
+    return [
+        _outline_lessons(week, f"Week {week[0].week_number}: " if are_numbered else "")
+        for week in weeks
+    ]
 
 
 def outline_by_lesson(lessons: Sequence[Lesson]) -> list[ModuleOutline]:
-    return [
-        ModuleOutline(lesson.topics[0], lesson.source, list(lesson.topics), lesson.start_date)
-        for lesson in lessons
-    ]
+    return [_outline_lessons([lesson]) for lesson in lessons]
 
 
 def outline_by_topic_list(segments: Sequence[Segment]) -> list[ModuleOutline]:
@@ -90,6 +89,13 @@ def outline_by_topic_list(segments: Sequence[Segment]) -> list[ModuleOutline]:
             if outlines := list(filter(None, map(_outline_list_item, selected))):
                 return outlines
     return []
+
+
+def _outline_lessons(lessons: list[Lesson], title_prefix: str = "") -> ModuleOutline:
+    outline = ModuleOutline(title_prefix + lessons[0].topics[0], lessons[0].source)
+    for lesson in lessons:
+        outline.add_lesson(lesson)
+    return outline
 
 
 def _outline_list_item(item: Segment) -> ModuleOutline | None:

@@ -7,7 +7,7 @@ from itertools import groupby, takewhile
 
 from sundue.extraction.dates.mention import DateMention
 from sundue.extraction.schedule.masking import DATE_MARK, MaskedText
-from sundue.extraction.schedule.segment import Anchor, Segment
+from sundue.extraction.schedule.segment import Anchor, Segment, find_next_weekday
 from sundue.extraction.sessions.notices import (
     BREAK_PATTERN,
     CANCELLATION_PATTERN,
@@ -59,7 +59,7 @@ def _iterate_notices(segments: Sequence[Segment]) -> Iterator[tuple[str, list[da
                 texts = _list_column_texts(segment, entry)
                 if clause.dates:
                     yield clause.masked, _list_stated_days(clause, scheduled_days)
-                elif anchor and anchor.mentions and _describes_entry(segment.text, texts):
+                elif anchor and anchor.mentions and not segment.text.dates:
                     yield (
                         clause.masked,
                         _list_entry_days(segment.text, texts, anchor, scheduled_days),
@@ -84,12 +84,6 @@ def _iterate_notice_clauses(text: MaskedText) -> Iterator[MaskedText]:
             yield text.get_slice(*match.span())
 
 
-def _describes_entry(text: MaskedText, entry_texts: list[MaskedText]) -> bool:
-    """An undated "Fall break" after a day's topics lies between that day and the next."""
-    is_between_entries = BREAK_PATTERN.search(text.masked) and not _is_notice(entry_texts[0])
-    return not text.dates and not is_between_entries
-
-
 def _list_stated_days(clause: MaskedText, scheduled_days: set[date]) -> list[date]:
     days = _list_days(clause.dates)
     is_week_start = len(days) == 1 and "week of" in clause.masked.lower()
@@ -107,6 +101,9 @@ def _list_entry_days(
     text: MaskedText, entry_texts: list[MaskedText], anchor: Anchor, scheduled_days: set[date]
 ) -> list[date]:
     """Return the days of a schedule entry that the notice `text` cancels; none if in doubt."""
+    # An undated "Fall break" after an entry's topics lies between that entry and the next.
+    if BREAK_PATTERN.search(text.masked) and not _is_notice(entry_texts[0]):
+        return _list_unscheduled_weeks(anchor.last_date, scheduled_days)
     days = _list_days(anchor.mentions)
     is_week_long = WEEK_LONG_PATTERN.search(text.masked)
     if len(days) == 1 and (anchor.is_week_start or is_week_long or text.weekdays):
@@ -118,6 +115,13 @@ def _list_entry_days(
     is_remark = not NO_CLASS_PATTERN.search(text.masked.partition("(")[0])
     has_lessons = is_remark or not all(map(_is_notice, entry_texts))
     return days if is_week_long or not has_lessons else []
+
+
+def _list_unscheduled_weeks(last_day: date, scheduled_days: set[date]) -> list[date]:
+    """Return the days of the whole weeks between `last_day` and the schedule's next entry."""
+    next_day = min((day for day in scheduled_days if day > last_day), default=last_day)
+    monday = find_next_weekday(last_day + timedelta(days=1), MONDAY)
+    return _list_range(monday, next_day - timedelta(days=next_day.isoweekday()))
 
 
 def _list_holiday_weekdays(entry_texts: list[MaskedText], anchor: Anchor) -> list[int]:
@@ -136,9 +140,12 @@ def _is_notice(text: MaskedText) -> bool:
 
 
 def _list_days(mentions: Sequence[DateMention]) -> list[date]:
-    return [
-        mention.first_date + timedelta(days=offset)
-        for mention in mentions
-        if (day_count := (mention.last_date - mention.first_date).days + 1) <= MAX_BREAK_DAY_COUNT
-        for offset in range(day_count)
-    ]
+    return [day for item in mentions for day in _list_range(item.first_date, item.last_date)]
+
+
+def _list_range(first_day: date, last_day: date) -> list[date]:
+    """Return no days for a range that is too long for a break, such as the term's."""
+    day_count = (last_day - first_day).days + 1
+    if day_count > MAX_BREAK_DAY_COUNT:
+        return []
+    return [first_day + timedelta(days=offset) for offset in range(day_count)]
