@@ -4,6 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from dev.logins import EMPTY_EMAIL, LARGE_EMAIL, STUDENT_EMAIL, get_dev_password_hash
+from dev.seed.conversations import seed_conversations
 from dev.seed.generated import AccountSize, seed_generated_courses
 from dev.seed.semester import seed_semester
 from sundue.clock import get_current_time
@@ -51,6 +52,7 @@ def create_account(
     write = WriteTransaction(session, user, get_current_time())
     if content is AccountContent.SEMESTER:
         seed_semester(write)
+        seed_conversations(write)
     elif content is AccountContent.LARGE:
         seed_generated_courses(write, LARGE_ACCOUNT_SIZE, random_seed=0)
     return user

@@ -1,5 +1,4 @@
 import json
-import time
 from base64 import b64encode
 from contextlib import contextmanager
 from io import BytesIO
@@ -84,10 +83,3 @@ def set_message_count(database, user, message_count):
     with database.begin() as session:
         statement = update(TutorQuota).filter_by(user_id=user.id)
         session.execute(statement.values(message_count=message_count))
-
-
-def wait_until(predicate, timeout_seconds=20):
-    deadline = time.monotonic() + timeout_seconds
-    while not predicate():
-        assert time.monotonic() < deadline, f"predicate is false after {timeout_seconds=}"
-        time.sleep(0.01)

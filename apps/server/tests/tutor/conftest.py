@@ -7,9 +7,10 @@ import httpx2
 import pytest
 import uvicorn
 
+from dev.live_api import wait_until
 from sundue.integrations.chat_model import OpenAiChatModel
 from tests.chat_completions_server import run_chat_completions_server
-from tests.tutor.builders import create_conversation, wait_until
+from tests.tutor.builders import create_conversation
 
 
 @pytest.fixture

@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 import time_machine
 
+from dev.live_api import wait_until
 from sundue.clock import get_current_time
 from sundue.database import DatabaseUnavailableError
 from sundue.tutor import attempts, replies
@@ -26,7 +27,6 @@ from tests.tutor.builders import (
     post_message,
     read_until,
     send_message,
-    wait_until,
 )
 
 MESSAGE_ID = str(uuid4())

@@ -1,6 +1,5 @@
 """Accepts a student's message and streams the model's reply."""
 
-import asyncio
 import logging
 from collections.abc import AsyncGenerator
 from contextlib import aclosing
@@ -10,11 +9,12 @@ from anyio import CancelScope
 from fastapi.concurrency import run_in_threadpool
 
 from sundue.errors import ServiceUnavailableError
-from sundue.integrations.chat_model import ChatMessage, ChatModel, ChatModelError
+from sundue.integrations.chat_model import ChatMessage, ChatModelError
 from sundue.integrations.file_storage import FileStorage
 from sundue.services import Services
 from sundue.tutor import attempts, schemas
 from sundue.tutor.attempts import AnsweredMessage, Attempt, AttemptOutcome
+from sundue.tutor.batching import batch_chunks
 from sundue.tutor.models import Message, MessageRole
 from sundue.tutor.photos import store_photo
 from sundue.tutor.service import REPLY_TIMEOUT_SECONDS, get_conversation
@@ -69,8 +69,9 @@ async def stream_reply_events(
         yield accepted_event
         async with aclosing(await _open_reply_stream(services, attempt)) as chunks:
             async for chunk in chunks:
-                reply_text += chunk
-                yield schemas.ReplyDeltaEvent(text=chunk)
+                delta = schemas.ReplyDeltaEvent(text=_make_storable(chunk))
+                reply_text += delta.text
+                yield delta
         outcome = AttemptOutcome.COMPLETED if reply_text.strip() else AttemptOutcome.FAILED
     except (ChatModelError, TimeoutError, ServiceUnavailableError, FileNotFoundError) as error:
         logger.warning("reply to message id=%s failed: %r", attempt.message.id, error)
@@ -84,27 +85,18 @@ async def stream_reply_events(
 
 async def _open_reply_stream(services: Services, attempt: Attempt) -> AsyncGenerator[str]:
     messages = await run_in_threadpool(_build_chat_messages, services.file_storage, attempt)
-    chunks = _stream_storable_text(services.chat_model, messages)
+    chunks = batch_chunks(
+        services.chat_model.stream_reply(messages), timeout_seconds=REPLY_TIMEOUT_SECONDS
+    )
     if not attempt.step_mode:
         return chunks
     previous_reply = attempt.history[-1].text if attempt.history else None
     return limit_to_one_step(chunks, previous_reply=previous_reply)
 
 
-async def _stream_storable_text(
-    chat_model: ChatModel, messages: list[ChatMessage]
-) -> AsyncGenerator[str]:
-    """Raises TimeoutError when the whole reply takes longer than REPLY_TIMEOUT_SECONDS."""
-    deadline = asyncio.get_running_loop().time() + REPLY_TIMEOUT_SECONDS
-    async with aclosing(chat_model.stream_reply(messages)) as chunks:
-        while True:
-            # A timeout that enclosed the `yield` would cancel the consumer instead.
-            async with asyncio.timeout_at(deadline):
-                chunk = await anext(chunks, None)
-            if chunk is None:
-                return
-            # PostgreSQL rejects U+0000 and lone surrogates.
-            yield chunk.replace("\x00", "").encode(errors="replace").decode()
+def _make_storable(text: str) -> str:
+    """Remove U+0000 and lone surrogates, which PostgreSQL rejects."""
+    return text.replace("\x00", "").encode(errors="ignore").decode()
 
 
 def _build_chat_messages(file_storage: FileStorage, attempt: Attempt) -> list[ChatMessage]:
