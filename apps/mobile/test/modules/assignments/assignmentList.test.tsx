@@ -6,6 +6,7 @@ import { screen } from "@testing-library/react-native";
 
 import type { Assignment } from "@/api/generated";
 import { MINUTE_MS } from "@/lib/time";
+import * as rowLabels from "@/modules/assignments/model/rowLabels";
 
 const course = buildCourse({ endDate: "2026-10-23" });
 
@@ -55,6 +56,22 @@ describe("a row", () => {
     await pressControl("checkbox", "Done: Essay");
 
     expect(api.account.planner.assignments).toMatchObject([{ status: "done" }]);
+  });
+
+  test("does not render again when another row is completed", async () => {
+    const assignments = ["Essay", "Quiz"].map((title) =>
+      buildAssignment({ courseId: course.id, title }),
+    );
+    await renderApp({
+      url: `/course/${course.id}?tab=assignments`,
+      rows: { courses: [course], assignments },
+    });
+    const getRowLabels = jest.spyOn(rowLabels, "getRowLabels");
+
+    await pressControl("checkbox", "Done: Essay");
+
+    const renderedTitles = getRowLabels.mock.calls.map(([{ title }]) => title);
+    expect(new Set(renderedTitles)).toEqual(new Set(["Essay"]));
   });
 
   test("shows what a done assignment earned", async () => {

@@ -103,3 +103,14 @@ test("a search without results says so", async () => {
 
   expect(screen.getByRole("heading", { name: "No matches" })).toBeOnTheScreen();
 });
+
+test("a running import into a course is shown on that course's card", async () => {
+  const api = createFakeApi({ rows: { courses: [course] } });
+  api.imports.addImport({ courseId: course.id, status: "extracting" });
+
+  await renderApp({ url: "/courses", api });
+
+  expect(screen.getByRole("button", { name: /syllabus/ })).toHaveAccessibleName(
+    /^Biology,.*reading its syllabus$/,
+  );
+});

@@ -32,11 +32,7 @@ export function SwipeAction({ icon, onSwipe, children }: SwipeActionProps): Reac
         scheduleOnRN(onSwipe);
       }
     });
-  const position = useAnimatedStyle(() => ({
-    transform: [{ translateX: offset.get() }],
-    // Releasing a swipe must not also press the content.
-    pointerEvents: offset.get() === 0 ? "auto" : "none",
-  }));
+  const position = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   const fade = useAnimatedStyle(() => ({
     opacity: Math.min(1, Math.abs(offset.get()) / TRIGGER_DISTANCE),
   }));

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { Linking, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import type { Resource } from "@/api/generated";
 import { IconButton } from "@/components/IconButton";
 import { IconTile } from "@/components/IconTile";
-import { showToast } from "@/components/overlays/toast";
+import { openLink } from "@/components/openLink";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { space, type Tone } from "@/theme";
@@ -56,12 +56,6 @@ export function ResourceRow({ resource, tone, onEdit }: ResourceRowProps): React
         />
       </View>
     </View>
-  );
-}
-
-function openLink(url: string): void {
-  Linking.openURL(url).catch(() =>
-    showToast({ message: "This link can't be opened. Check its address.", isError: true }),
   );
 }
 
