@@ -14,9 +14,13 @@ export interface Account {
   client: Client;
 }
 
+export function createAccountClient(token: string): Client {
+  return createClient({ baseURL: API_URL, auth: token, throwOnError: true });
+}
+
 export async function createAccount(content: AccountContent = "empty"): Promise<Account> {
   const { data } = await axios.post(`${API_URL}/dev/accounts`, { content, timeZone: TIME_ZONE });
-  const client = createClient({ baseURL: API_URL, auth: data.token, throwOnError: true });
+  const client = createAccountClient(data.token);
   return { email: data.email, password: data.password, client };
 }
 

@@ -23,7 +23,10 @@ export function getDateInDays(dayCount: number) {
   return addDays(toLocalDate(Date.now(), TIME_ZONE), dayCount);
 }
 
-export async function seedCourse({ client }: Account, fields: Partial<CourseCreate> = {}) {
+export async function seedCourse(
+  { client }: Pick<Account, "client">,
+  fields: Partial<CourseCreate> = {},
+) {
   const color = COURSE_PALETTE[0].light.foreground;
   const { data } = await createCourse({
     client,

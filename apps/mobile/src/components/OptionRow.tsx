@@ -9,6 +9,7 @@ import { Touchable } from "./Touchable";
 interface OptionRowProps {
   title: string;
   subtitle?: string;
+  value?: string;
   icon?: IconName;
   isSelected: boolean;
   onPress: () => void;

@@ -3,6 +3,7 @@ import { buildPlanner, buildUser } from "@test/support/builders";
 import type { User } from "@/api/generated";
 import type { Planner } from "@/sync/model/planner";
 
+import { addAccountRoutes } from "./accountRoutes";
 import { FakeServer } from "./FakeServer";
 import { addImportRoutes } from "./importRoutes";
 import { addPlannerRoutes } from "./plannerRoutes";
@@ -25,6 +26,7 @@ export function createFakeApi({ rows, profile }: FakeApiOptions = {}) {
 
   return Object.assign(server, {
     account: server.addAccount(buildPlanner({ ...rows, user: buildUser(profile) })),
+    auth: addAccountRoutes(server),
     rewards: addRewardRoutes(server),
     imports: addImportRoutes(server),
     tutor: addTutorRoutes(server),

@@ -28,6 +28,7 @@ export function AuthErrorBanner({ error, email }: AuthErrorBannerProps): ReactEl
   const actions = link && [
     {
       label: link.label,
+      icon: "arrow-forward" as const,
       onPress: () => router.push({ pathname: link.pathname, params: { email } }),
     },
   ];

@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { type ReactElement, useState } from "react";
 
-import { toApiError } from "@/api/ApiError";
+import { ApiError } from "@/api/ApiError";
 import type { EmailCodeRequest, SignInResponse } from "@/api/generated";
 import { Button } from "@/components/Button";
 import { Text } from "@/components/Text";
@@ -33,6 +33,11 @@ export function EmailCodeStep({
   const { mutate, reset, error, isPending } = useMutation({
     mutationFn: submitCode,
     onSuccess: ({ data }) => startSession(data),
+    onError: (cause) => {
+      if (isWrongCodeError(cause)) {
+        setCode("");
+      }
+    },
   });
   // Android's Back button and the iOS swipe return to the form, as the header's button does.
   usePreventRemove(true, onBack);
@@ -58,11 +63,7 @@ export function EmailCodeStep({
       }
       onBack={onBack}
     >
-      <CodeInput
-        value={code}
-        isInvalid={error !== null && toApiError(error).code === "invalid_email_code"}
-        onChange={changeCode}
-      />
+      <CodeInput value={code} isInvalid={isWrongCodeError(error)} onChange={changeCode} />
       {error && <AuthErrorBanner error={error} email={email} />}
       <Button
         label={submitLabel}
@@ -73,4 +74,8 @@ export function EmailCodeStep({
       <ResendCodeButton email={email} purpose={purpose} onResent={() => changeCode("")} />
     </AuthStep>
   );
+}
+
+function isWrongCodeError(error: unknown): boolean {
+  return error instanceof ApiError && error.code === "invalid_email_code";
 }

@@ -24,7 +24,7 @@ const SESSION_END_NOTICES = {
   expired: { title: "You've been signed out", message: "Sign in again to pick up where you were." },
   account_deleted: {
     title: "Your account was deleted",
-    message: "Its data is off this phone too.",
+    message: "Nothing from it is left on this phone.",
   },
 };
 
@@ -47,7 +47,7 @@ export function SignInScreen(): ReactElement {
     <Screen>
       <AuthScrollView>
         <View style={styles.brand}>
-          <SunMark size={68} />
+          <SunMark size={60} />
           <Text role="heading" variant="display" color="primary">
             Sundue
           </Text>
@@ -84,7 +84,7 @@ export function SignInScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  brand: { gap: space.xs, marginTop: space.xxl, marginBottom: space.sm },
+  brand: { gap: space.xs, marginTop: space.xxl + space.lg, marginBottom: space.sm },
   tagline: { fontSize: 17, lineHeight: 23 },
   // The touch target extends into the gaps above and below it.
   forgotPassword: { alignSelf: "flex-end", marginVertical: -space.lg },

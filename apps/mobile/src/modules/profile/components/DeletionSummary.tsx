@@ -1,29 +1,25 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
-import { Text } from "@/components/Text";
 import { formatCount } from "@/lib/text";
 import { useRows, useUser } from "@/sync/hooks";
-import { space, useTheme } from "@/theme";
+import { useTheme } from "@/theme";
+
+import { PageIntro } from "./PageIntro";
 
 export function DeletionSummary(): ReactElement {
   const { danger } = useTheme().tones;
   const { displayName, email, sunsetBalance } = useUser();
-  const courseCount = formatCount(useRows("courses").length, "course");
-  const assignmentCount = formatCount(useRows("assignments").length, "assignment");
+  const coursesLabel = formatCount(useRows("courses").length, "course");
+  const assignmentsLabel = formatCount(useRows("assignments").length, "assignment");
 
   return (
     <>
-      <View style={styles.heading}>
-        <Text role="heading" variant="subtitle">
-          This can't be undone
-        </Text>
-        <Text color="textSecondary">
-          You'll be signed out everywhere at once, and all of this will be erased.
-        </Text>
-      </View>
+      <PageIntro
+        title="This can't be undone"
+        message="You'll be signed out everywhere at once, and all of this will be erased."
+      />
       <RowGroup>
         <ListRow
           icon="person"
@@ -35,7 +31,7 @@ export function DeletionSummary(): ReactElement {
           icon="library"
           iconTone={danger}
           title="Your planner"
-          subtitle={`${courseCount}, ${assignmentCount} and your calendar`}
+          subtitle={`${coursesLabel}, ${assignmentsLabel} and your calendar`}
         />
         <ListRow
           icon="sparkles"
@@ -53,7 +49,3 @@ export function DeletionSummary(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { gap: space.xs, paddingHorizontal: space.xs },
-});

@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 
 import { OptionRow } from "@/components/OptionRow";
 import { useNowMs, useTimeSettings } from "@/lib/ClockProvider";
-import { joinDetails } from "@/lib/text";
 import { formatTime, isTimeZoneSupported, toLocalDateTime } from "@/lib/time";
 
 import type { TimeZoneOption } from "../model/timeZoneOptions";
@@ -15,14 +14,16 @@ interface TimeZoneRowProps {
 export function TimeZoneRow({ option, onSelect }: TimeZoneRowProps): ReactElement {
   const nowMs = useNowMs();
   const settings = useTimeSettings();
-  const { timeZone, city, description } = option;
-  const localTime =
-    isTimeZoneSupported(timeZone) && formatTime(toLocalDateTime(nowMs, timeZone).time, settings);
+  const { timeZone, city, country } = option;
+  const localTime = isTimeZoneSupported(timeZone)
+    ? formatTime(toLocalDateTime(nowMs, timeZone).time, settings)
+    : undefined;
 
   return (
     <OptionRow
       title={city}
-      subtitle={joinDetails(localTime, description)}
+      subtitle={country}
+      value={localTime}
       isSelected={timeZone === settings.timeZone}
       onPress={() => onSelect(timeZone)}
     />

@@ -1,12 +1,12 @@
 import { type RawTimeZone, rawTimeZones } from "@vvo/tzdb";
 
-import { compareText, joinDetails } from "@/lib/text";
+import { compareText } from "@/lib/text";
 import { formatTimeZone } from "@/lib/time";
 
 export interface TimeZoneOption {
   timeZone: string;
   city: string;
-  description: string;
+  country: string | undefined;
 }
 
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
@@ -36,6 +36,7 @@ export function searchTimeZoneOptions(query: string): TimeZoneOption[] {
   const options = rawTimeZones
     .filter((zone) => matchesQuery(buildSearchText(zone)))
     .map((zone) => buildOption(zone.name, zone));
+  // Zones named after the query precede those that match it in another way.
   return [
     ...options.filter(({ city }) => matchesQuery(city)),
     ...options.filter(({ city }) => !matchesQuery(city)),
@@ -53,7 +54,7 @@ function buildOption(timeZone: string, zone: RawTimeZone | undefined): TimeZoneO
   return {
     timeZone,
     city: formatTimeZone(timeZone),
-    description: joinDetails(zone?.countryName, zone?.alternativeName),
+    country: zone?.countryName,
   };
 }
 

@@ -69,5 +69,5 @@ export function DeleteAccountScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: space.lg, padding: space.lg, paddingTop: space.sm },
+  content: { gap: space.lg, padding: space.lg, paddingTop: 0 },
 });

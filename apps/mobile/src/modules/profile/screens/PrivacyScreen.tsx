@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 
-import { Banner } from "@/components/Banner";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { ScreenScrollView } from "@/components/layout/ScreenScrollView";
@@ -8,14 +7,14 @@ import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { SectionHeader } from "@/components/SectionHeader";
 
+import { PageIntro } from "../components/PageIntro";
+
 export function PrivacyScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title="Your data" />
       <ScreenScrollView>
-        <Banner
-          tone="primary"
-          icon="lock-closed"
+        <PageIntro
           title="No ads and no trackers"
           message="Everything between your phone and Sundue travels encrypted."
         />
@@ -25,7 +24,7 @@ export function PrivacyScreen(): ReactElement {
           <ListRow
             icon="key"
             title="Your sign-in"
-            subtitle="Your email, and a one-way hash of your password or the ID from your sign-in provider. We only email you codes that you ask for."
+            subtitle="Your email, plus your password in a scrambled form or the ID from your sign-in provider. We only email you codes that you ask for."
           />
           <ListRow
             icon="person"
