@@ -7,6 +7,8 @@ export const browserFileAccess: FileAccess = {
     const bytes = new Uint8Array(await (await readBlob(uri)).arrayBuffer());
     return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(""));
   },
+  // A browser's pickers make no copies.
+  deletePickedFiles: async () => undefined,
   appendFilePart: async (form, fieldName, file) => {
     form.append(fieldName, await readBlob(file.uri), file.name);
   },

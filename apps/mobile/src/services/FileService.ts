@@ -10,6 +10,8 @@ export interface PickedFile {
 export interface FileAccess {
   getSizeBytes: (uri: string) => Promise<number>;
   readBase64: (uri: string) => Promise<string>;
+  /** Deletes the app's copies of all picked documents and photos. */
+  deletePickedFiles: () => Promise<void>;
   appendFilePart: (form: FormData, fieldName: string, file: PickedFile) => Promise<void>;
 }
 

@@ -70,7 +70,11 @@ export function createSessionManager(services: Services): SessionManager {
     session.storage.close();
     state.setState({ session: null, endReason });
     session.queryClient.clear();
-    void Promise.allSettled([Image.clearMemoryCache(), Image.clearDiskCache()]);
+    void Promise.allSettled([
+      Image.clearMemoryCache(),
+      Image.clearDiskCache(),
+      services.files.deletePickedFiles(),
+    ]);
   }
 
   function removeAccountData(session: Session): void {

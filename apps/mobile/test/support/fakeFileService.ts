@@ -6,6 +6,7 @@ export function createFakeFileService() {
   return {
     ...deviceFileAccess,
     readBase64: async (uri: string) => btoa(uri),
+    deletePickedFiles: jest.fn<Promise<void>, []>().mockResolvedValue(),
     pickDocument: jest.fn<Promise<PickedFile | null>, [string[]]>().mockResolvedValue(null),
     pickPhotos: jest.fn<Promise<PickedFile[]>, [number]>().mockResolvedValue([]),
     takePhoto: jest.fn<Promise<PickedFile | null>, []>().mockResolvedValue(null),

@@ -56,6 +56,14 @@ test("deletion removes the stored data and the reminders", async () => {
   expect(readDeviceState()).toEqual({ hasCourse: false, reminderCount: 0 });
 });
 
+test("deletion removes the copies of picked files", async () => {
+  const { device } = await typeConfirmation();
+
+  await pressButton("Delete everything");
+
+  expect(device.files.deletePickedFiles).toHaveBeenCalled();
+});
+
 test("a failed deletion keeps the student signed in and says why", async () => {
   const { api, getPathname } = await typeConfirmation();
   api.failNextRequest(DELETE_ROUTE, new HttpError(503, "service_unavailable"));

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { TextInput } from "@/components/form/TextInput";
 import { useControlStyles } from "@/components/form/useControlStyles";
 import { Text } from "@/components/Text";
-import { COMPACT_FONT_SCALE, space } from "@/theme";
+import { COMPACT_FONT_SCALE, radius, size, space } from "@/theme";
 
 import { EMAIL_CODE_LENGTH, parseEmailCode } from "../model/emailCode";
 
@@ -57,7 +57,7 @@ export function CodeInput({ value, isInvalid, onChange }: CodeInputProps): React
 
 const styles = StyleSheet.create({
   boxes: { flexDirection: "row", gap: space.sm },
-  box: { flex: 1, height: 60, justifyContent: "center" },
+  box: { flex: 1, height: size.row, justifyContent: "center", borderRadius: radius.tile },
   activeBox: { borderWidth: 2 },
   // iOS delivers no touches to a view whose opacity is 0.01 or less.
   input: { opacity: 0.02, fontSize: 1 },
