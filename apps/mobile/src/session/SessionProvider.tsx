@@ -3,6 +3,8 @@ import { type PropsWithChildren, type ReactElement, useEffect } from "react";
 import { useStore } from "zustand";
 
 import { ClockProvider } from "@/lib/ClockProvider";
+import { isTimeZoneSupported } from "@/lib/time";
+import { useDeviceTimeZone } from "@/lib/useDeviceTimeZone";
 import { useOnForeground } from "@/lib/useOnForeground";
 import { SyncEngineContext } from "@/sync/hooks";
 
@@ -15,7 +17,7 @@ export function SessionProvider({
   children,
 }: PropsWithChildren<{ session: Session }>): ReactElement {
   const { syncEngine, queryClient } = session;
-  const timeZone = useStore(syncEngine.store.state, ({ planner }) => planner.user.timeZone);
+  const timeZone = useDisplayTimeZone(session);
 
   useEffect(() => {
     syncEngine.start();
@@ -32,4 +34,11 @@ export function SessionProvider({
       </SyncEngineContext>
     </SessionContext>
   );
+}
+
+/** A newer phone can set a zone in the profile that this phone's zone database lacks. */
+function useDisplayTimeZone({ syncEngine }: Session): string {
+  const profileTimeZone = useStore(syncEngine.store.state, ({ planner }) => planner.user.timeZone);
+  const deviceTimeZone = useDeviceTimeZone();
+  return isTimeZoneSupported(profileTimeZone) ? profileTimeZone : deviceTimeZone;
 }

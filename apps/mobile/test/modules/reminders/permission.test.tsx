@@ -94,3 +94,15 @@ test.each([
   const row = screen.getByRole("button", { name: /^Notifications/ });
   expect(row).toContainElement(screen.getByText(expectedLabel));
 });
+
+test.each([
+  ["granted", 1],
+  ["denied", 0],
+] as const)(
+  "with the permission %s, an assignment shows %i reminder rows",
+  async (permission, expectedCount) => {
+    await renderWithPermission(permission, { url: `/assignment/${homework.id}` });
+
+    expect(screen.queryAllByText("Reminder")).toHaveLength(expectedCount);
+  },
+);

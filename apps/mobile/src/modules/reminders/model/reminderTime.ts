@@ -1,9 +1,9 @@
 import type { Assignment, User } from "@/api/generated";
 import { HOUR_MS } from "@/lib/time";
 
-const FALLBACK_LEAD_HOURS = 2;
+export const FALLBACK_LEAD_HOURS = 2;
 
-export type ReminderSettings = Pick<User, "reminderLeadHours" | "updatedAt">;
+type ReminderSettings = Pick<User, "reminderLeadHours" | "updatedAt">;
 
 /** Returns the time of the assignment's reminder, or null if none lies ahead. */
 export function getReminderTimeMs(
@@ -18,8 +18,12 @@ export function getReminderTimeMs(
   const dueMs = Date.parse(dueAt);
   const leadHours = settings.reminderLeadHours[kind === "project" ? "other" : kind];
   const regularMs = dueMs - leadHours * HOUR_MS;
+  if (regularMs > nowMs) {
+    return regularMs;
+  }
+
   // A new due date, kind or lead time can put the regular time in the past, where it never fires.
   const changedMs = Math.max(Date.parse(scheduleChangedAt), Date.parse(settings.updatedAt));
-  const reminderMs = changedMs < regularMs ? regularMs : dueMs - FALLBACK_LEAD_HOURS * HOUR_MS;
-  return reminderMs > nowMs ? reminderMs : null;
+  const fallbackMs = dueMs - FALLBACK_LEAD_HOURS * HOUR_MS;
+  return changedMs >= regularMs && fallbackMs > nowMs ? fallbackMs : null;
 }

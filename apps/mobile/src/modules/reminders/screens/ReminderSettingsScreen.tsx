@@ -6,10 +6,12 @@ import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { ScreenScrollView } from "@/components/layout/ScreenScrollView";
 import { RowGroup } from "@/components/RowGroup";
 import { Text } from "@/components/Text";
+import { formatHourCount } from "@/lib/time";
 import { space } from "@/theme";
 
 import { LeadTimeRow } from "../components/LeadTimeRow";
 import { ReminderPermissionBanner } from "../components/ReminderPermissionBanner";
+import { FALLBACK_LEAD_HOURS } from "../model/reminderTime";
 
 export function ReminderSettingsScreen(): ReactElement {
   return (
@@ -24,8 +26,8 @@ export function ReminderSettingsScreen(): ReactElement {
           <LeadTimeRow kind="other" title="Projects and other" icon="shapes" />
         </RowGroup>
         <Text variant="caption" color="textSecondary" style={styles.note}>
-          If you add or move a task after its reminder time, you'll be reminded 2 hours before it's
-          due.
+          If you add or move a task after its reminder time, you'll be reminded{" "}
+          {formatHourCount(FALLBACK_LEAD_HOURS)} before it's due.
         </Text>
       </ScreenScrollView>
     </Screen>

@@ -27,12 +27,9 @@ export function describeAvailableAward(
     return { title: `Finish this for ${rules.taskDoneAmount} sunsets` };
   }
 
-  const { date, time } = toLocalDateTime(deadlineMs, settings.timeZone);
-  const day =
-    getAdjacentDayName(date, settings)?.toLowerCase() ?? `on ${formatDate(date, settings)}`;
   const amount = rules.taskDoneAmount + rules.earlyBonusAmount;
   return {
-    title: `Finish by ${formatTime(time, settings)} ${day} for ${amount} sunsets`,
+    title: `Finish by ${formatDeadline(deadlineMs, settings)} for ${amount} sunsets`,
     message: describeEarlyAward(rules),
   };
 }
@@ -47,4 +44,13 @@ export function describeEarnedAward(amount: number, rules: RewardRules): AwardHi
 function describeEarlyAward(rules: RewardRules): string {
   const leadTime = formatHourCount(rules.earlyBonusHours);
   return `${rules.taskDoneAmount} for the task, ${rules.earlyBonusAmount} for being ${leadTime} early`;
+}
+
+/** "5:00 PM today" or "Sun, Jan 10 at 5:00 PM". */
+function formatDeadline(deadlineMs: number, settings: TimeSettings): string {
+  const { date, time } = toLocalDateTime(deadlineMs, settings.timeZone);
+  const dayName = getAdjacentDayName(date, settings);
+  return dayName
+    ? `${formatTime(time, settings)} ${dayName.toLowerCase()}`
+    : `${formatDate(date, settings)} at ${formatTime(time, settings)}`;
 }

@@ -34,3 +34,9 @@ test("signing out with a queued change asks first", async () => {
   expect(screen.getByText(/^This phone has 1 change not yet saved/)).toBeOnTheScreen();
   expect(getPathname()).toBe("/profile");
 });
+
+test("a profile zone that the phone lacks falls back to the phone's zone", async () => {
+  await renderApp({ rows, profile: { timeZone: "America/Unknown" } });
+
+  expect(screen.getByText("5:00 PM")).toBeOnTheScreen();
+});
