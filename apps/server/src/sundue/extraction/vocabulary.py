@@ -50,7 +50,7 @@ NOT_A_DEADLINE = (
 )
 DUE_WORD = rf"\b(?:due{NOT_A_DEADLINE}|deadlines?)\b"
 SUBMIT_VERB = r"\b(?:submit|(?:turn|hand)[- ]in|upload|submission of)\b"
-SUBMITTED = r"\b(?:submitted|(?:turned|handed)[- ]in|uploaded|collected|closes|submission\W*$)"
+SUBMITTED = r"\b(?:submitted|(?:turned|handed)[- ]in|uploaded|collected|closes|(?:submission|(?<=\d )in)\W*$)"
 DUE_CUE = rf"(?:{DUE_WORD}|{SUBMIT_VERB}|{SUBMITTED})"
 RELEASE_CUE = (
     r"\b(?:assigned|released?|(?<!-)out(?![- ]of)|posted|opens|(?<!- )open(?![- ](?:book|note))|available"
@@ -66,7 +66,7 @@ RELEASE_CUE_PATTERN = re.compile(RELEASE_CUE, re.IGNORECASE)
 FINITE_VERB_PATTERN = re.compile(FINITE_VERB, re.IGNORECASE)
 IN_CLASS_PATTERN = re.compile(
     r"\b(?:in[- ]|during (?:the |our |regular )*(?:\W+ )?|(?:beginning|start) of (?:the |each )?"
-    r"|before )(?:class|lecture)\b",
+    r"|before )(?:class|lecture)\b(?! (?:labs?|activit|exercises|discussion))",
     re.IGNORECASE,
 )
 UNDECIDED_PATTERN = re.compile(
@@ -81,6 +81,7 @@ ADMINISTRATION_PATTERN = re.compile(
     r"|pass/|conflict\w* (?:exam|request)|deferred|supplementa)",
     re.IGNORECASE,
 )
+COUNT_PATTERN = re.compile(rf"^(?:\d\d?|{NUMBER_WORD})\)? (?=\D)", re.IGNORECASE)
 PLURAL_ENDING_PATTERN = re.compile(
     r"(?<=z)zes$|(?<=ch)es$|ies$|(?<=[a-z]{2}[^\Wsiu])s$", re.IGNORECASE
 )

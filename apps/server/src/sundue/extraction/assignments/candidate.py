@@ -6,6 +6,7 @@ from enum import IntEnum, auto
 from functools import cached_property
 
 from sundue.extraction.assignments.title_keys import TitleKey, build_title_key
+from sundue.extraction.dates.arithmetic import list_days
 from sundue.extraction.dates.mention import DateMention
 from sundue.extraction.schedule.masking import MaskedText
 from sundue.extraction.schedule.segment import Segment
@@ -21,6 +22,7 @@ class Evidence(IntEnum):
     NAME_ONLY = auto()
     COURSEWORK_COLUMN = auto()
     SENTENCE = auto()
+    SUBMIT_VERB = auto()
     EVENT = auto()
     DUE_COLUMN = auto()
     DUE_WORD = auto()
@@ -50,8 +52,11 @@ class DueDate:
     """The range that the syllabus gives, if it does not name the day."""
     doubt: FlagReason | None = None
 
+    def list_days(self) -> list[date]:
+        return list_days(*self.window) if self.window else [self.value]
 
-@dataclass(frozen=True)
+
+@dataclass(frozen=True, eq=False)
 class Candidate:
     mention: TitleMention
     title: str

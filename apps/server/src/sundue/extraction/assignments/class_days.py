@@ -1,8 +1,9 @@
 """The days and times at which the class meets."""
 
 from collections.abc import Collection, Sequence
-from datetime import date, time, timedelta
+from datetime import date, time
 
+from sundue.extraction.dates.arithmetic import list_days
 from sundue.extraction.dates.course_calendar import CourseCalendar
 from sundue.extraction.schedule.segment import Segment, group_dates_by_list
 from sundue.extraction.schemas import ExtractedClassSession
@@ -51,5 +52,4 @@ def _list_term_dates(
     if not (start_date and end_date and calendar.is_start_stated):
         return set()
     weekdays = list_class_weekdays(sessions) or {start_date.isoweekday()}
-    days = (start_date + timedelta(days=index) for index in range((end_date - start_date).days + 1))
-    return {day for day in days if day.isoweekday() in weekdays}
+    return {day for day in list_days(start_date, end_date) if day.isoweekday() in weekdays}

@@ -32,7 +32,7 @@ def build_column_title(phrase: str, clause: Clause) -> str | None:
         return None
     noun = convert_to_singular(nouns[0])
     if number := ITEM_NUMBER_PATTERN.fullmatch(phrase):
-        return None if "." in clause.text.masked else f"{noun} {number[1]}"
+        return None if "." in clause.text.masked or segment.previous_text else f"{noun} {number[1]}"
     if len(nouns) > 1 or noun.lower() in GENERIC_NOUNS:
         return None
     if CHECK_MARK_PATTERN.fullmatch(clause.text.masked):

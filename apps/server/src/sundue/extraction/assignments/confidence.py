@@ -12,10 +12,11 @@ CONFIDENCE_BY_EVIDENCE = {
     Evidence.DUE_WORD: 0.9,
     Evidence.DUE_COLUMN: 0.85,
     Evidence.EVENT: 0.85,
+    Evidence.SUBMIT_VERB: 0.8,
     Evidence.SENTENCE: 0.7,
     Evidence.COURSEWORK_COLUMN: 0.7,
     Evidence.NAME_ONLY: 0.55,
-    Evidence.UNKNOWN_NAME: 0.7,
+    Evidence.UNKNOWN_NAME: 0.5,
     Evidence.RECURRENCE_RULE: 0.45,
 }
 REPEATED_MENTION_BONUS = 0.08

@@ -2,7 +2,12 @@
 
 import re
 
-from sundue.extraction.vocabulary import ADMINISTRATION_PATTERN, NOUN, NOUN_PATTERN
+from sundue.extraction.vocabulary import (
+    ADMINISTRATION_PATTERN,
+    NOUN,
+    NOUN_PATTERN,
+    NUMBERED_NOUN_PATTERN,
+)
 
 NOT_A_GENRE = "".join(
     f"(?<!{genre} )" for genre in ("peer", "literature", "lit", "book", "article", "film", "paper")
@@ -18,26 +23,30 @@ CLASS_WORK = (
     r"|kick-?off|explain\w*|info(?:rmation)?$|intro(?:duction)?$|discussion$|skills$"
 )
 FOLLOW_UP = r"go(?:ing)? over|return|feedback(?: on|$)|debrief\w*|recap|post-?mortem"
+EXAM_SCOPE = r"(?<=[\dmi] )(?:materials?|content|topics|wrapper|questions)"
 PERIOD = r"break|recess|holiday|(?<=[ms] )(?:week|period)$"
 
 ACTIVITY_PATTERN = re.compile(
-    rf"\b(?:{PREPARATION}|{CLASS_WORK}|{FOLLOW_UP}|{PERIOD})(?![\w-])", re.IGNORECASE
+    rf"\b(?:{PREPARATION}|{CLASS_WORK}|{FOLLOW_UP}|{EXAM_SCOPE}|{PERIOD})(?![\w-])", re.IGNORECASE
 )
 # "Exam 1: Introduction to cells" is an exam, but "Exam 1: Review" is not.
 LONG_SUBTITLE_PATTERN = re.compile(r"(?::| [-\u2013\u2014]| on| over| covering)(?: \S+){3,}$")
 NEGATION_PATTERN = re.compile(
-    r"^(?:none|nothing|not|n/?a)\b|(?<![\w-])no (?!class|lecture|\d)|^no \w+$", re.IGNORECASE
+    r"^(?:none|nothing|not|n/?a|total|weight)\b|(?<![\w-])no (?!class|lecture|\d)|^no \w+$",
+    re.IGNORECASE,
 )
 NOTHING_DUE_PATTERN = re.compile(r"\b(?:nothing|none|not)(?: is)? due\b", re.IGNORECASE)
-WRITTEN_WORK = r"quiz|respon|reflec|question|journal|summar|check|memo|note|report|log|annot|post"
+WRITTEN_WORK = rf"(?!assign){NOUN}|question|note|guide|discussion|review|reaction"
 READING_PATTERN = re.compile(
     rf"(?:(?:required|optional|finish|no) )?(?:p?re-?)?read(?:ings?)?\b(?! (?:{WRITTEN_WORK}))"
     r"|(?:watch|listen|view|skim|bring|be|come|see|look|think|browse|explore)\b"
     rf"|[\"\u201c\u2018](?!.*[\"\u201d] {NOUN})",
     re.IGNORECASE,
 )
+PUBLICATION = r"\b(?:19|20)\d\d\b|\bet al\b|\bjournal of\b"
+PUBLICATION_PATTERN = re.compile(PUBLICATION, re.IGNORECASE)
 CITATION_PATTERN = re.compile(
-    r"\b(?:ch(?:ap(?:ter)?)?s?|pp?|pages?|sections?)\b\.? ?\d|\b(?:19|20)\d\d\b|et al|\d-\d|§",
+    rf"{PUBLICATION}|\b(?:ch(?:ap(?:ter)?)?s?|pp?|pages?|sections?)\b\.? ?\d|\d[-.]\d|§",
     re.IGNORECASE,
 )
 
@@ -50,7 +59,8 @@ def is_activity(title: str) -> bool:
 
 
 def is_citation(title: str, clause: str) -> bool:
-    return not NOUN_PATTERN.search(title) and CITATION_PATTERN.search(clause) is not None
+    pattern = PUBLICATION_PATTERN if NOUN_PATTERN.search(title) else CITATION_PATTERN
+    return pattern.search(clause) is not None and not NUMBERED_NOUN_PATTERN.match(title)
 
 
 def is_never_coursework(title: str, clause: str) -> bool:

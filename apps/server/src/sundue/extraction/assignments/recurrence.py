@@ -7,7 +7,7 @@ from datetime import date, timedelta
 from sundue.extraction.assignments.candidate import Candidate, DueDate, Evidence, TitleMention
 from sundue.extraction.assignments.due_rules import DueRule
 from sundue.extraction.assignments.kinds import classify_kind
-from sundue.extraction.schedule.segment import find_next_weekday
+from sundue.extraction.dates.arithmetic import find_monday, find_next_weekday
 from sundue.extraction.schemas import FlagReason
 from sundue.extraction.vocabulary import NOUN_PATTERN, convert_to_singular
 
@@ -67,10 +67,9 @@ def _expand_rule(rule: DueRule, class_dates: Sequence[date]) -> Iterator[Candida
 def _list_due_dates(rule: DueRule, class_dates: Sequence[date]) -> list[date]:
     text = rule.sentence.masked
     if rule.weekday and EVERY_WEEK_PATTERN.search(text):
-        mondays = {day - timedelta(days=day.weekday()) for day in class_dates}
+        mondays = set(map(find_monday, class_dates))
         due_dates = (find_next_weekday(monday, rule.weekday) for monday in sorted(mondays))
         return [due_date for due_date in due_dates if due_date > class_dates[0]]
     if EVERY_CLASS_PATTERN.search(text):
-        offset = timedelta(days=rule.is_day_before_class)
-        return [day - offset for day in class_dates]
+        return [day + timedelta(days=rule.day_offset) for day in class_dates]
     return []

@@ -71,7 +71,11 @@ def _find_due_time(
 def _build_source(candidate: Candidate) -> tuple[str, str | None]:
     """Return the quote, led by the date if that stands in another cell, and the date's text."""
     quote = build_quote(candidate.mention.clause.original.strip(" \t:;,-\u2013\u2014"))
-    if candidate.due_date is None or candidate.due_date.source is None:
+    anchor = candidate.mention.segment.anchor
+    source = candidate.due_date.source if candidate.due_date else candidate.mention.own_date
+    if not candidate.due_date and anchor and anchor.mentions:
+        source = source or anchor.mentions[0]
+    if source is None:
         return quote, None
-    date_text = collapse_whitespace(candidate.due_date.source.text)
+    date_text = collapse_whitespace(source.text)
     return quote if date_text in quote else build_quote(f"{date_text} \u00b7 {quote}"), date_text

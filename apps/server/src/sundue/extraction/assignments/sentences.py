@@ -39,7 +39,8 @@ ELLIPSIS_PATTERN = re.compile(
 )
 DEFINITE_CONTEXT_PATTERN = re.compile(r"(?:^|\b(?:the|this|these|your) )$", re.IGNORECASE)
 CONDITION_PATTERN = re.compile(
-    r"\b(?:if you|for example|e\.g\.|notify|let me know|inform|requests?|contact)\b", re.IGNORECASE
+    r"\b(?:if you|for example|e\.g\.|notify|let me know|inform|requests?|contact|I will (?:return|post|send|provide|assign))\b",
+    re.IGNORECASE,
 )
 NAME = r"(?:[\w-]+ ){0,2}?[\w-]+"
 UNKNOWN_NAME_PATTERN = re.compile(
@@ -51,6 +52,11 @@ PRONOUN_SUBJECT_PATTERN = re.compile(r"\b(?:due|deadline|it|this|these|they)\b",
 DUE_DATE_FOR_PATTERN = re.compile(r"(?:due dates?|deadlines?) (?:for|of)\b|submit\b", re.IGNORECASE)
 TRAILING_DETAILS_PATTERN = re.compile(
     rf"(?:[^\w{DATE_MARK}]|\b(?:at|by|from)\b(?= \W))*", re.IGNORECASE
+)
+# The lines of a crowded cell run together into what looks like prose.
+EMBEDDED_ITEM_PATTERN = re.compile(
+    rf"{vocabulary.NUMBERED_NOUN}(?= due\b)|(?<!for )(?<!on )\bquiz{vocabulary.ITEM_NUMBER}$",
+    re.IGNORECASE,
 )
 SAME_DAY_PATTERN = re.compile(r"\b(?:today|tonight|this class)\b", re.IGNORECASE)
 
@@ -80,8 +86,13 @@ def find_sentence_items(clause: Clause) -> Iterator[TitleMention]:
 def _find_dateless_item(clause: Clause) -> Iterator[TitleMention]:
     """Read "We will have a quiz today" under a date, and "The final exam is TBA" anywhere."""
     text = clause.text
-    is_on_anchor = clause.segment.anchor and (text.weekdays or SAME_DAY_PATTERN.search(text.masked))
-    if not (is_on_anchor or vocabulary.UNDECIDED_PATTERN.search(text.masked)):
+    if clause.segment.anchor and (item := EMBEDDED_ITEM_PATTERN.search(text.masked)):
+        yield TitleMention(item[0], Evidence.SENTENCE, text.get_slice(item.start()), clause.segment)
+        return
+    names_day = text.weekdays or text.times or SAME_DAY_PATTERN.search(text.masked)
+    if not (
+        (clause.segment.anchor and names_day) or vocabulary.UNDECIDED_PATTERN.search(text.masked)
+    ):
         return
     phrase = next(iter(_list_phrases(text.masked)), None)
     if phrase is None or vocabulary.is_plural(phrase.text) or _is_about_policy(text.masked):

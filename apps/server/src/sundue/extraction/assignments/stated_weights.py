@@ -12,7 +12,7 @@ from sundue.extraction.assignments.title_keys import TitleKey, build_title_key
 from sundue.extraction.assignments.title_phrases import REMARK_PATTERN, strip_filler
 from sundue.extraction.layout.document import Document, Table
 from sundue.extraction.schedule.masking import WEIGHT_PATTERN
-from sundue.extraction.vocabulary import FINITE_VERB, NUMBER_WORD, is_plural
+from sundue.extraction.vocabulary import COUNT_PATTERN, FINITE_VERB, is_plural
 from sundue.kinds import AssignmentKind
 
 MAX_LABEL_WORD_COUNT = 8
@@ -44,7 +44,6 @@ LABEL_END_PATTERN = re.compile(
     re.IGNORECASE,
 )
 SENTENCE_END_PATTERN = re.compile(r"(?<=[a-z)]{2})\. (?=[A-Z])")
-COUNT_PATTERN = re.compile(rf"^(?:\d\d?|{NUMBER_WORD})\)? (?=\D)", re.IGNORECASE)
 PERCENT_HEADER_PATTERN = re.compile(r"\D*(?:%|percent|weight)\D*", re.IGNORECASE)
 LETTERS_PATTERN = re.compile(r"[^\W\d]{2}|[A-Z]\d")
 

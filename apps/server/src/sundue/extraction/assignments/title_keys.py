@@ -12,7 +12,8 @@ STOP_WORDS = frozenset({"an", "and", "the", "of", "for", "in", "on", "to", "your
 STAGE_WORDS = frozenset(
     {"topic", "proposal", "outline", "draft", "bibliography", "presentation", "revision", "peer"}
 )
-SYNONYMS = {
+SYNONYM_SETS = ({"homework", "assignment", "problem", "set", "weekly"}, {"paper", "essay"})
+SPELLINGS = {
     "hw": "homework",
     "hwk": "homework",
     "hmwk": "homework",
@@ -44,6 +45,17 @@ class TitleKey:
     initials: str = field(compare=False)
     """The abbreviation of a title of several words: "pa" for "Programming assignments"."""
 
+    @property
+    def is_unique(self) -> bool:
+        """Whether a course normally has one assignment of this name."""
+        return bool(self.numbers or self.words & {"final", "midterm"})
+
+    def is_synonym(self, other: "TitleKey") -> bool:
+        return any(
+            self.words and other.words and self.words | other.words <= words
+            for words in SYNONYM_SETS
+        )
+
     def is_nested(self, other: "TitleKey") -> bool:
         return self.words <= other.words or other.words <= self.words
 
@@ -64,8 +76,8 @@ def build_title_key(title: str) -> TitleKey:
         _expand_number_range, MIDTERM_PATTERN.sub("midterm", title.lower())
     )
     for token in TOKEN_PATTERN.findall(text):
-        singular = token if token in SYNONYMS or token in STOP_WORDS else token.removesuffix("s")
-        tokens.update(SYNONYMS.get(singular, singular).split())
+        singular = token if token in SPELLINGS or token in STOP_WORDS else token.removesuffix("s")
+        tokens.update(SPELLINGS.get(singular, singular).split())
     numbers = {token for token in tokens if token[0].isdigit()}
     words = tokens - numbers - STOP_WORDS
     if words in ({"midterm"}, {"final"}):

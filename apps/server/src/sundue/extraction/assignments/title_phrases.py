@@ -13,7 +13,7 @@ from sundue.extraction.vocabulary import (
     SUBMIT_VERB,
 )
 
-MAX_TRAILING_FILLER_LENGTH = 60
+MAX_TRAILING_FILLER_LENGTH = 200
 
 FUNCTION_WORD = (
     r"the|your|(?-i:an?|An?(?= [a-z\d]))|of|for|on|by|at|in|to|via|is|are|and|or|before|after|from"

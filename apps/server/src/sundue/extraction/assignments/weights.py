@@ -15,7 +15,6 @@ MIN_SCORE = 0.3
 INTERCHANGEABLE_WORDS = frozenset(
     {"final", "term", "research", "group", "team", "individual", "course", "version", "submission"}
 )
-ROUTINE_WORDS = frozenset({"homework", "assignment", "problem", "set", "weekly"})
 
 
 def assign_weights(
@@ -69,7 +68,7 @@ def _score_key(weight: StatedWeight, key: TitleKey, kind: AssignmentKind) -> flo
     if AssignmentKind.EXAM in (kind, weight.kind) or AssignmentKind.QUIZ in (kind, weight.kind):
         return _score_exam(label, key) if kind is weight.kind else 0
     shared_words = label.words & key.words
-    if label.words <= ROUTINE_WORDS and key.words <= ROUTINE_WORDS:
+    if label.is_synonym(key):
         return SYNONYM_SCORE
     if shared_words - INTERCHANGEABLE_WORDS and label.words ^ key.words <= INTERCHANGEABLE_WORDS:
         return SYNONYM_SCORE

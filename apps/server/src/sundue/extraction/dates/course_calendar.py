@@ -66,12 +66,12 @@ def build_course_calendar(
     if uses_short_dates(texts, len(written_dates)):
         scan_dates_once = cache(lambda text: scan_dates(rewrite_short_dates(text)))
         written_dates = [token.first for text in texts for token in scan_dates_once(text)]
-    term = find_term(document)
+    term = find_term(document, upload_date)
     date_order = choose_date_order(written_dates, time_zone)
     ordered_dates = [
         written.apply_order(is_day_first=date_order.is_day_first) for written in written_dates
     ]
-    min_year = min(upload_date.year, term.year if term else upload_date.year) - MAX_STALE_YEAR_COUNT
+    min_year = min([upload_date.year, *(term.years if term else ())]) - MAX_STALE_YEAR_COUNT
     course_dates = [
         written
         for written in ordered_dates

@@ -3,12 +3,14 @@
 import re
 from collections import Counter
 from dataclasses import dataclass
+from datetime import date
 
 from sundue.extraction.dates.patterns import DASH
 from sundue.extraction.layout.document import Document
 
 TITLE_LINE_COUNT = 15
 TITLE_LINE_VOTE_COUNT = 5
+MIN_VOTE_COUNT_FOR_OLD_TERM = 3
 
 TYPICAL_MONTHS = {
     "Fall": (9, 10, 11),
@@ -27,10 +29,11 @@ SEASONS_BY_CODE = {
     "su": "Summer",
 }
 
-SEASON = r"(?P<season>fall|autumn|winter|spring|summer|monsoon|intersession)"
+SEASON = r"(?P<period>fall|autumn|winter|spring|summer|monsoon|intersession)"
 PERIOD = r"(?:semester|trimester|quarter|term|session)"
 PERIOD_NUMBER = r"(?:[1-3]|i{1,3}|[a-c]|one|two|three)"
-YEAR = rf"(?P<year>20\d\d)(?P<second_year> ?(?:{DASH}|/) ?(?:20)?\d\d)?(?![\d/])"
+SECOND_YEAR = rf"(?P<second_year> ?(?:{DASH}|/) ?(?:20)?\d\d)"
+YEAR = rf"(?P<year>20\d\d){SECOND_YEAR}?(?![\d/])"
 GAP = rf"(?:[\s,:(]|{DASH}|of\b|a\.?y\.?|s\.?y\.?){{0,4}}"
 
 YEAR_HINT_PATTERN = re.compile(r"20\d\d|['\u2019]\d\d")
@@ -42,46 +45,55 @@ TERM_PATTERNS = [
         rf"\b{YEAR}{GAP}{SEASON}\b",
         rf"\b(?P<period>{PERIOD} {PERIOD_NUMBER}\b|(?:first|second|1st|2nd) {PERIOD}){GAP}{YEAR}",
         rf"\b{YEAR}{GAP}(?P<period>{PERIOD} {PERIOD_NUMBER})\b",
-        rf"(?<![\w'\u2019.])(?P<season>fa?|wi?|sp?|su) ?{YEAR}",
+        rf"(?<![\w'\u2019.])(?P<period>fa?|wi?|sp?|su) ?{YEAR}",
     )
 ]
+ACADEMIC_YEAR_PATTERN = re.compile(rf"(?<![\d-])(?P<year>20\d\d){SECOND_YEAR}(?![\d/-])")
 
 
 @dataclass(frozen=True)
 class Term:
     period: str
-    """A season, or a numbered period such as "Semester 2"."""
-    year: int
+    """A season, a numbered period such as "Semester 2", or empty for a whole academic year."""
+    years: tuple[int, ...]
+    """Two for an academic year such as "2026-27"."""
 
     @property
     def name(self) -> str:
-        return f"{self.period} {self.year}"
+        return f"{self.period} {'-'.join(map(str, self.years))}".strip()
 
     @property
     def typical_months(self) -> tuple[int, ...]:
         return TYPICAL_MONTHS.get(self.period, ())
 
 
-def find_term(document: Document) -> Term | None:
+def find_term(document: Document, upload_date: date) -> Term | None:
     """Return the term that is named most often, with extra weight on the title lines."""
     votes: Counter[Term] = Counter()
     for line_index, line in enumerate(document.lines):
-        if YEAR_HINT_PATTERN.search(line.text) and (term := _parse_term(line.text)):
-            votes[term] += TITLE_LINE_VOTE_COUNT if line_index < TITLE_LINE_COUNT else 1
-    # Journal issues in a reading list are also named by season, and predate the course.
-    return max(votes, key=lambda term: (votes[term], term.year), default=None)
+        is_title_line = line_index < TITLE_LINE_COUNT
+        patterns = [*TERM_PATTERNS, ACADEMIC_YEAR_PATTERN] if is_title_line else TERM_PATTERNS
+        if YEAR_HINT_PATTERN.search(line.text):
+            matches = filter(None, (pattern.search(line.text) for pattern in patterns))
+            if match := next(matches, None):
+                votes[_parse_term(match)] += TITLE_LINE_VOTE_COUNT if is_title_line else 1
+    terms = [term for term, count in votes.items() if _is_plausible(term, count, upload_date)]
+    return max(terms, key=lambda term: (bool(term.period), votes[term], term.years), default=None)
 
 
-def _parse_term(text: str) -> Term | None:
-    match = next(filter(None, (pattern.search(text) for pattern in TERM_PATTERNS)), None)
-    if match is None:
-        return None
+def _is_plausible(term: Term, vote_count: int, upload_date: date) -> bool:
+    """Journal issues in a reading list are also named by season, and course codes look like years."""
+    is_recent = term.years[-1] >= upload_date.year
+    is_not_distant = term.years[0] <= upload_date.year + 1
+    return is_not_distant and (is_recent or vote_count >= MIN_VOTE_COUNT_FOR_OLD_TERM)
+
+
+def _parse_term(match: re.Match[str]) -> Term:
     fields = match.groupdict()
-    written_period = fields.get("season") or fields["period"]
+    written_period = fields.get("period", "")
     period = SEASONS_BY_CODE.get(written_period.lower()) or _capitalize_period(written_period)
     year = 2000 + int(fields["year"]) % 100
-    is_in_second_year = fields.get("second_year") and period in ("Spring", "Summer")
-    return Term(period, year + 1 if is_in_second_year else year)
+    return Term(period, (year, year + 1) if fields.get("second_year") else (year,))
 
 
 def _capitalize_period(period: str) -> str:

@@ -46,7 +46,7 @@ def choose_year_window(
     days = (days | term_days) - {(2, 29)} or {(upload_date.month, 1)}
     start_month, start_day = _find_window_start(days)
     years = {*range(upload_date.year - MAX_YEARS_BEFORE_UPLOAD, upload_date.year + 2)}
-    years |= {term.year - 1, term.year} if term else set()
+    years |= {term.years[0] - 1, *term.years} if term else set()
     windows = sorted(
         (YearWindow(date(year, start_month, start_day)) for year in years),
         key=lambda window: _measure_upload_distance(window, days, upload_date),
@@ -57,7 +57,9 @@ def choose_year_window(
         return best_window
     # A winter term is named after either of the years that it touches.
     naming_days = days if term.period == "Winter" else term_days or days
-    term_windows = [window for window in windows if term.year in _list_years(window, naming_days)]
+    term_windows = [
+        window for window in windows if _list_years(window, naming_days) & {*term.years}
+    ]
     term_window = max(term_windows, key=scores.__getitem__)
     weekday_count, term_weekday_count = scores[best_window][0], scores[term_window][0]
     is_term_stale = weekday_count >= max(MIN_WEEKDAY_COUNT_TO_OVERRIDE_TERM, 2 * term_weekday_count)

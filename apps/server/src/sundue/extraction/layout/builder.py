@@ -14,6 +14,7 @@ from sundue.extraction.layout.margins import find_margin_lines
 from sundue.extraction.layout.page_columns import order_page_columns
 from sundue.extraction.layout.paragraphs import TextFrame, build_paragraphs
 from sundue.extraction.layout.ruled_grids import find_ruled_grids
+from sundue.extraction.layout.strikethrough import remove_struck_words
 from sundue.extraction.reading.page import Page
 
 DEFAULT_FONT_SIZE = 11.0
@@ -22,6 +23,7 @@ MIN_TEXT_WIDTH_SHARE = 0.9
 
 
 def build_document(pages: Sequence[Page]) -> Document:
+    pages = [remove_struck_words(page) for page in pages]
     lines_by_page = [build_lines(page.words, page.number) for page in pages]
     all_lines = tuple(line for lines in lines_by_page for line in lines)
     body_font_size = _find_body_font_size(all_lines)

@@ -6,6 +6,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 from datetime import date, timedelta
 
+from sundue.extraction.dates.arithmetic import find_monday, find_next_weekday
 from sundue.extraction.dates.mention import DateMention
 from sundue.extraction.schedule.masking import (
     DATE_MARK,
@@ -14,11 +15,15 @@ from sundue.extraction.schedule.masking import (
     WEEKDAY_MARK,
     MaskedText,
 )
-from sundue.extraction.schedule.segment import Anchor, find_next_weekday
-from sundue.extraction.vocabulary import NOUN, NOUN_PATTERN
+from sundue.extraction.schedule.segment import Anchor
+from sundue.extraction.vocabulary import NOUN, NUMBER_WORD
+
+MAX_TOPIC_LENGTH = 70
 
 ENTRY_NAME = r"(?:week|class|lecture|lec|session|day|module|unit|lesson|meeting|topic|seminar|part)"
-ENTRY_NUMBER = r"(?:\d\d?[a-z]?|[ivx]+|[a-z]{3,9})\b"
+ENTRY_NUMBER = (
+    rf"(?:\d\d?[a-z]?|[ivx]+|{NUMBER_WORD}|eleven|twelve|\w+teen|of|beginning|starting)\b"
+)
 ENTRY_LABEL = rf"(?:{WEEK_MARK}++|{ENTRY_NAME}s?\.? ?#?{ENTRY_NUMBER}|w?\d\d?(?:\.\d)?\b)"
 DAY_MARKS = f"{DATE_MARK}{WEEKDAY_MARK}"
 PUNCTUATION = rf"[^\w{DAY_MARKS}{WEEK_MARK}]*+"
@@ -29,12 +34,15 @@ LEADING_ANCHOR_PATTERN = re.compile(
     rf"|{PUNCTUATION}{WEEK_MARK}+",
     re.IGNORECASE,
 )
-TRAILING_ANCHOR_PATTERN = re.compile(rf"{DATE_LIST}\W*$", re.IGNORECASE)
-ANCHOR_COLUMN_PATTERN = re.compile(rf"\t{DATE_LIST}\t")
+INNER_DATES_PATTERN = re.compile(rf"(?={DATE_MARK}){DATE_LIST}", re.IGNORECASE)
 ENTRY_LABEL_PATTERN = re.compile(rf"{PUNCTUATION}(?!\d){ENTRY_LABEL}", re.IGNORECASE)
 WEEK_TITLE_PATTERN = re.compile(rf"{WEEK_MARK}+ \w")
-PLAIN_HEADING_PATTERN = re.compile(rf"[^\"\u201c]{{3,70}}(?: \({DATE_LIST}\)|\t{DATE_LIST})")
-NOT_A_TOPIC_PATTERN = re.compile(rf"{NOUN}|\bfinal\b|\b20\d\d\)", re.IGNORECASE)
+PLAIN_HEADING_PATTERN = re.compile(
+    rf"[^\"\u201c]{{3,{MAX_TOPIC_LENGTH}}}(?: \({DATE_LIST}\)$|\t{DATE_LIST}(?:\t|$))"
+)
+COURSEWORK_PATTERN = re.compile(rf"(?!analys){NOUN}|\bfinal\b", re.IGNORECASE)
+CITATION_END_PATTERN = re.compile(r"\b20\d\d\)")
+WORD_PATTERN = re.compile(r"\w")
 DUE_WORD_PATTERN = re.compile(r"\b(?:due|deadline|by)\b", re.IGNORECASE)
 WEEK_START_PATTERN = re.compile(
     r"\b(?:week|wk)\.? (?:of|beginning|starting|commencing|begins|start)\b|\bw/[bc]\b",
@@ -45,31 +53,39 @@ WEEK_START_PATTERN = re.compile(
 def split_anchor(
     text: MaskedText, current: Anchor | None, *, is_heading: bool = False
 ) -> tuple[Anchor | None, MaskedText]:
-    """Return the anchor that `text` sets, if any, and the text without a leading anchor."""
-    if (
-        current
-        and text.week_numbers == [current.week_number]
-        and WEEK_TITLE_PATTERN.match(text.masked)
-    ):
+    """Return the anchor that `text` sets, if any, and the text without it."""
+    if not text.marks or _is_named_after_week(text, current):
         return None, text
-    is_topic_heading = (
-        text.dates
-        and (is_heading or PLAIN_HEADING_PATTERN.fullmatch(text.masked))
-        and not NOT_A_TOPIC_PATTERN.search(text.original)
-    )
-    is_entry = is_topic_heading or ENTRY_LABEL_PATTERN.match(text.masked)
-    if is_entry and not DUE_WORD_PATTERN.search(text.masked):
-        trailing = TRAILING_ANCHOR_PATTERN.search(text.masked)
-        if trailing and len(text.get_slice(trailing.start()).dates) == len(text.dates) > 0:
-            return build_anchor(text, current), text.get_slice(0, trailing.start())
-    column = ANCHOR_COLUMN_PATTERN.search(text.masked)
-    if column and not NOUN_PATTERN.search(text.masked, 0, column.start()):
-        return build_anchor(text.get_slice(0, column.end()), current), text
-    if leading := LEADING_ANCHOR_PATTERN.match(text.masked):
-        anchor = build_anchor(text.get_slice(0, leading.end()), current)
-        end = len(leading[0].rstrip(TIME_MARK))
-        return (anchor, text.get_slice(end)) if anchor else (None, text)
+    leading = LEADING_ANCHOR_PATTERN.match(text.masked)
+    if not (leading and DATE_MARK in leading[0]) and (
+        dates := _find_heading_dates(text, is_heading)
+    ):
+        rest = text.get_slice(0, dates.start()).append_text(text.get_slice(dates.end()))
+        return build_anchor(text.get_slice(0, dates.end()), current), rest
+    if leading and (anchor := build_anchor(text.get_slice(0, leading.end()), current)):
+        return anchor, text.get_slice(len(leading[0].rstrip(TIME_MARK)))
     return None, text
+
+
+def _is_named_after_week(text: MaskedText, current: Anchor | None) -> bool:
+    """Within week 3, "Week 3 report" is a title."""
+    is_same_week = current is not None and text.week_numbers == [current.week_number]
+    return is_same_week and WEEK_TITLE_PATTERN.match(text.masked) is not None
+
+
+def _find_heading_dates(text: MaskedText, is_heading: bool) -> re.Match[str] | None:
+    """Find the dates after the topic in "Class 5: Deltas (Sep 14)"."""
+    dates = INNER_DATES_PATTERN.search(text.masked)
+    if dates is None or DUE_WORD_PATTERN.search(text.masked, 0, dates.start()):
+        return None
+    names_coursework = COURSEWORK_PATTERN.search(text.masked, 0, dates.start())
+    if ENTRY_LABEL_PATTERN.match(text.masked):
+        is_last = not WORD_PATTERN.search(text.masked, dates.end())
+        return dates if is_last or dates.start() <= MAX_TOPIC_LENGTH else None
+    is_set_apart = PLAIN_HEADING_PATTERN.match(text.masked) and not CITATION_END_PATTERN.search(
+        text.original
+    )
+    return dates if (is_heading or is_set_apart) and not names_coursework else None
 
 
 def build_anchor(text: MaskedText, current: Anchor | None) -> Anchor | None:
@@ -96,7 +112,7 @@ def narrow_anchor(anchor: Anchor, weekday: int) -> Anchor:
 
 def narrow_week(anchor: Anchor | None, weekday: int | None) -> Anchor | None:
     """Apply the `weekday` of a table row, unless `anchor` is a single day already."""
-    if anchor and weekday and (not anchor.mentions or anchor.first_date != anchor.last_date):
+    if anchor and weekday and not (anchor.mentions and anchor.is_one_day):
         return narrow_anchor(anchor, weekday)
     return anchor
 
@@ -104,11 +120,11 @@ def narrow_week(anchor: Anchor | None, weekday: int | None) -> Anchor | None:
 def find_week_starts(anchors: Sequence[Anchor], term_start: date | None) -> dict[int, date]:
     """Return the Monday of each numbered week whose dates the syllabus states."""
     votes = Counter(
-        (anchor.week_number, anchor.first_date - timedelta(days=anchor.first_date.weekday()))
+        (anchor.week_number, find_monday(anchor.first_date))
         for anchor in anchors
         if anchor.mentions and anchor.week_number is not None
     )
-    week_starts = {1: term_start - timedelta(days=term_start.weekday())} if term_start else {}
+    week_starts = {1: find_monday(term_start)} if term_start else {}
     return week_starts | {week: monday for (week, monday), _ in reversed(votes.most_common())}
 
 

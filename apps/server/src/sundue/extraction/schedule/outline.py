@@ -99,7 +99,17 @@ class OutlineReader:
             self._state = replace(self._state, heading=text)
         if subject := find_subject(text, paragraph):
             self._state = replace(self._state, subject=subject)
-        self._segments.append(replace(self._state, text=text, page_number=paragraph.page_number))
+        self._segments.append(
+            replace(
+                self._state,
+                text=text,
+                page_number=paragraph.page_number,
+                previous_text=self._segments[-1].text.masked
+                if self._segments and not anchor
+                else "",
+                is_list_item=paragraph.is_list_item,
+            )
+        )
 
     def _starts_undated_entry(self, paragraph: Paragraph) -> bool:
         """A schedule often ends with a line for the final exam that has no date."""

@@ -2,13 +2,14 @@
 
 from collections.abc import Iterable
 from dataclasses import dataclass
-from datetime import date, timedelta
+from datetime import date
 from enum import Enum, auto
 
+from sundue.extraction.dates.arithmetic import ONE_DAY, ONE_WEEK
+from sundue.extraction.dates.arithmetic import find_next_weekday as find_next_weekday
 from sundue.extraction.dates.mention import DateMention
 from sundue.extraction.schedule.masking import MaskedText
 
-DAYS_PER_WEEK = 7
 EMPTY_TEXT = MaskedText("", "")
 
 
@@ -31,6 +32,8 @@ class Anchor:
     week_number: int | None = None
     is_week_start: bool = False
     """Whether a single date stands for seven days: "Week of Sep 8"."""
+    is_estimated: bool = False
+    """Whether the date was chosen from several by the position of the text alone."""
     weekday: int | None = None
     """The day of a week that has only a number so far."""
 
@@ -42,8 +45,12 @@ class Anchor:
     def last_date(self) -> date:
         last_date = max(mention.last_date for mention in self.mentions)
         if self.is_week_start and last_date == self.first_date:
-            return last_date + timedelta(days=DAYS_PER_WEEK - 1)
+            return last_date + ONE_WEEK - ONE_DAY
         return last_date
+
+    @property
+    def is_one_day(self) -> bool:
+        return self.first_date == self.last_date
 
 
 @dataclass(frozen=True)
@@ -60,15 +67,13 @@ class Segment:
     """The nearest heading above."""
     subject: MaskedText = EMPTY_TEXT
     """The nearest heading, run-in heading or list introduction."""
+    previous_text: str = ""
+    """The masked paragraph above, if it belongs to the same cell or entry."""
+    is_list_item: bool = False
     is_in_weekly_list: bool = False
     """Whether the list has one entry per week, so that a date may stand for its whole week."""
     list_index: int = 0
     """Shared by the segments of one table or one dated list."""
-
-
-def find_next_weekday(start_date: date, weekday: int) -> date:
-    """Return the first date on or after `start_date` with the ISO `weekday`."""
-    return start_date + timedelta(days=(weekday - start_date.isoweekday()) % DAYS_PER_WEEK)
 
 
 def group_dates_by_list(segments: Iterable[Segment]) -> dict[int, set[date]]:

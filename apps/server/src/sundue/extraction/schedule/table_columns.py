@@ -33,6 +33,10 @@ WEEKDAY_CELL_PATTERN = re.compile(
 PARTIAL_DATE_CELL_PATTERN = re.compile(
     rf"(?:{patterns.WEEKDAY_PREFIX})?\d\d?(?:\W{{1,3}}\d\d?)?\D{{0,7}}", re.IGNORECASE
 )
+VAGUE_HEADER_PATTERN = re.compile(
+    r"(?:note|comment|remark|reminder|event|item|detail|name|title|other|activit(?:y|ie))?s?\W*",
+    re.IGNORECASE,
+)
 POINTS_HEADER_PATTERN = re.compile(r"\b(?:points?|pts|marks?|value)\b", re.IGNORECASE)
 GRADED_WORK_PATTERN = re.compile(rf"(?:\S+ ){{0,2}}(?!{CLASS_ACTIVITY_NOUN}){NOUN}", re.IGNORECASE)
 CONTENT_WORD_PATTERN = re.compile(r"\b(?!week|module|unit|due|class)[^\W\d]{3,}", re.IGNORECASE)
@@ -57,6 +61,8 @@ class Column:
     kind: ColumnKind
     role: Role
     header: MaskedText
+    has_coursework: bool
+    """Whether most cells name coursework."""
 
 
 def classify_columns(table: Table, calendar: CourseCalendar) -> list[Column]:
@@ -68,14 +74,17 @@ def classify_columns(table: Table, calendar: CourseCalendar) -> list[Column]:
         # Beside a column of months, bare numbers are dates whatever their header.
         follows_months = columns and columns[-1].kind is ColumnKind.MONTH
         kind = _classify_column("date" if follows_months else header, texts)
-        columns.append(Column(index, kind, _find_role(header, texts), mask_text(header, calendar)))
+        has_coursework = bool(texts) and _is_typical(texts, _names_coursework)
+        header_text = mask_text(header, calendar)
+        columns.append(Column(index, kind, _find_role(header, texts), header_text, has_coursework))
     return columns
 
 
 def _find_role(header: str, texts: Sequence[MaskedText]) -> Role:
     """A column headed "Notes", or not at all, lists coursework if most of its cells name some."""
     role = classify_label(header)
-    if role is Role.NONE and len(texts) >= MIN_COURSEWORK_CELL_COUNT:
+    is_varied = len({text.original for text in texts}) >= MIN_COURSEWORK_CELL_COUNT
+    if is_varied and VAGUE_HEADER_PATTERN.fullmatch(header):
         is_coursework = _is_typical(texts, lambda text: GRADED_WORK_PATTERN.match(text.masked))
         return Role.COURSEWORK if is_coursework else role
     return role
@@ -111,7 +120,7 @@ def _classify_column(header: str, texts: Sequence[MaskedText]) -> ColumnKind:
 def _is_date_column(header: str, texts: Sequence[MaskedText]) -> bool:
     if not DATE_HEADER_PATTERN.search(header):
         return _is_typical(texts, _is_date_cell)
-    if _is_typical(texts, lambda text: NOUN_PATTERN.search(text.masked)):
+    if _is_typical(texts, _names_coursework):
         return False
     if _is_typical(texts, _is_date_cell, MIN_DATE_SHARE_UNDER_DATE_HEADER):
         return True
@@ -136,6 +145,10 @@ def _classify_date_column(header: str) -> ColumnKind:
 def _is_date_cell(text: MaskedText) -> bool:
     has_few_words = _count_content_words(text) <= MAX_WORD_COUNT_BESIDE_DATE
     return bool(text.dates) and has_few_words and not NOUN_PATTERN.search(text.masked)
+
+
+def _names_coursework(text: MaskedText) -> bool:
+    return NOUN_PATTERN.search(text.masked) is not None
 
 
 def _count_content_words(text: MaskedText) -> int:

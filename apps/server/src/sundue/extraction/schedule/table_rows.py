@@ -64,10 +64,17 @@ class TableReader:
         for text in self._list_texts(row, ColumnKind.WEEK_NUMBER):
             if match := WEEK_CELL_PATTERN.fullmatch(text):
                 self._week = Anchor((), int(match["number"]))
-        if len(row.cells) == 1 or not self._date_readers:
-            text = mask_text(row.cells[0].single_line_text, self._calendar)
-            anchor, _ = anchors.split_anchor(text, None)
-            self._week = anchor if anchor and row.cells[0].column_index == 0 else self._week
+        is_banner = len(row.cells) == 1 and row.cells[0].column_index == 0
+        if not is_banner and self._date_readers:
+            return
+        # Without a date column, the date may lead the row's first text.
+        text_columns = select_columns(self._columns, ColumnKind.TEXT)
+        cell = (
+            row.cells[0] if is_banner or not text_columns else row.get_cell(text_columns[0].index)
+        )
+        if cell:
+            anchor, _ = anchors.split_anchor(mask_text(cell.single_line_text, self._calendar), None)
+            self._week = anchor or self._week
 
     def _update_anchors(self, row: Row) -> None:
         weekdays = map(parse_weekday, self._list_texts(row, ColumnKind.WEEKDAY))
