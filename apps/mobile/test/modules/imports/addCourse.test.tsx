@@ -1,13 +1,12 @@
 import { ConnectionLostError } from "@test/fakeApi/FakeServer";
 import { buildCourse } from "@test/support/builders";
 import { buildPickedPdf, buildPickedPhoto } from "@test/support/fakeFileService";
+import { pressButton } from "@test/support/interactions";
 import { renderApp } from "@test/support/renderApp";
 import { advanceTime } from "@test/support/timers";
 import { screen } from "@testing-library/react-native";
 
 import { CameraPermissionError } from "@/services/FileService";
-
-import { pressControl } from "./screenActions";
 
 async function renderWithPdf(file = buildPickedPdf()) {
   const app = await renderApp({ url: "/add-course" });
@@ -19,14 +18,14 @@ async function choosePhotos(count: number) {
   const app = await renderApp({ url: "/add-course" });
   const photos = Array.from({ length: count }, (_, index) => buildPickedPhoto(index));
   app.device.files.pickPhotos.mockResolvedValueOnce(photos);
-  await pressControl(/Choose photos/);
+  await pressButton(/Choose photos/);
   return { ...app, photos };
 }
 
 test("a picked PDF is uploaded at once", async () => {
   await renderWithPdf();
 
-  await pressControl(/Upload a PDF/);
+  await pressButton(/Upload a PDF/);
 
   expect(screen.getByLabelText("Uploaded, done, 412 KB")).toBeOnTheScreen();
 });
@@ -34,7 +33,7 @@ test("a picked PDF is uploaded at once", async () => {
 test("a 20 MB PDF is refused before any upload", async () => {
   const { api } = await renderWithPdf(buildPickedPdf({ sizeBytes: 20 * 1024 * 1024 }));
 
-  await pressControl(/Upload a PDF/);
+  await pressButton(/Upload a PDF/);
 
   expect(screen.getByText("This PDF is 20 MB. The limit is 15 MB.")).toBeOnTheScreen();
   expect(api.listRequests("POST /imports")).toEqual([]);
@@ -48,7 +47,7 @@ test("an upload for a course names that course", async () => {
   });
   device.files.pickDocument.mockResolvedValueOnce(buildPickedPdf());
 
-  await pressControl(/Upload a PDF/);
+  await pressButton(/Upload a PDF/);
 
   const form = api.listRequests("POST /imports")[0]!.body as FormData;
   expect(form.getAll("courseId")).toEqual([course.id]);
@@ -57,9 +56,9 @@ test("an upload for a course names that course", async () => {
 test("a failed upload is retried without picking the file again", async () => {
   const { api } = await renderWithPdf();
   api.failNextRequest("POST /imports", new ConnectionLostError());
-  await pressControl(/Upload a PDF/);
+  await pressButton(/Upload a PDF/);
 
-  await pressControl("Retry");
+  await pressButton("Retry");
 
   expect(screen.getByText("Reading your syllabus")).toBeOnTheScreen();
 });
@@ -67,9 +66,9 @@ test("a failed upload is retried without picking the file again", async () => {
 test("a cancelled upload returns to the choices without an error", async () => {
   const { api } = await renderWithPdf();
   api.delayNextRequest("POST /imports", 5000);
-  await pressControl(/Upload a PDF/);
+  await pressButton(/Upload a PDF/);
 
-  await pressControl("Cancel upload");
+  await pressButton("Cancel upload");
   await advanceTime(5000);
 
   expect(screen.getByRole("button", { name: /Upload a PDF/ })).toBeEnabled();
@@ -89,7 +88,7 @@ test("manual entry works offline", async () => {
   const { setOnline, getPathname } = await renderApp({ url: "/add-course" });
   await setOnline(false);
 
-  await pressControl(/Enter manually/);
+  await pressButton(/Enter manually/);
 
   expect(getPathname()).toBe("/course/new");
 });
@@ -101,9 +100,9 @@ test.each([
 ])("after %s, photos are uploaded in the order %j", async (action, expectedIndexes) => {
   const { device, photos } = await choosePhotos(3);
   const appendFilePart = jest.spyOn(device.files, "appendFilePart");
-  await pressControl(action);
+  await pressButton(action);
 
-  await pressControl(/^Upload \d photos/);
+  await pressButton(/^Upload \d photos/);
 
   const uploadedIndexes = appendFilePart.mock.calls.map(([, , file]) => photos.indexOf(file));
   expect(uploadedIndexes).toEqual(expectedIndexes);
@@ -120,7 +119,7 @@ test("a camera photo is added to the chosen ones", async () => {
   const { device } = await choosePhotos(1);
   device.files.takePhoto.mockResolvedValueOnce(buildPickedPhoto(1));
 
-  await pressControl("Camera");
+  await pressButton("Camera");
 
   expect(screen.getByText("2 of 10 photos")).toBeOnTheScreen();
 });
@@ -128,7 +127,7 @@ test("a camera photo is added to the chosen ones", async () => {
 test("going back with photos asks first", async () => {
   await choosePhotos(1);
 
-  await pressControl("Back");
+  await pressButton("Back");
 
   expect(screen.getByText("Discard these photos?")).toBeOnTheScreen();
 });
@@ -136,9 +135,9 @@ test("going back with photos asks first", async () => {
 test("a denied camera links to the system settings", async () => {
   const { device } = await renderApp({ url: "/add-course" });
   device.files.takePhoto.mockRejectedValueOnce(new CameraPermissionError());
-  await pressControl(/Take photos/);
+  await pressButton(/Take photos/);
 
-  await pressControl("Open Settings");
+  await pressButton("Open Settings");
 
   expect(device.openSystemSettings).toHaveBeenCalled();
 });

@@ -1,13 +1,12 @@
 import { createFakeApi } from "@test/fakeApi/createFakeApi";
 import { EXTRACTION_DELAY_MS, type ImportScript } from "@test/fakeApi/importRoutes";
 import { buildPickedPdf } from "@test/support/fakeFileService";
+import { pressButton } from "@test/support/interactions";
 import { renderApp } from "@test/support/renderApp";
 import { advanceTime } from "@test/support/timers";
 import { screen } from "@testing-library/react-native";
 
 import type { SyllabusImport } from "@/api/generated";
-
-import { pressControl } from "./screenActions";
 
 const READING_PAGE_3 = { status: "extracting", pageCount: 7, completedPageCount: 2 } as const;
 const TIMED_OUT = { status: "failed", error: "timeout after 120 s" } as const;
@@ -16,7 +15,7 @@ async function uploadPdf(script: Partial<ImportScript> = {}) {
   const app = await renderApp({ url: "/add-course" });
   Object.assign(app.api.imports, script);
   app.device.files.pickDocument.mockResolvedValueOnce(buildPickedPdf());
-  await pressControl(/Upload a PDF/);
+  await pressButton(/Upload a PDF/);
   return app;
 }
 
@@ -75,7 +74,7 @@ test.each([
 test("Retry runs the job again", async () => {
   await renderImport(TIMED_OUT);
 
-  await pressControl("Retry");
+  await pressButton("Retry");
   await advanceTime(EXTRACTION_DELAY_MS);
 
   expect(screen.getByText("Check what we found")).toBeOnTheScreen();
@@ -84,7 +83,7 @@ test("Retry runs the job again", async () => {
 test("Enter manually replaces the failed import with the course form", async () => {
   const { api, getPathname } = await renderImport(TIMED_OUT);
 
-  await pressControl("Enter manually");
+  await pressButton("Enter manually");
 
   expect(getPathname()).toBe("/course/new");
   expect(api.imports.pendingById.size).toBe(0);

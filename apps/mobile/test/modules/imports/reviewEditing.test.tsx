@@ -5,10 +5,11 @@ import {
   buildExtractedResource,
   buildExtractedSession,
 } from "@test/support/importBuilders";
+import { fillField, pressButton, pressControl } from "@test/support/interactions";
 import { renderApp } from "@test/support/renderApp";
 import { screen } from "@testing-library/react-native";
 
-import { pressControl, pressSave, renderReview } from "./screenActions";
+import { pressSave, renderReview } from "./screenActions";
 
 const homework = buildExtractedAssignment();
 const pastHomework = buildExtractedAssignment({ title: "Arrays", dueAt: "2026-09-18T21:00:00Z" });
@@ -34,7 +35,7 @@ test("a flagged item shows its reason, quote and pages", async () => {
 test("the Check filter lists only flagged items", async () => {
   await renderReview({ assignments: [homework, flaggedExam] });
 
-  await pressControl("Check 1", "radio");
+  await pressControl("radio", "Check 1");
 
   expect(screen.getByText("Midterm")).toBeOnTheScreen();
   expect(screen.queryByText("Linked lists")).toBeNull();
@@ -42,9 +43,9 @@ test("the Check filter lists only flagged items", async () => {
 
 test("confirming the last flagged item shows all items again", async () => {
   await renderReview({ assignments: [homework, flaggedExam] });
-  await pressControl("Check 1", "radio");
+  await pressControl("radio", "Check 1");
 
-  await pressControl("Midterm: Looks right");
+  await pressButton("Midterm: Looks right");
 
   expect(screen.getByRole("radio", { name: "All 3" })).toBeChecked();
 });
@@ -52,7 +53,7 @@ test("confirming the last flagged item shows all items again", async () => {
 test("one tap takes the other of two dates and keeps the time", async () => {
   const { api } = await renderReview({ assignments: [flaggedExam] });
 
-  await pressControl("Midterm: Use Oct 22");
+  await pressButton("Midterm: Use Oct 22");
   await pressSave();
 
   expect(api.account.planner.assignments).toMatchObject([{ dueAt: "2026-10-22T15:30:00.000Z" }]);
@@ -61,7 +62,7 @@ test("one tap takes the other of two dates and keeps the time", async () => {
 test("a date picked in review is saved as set by the student", async () => {
   const { api } = await renderReview({ assignments: [flaggedExam] });
 
-  await pressControl(/^Date of Midterm/);
+  await pressButton(/^Date of Midterm/);
   await confirmPickerValue("2026-11-03");
   await pressSave();
 
@@ -83,7 +84,7 @@ test("an exam without a stated time takes that day's class time in one tap", asy
   });
   expect(screen.getByText("Exam · Wed, Oct 14 · Time not stated")).toBeOnTheScreen();
 
-  await pressControl("Final: Use class time, 10:00 AM");
+  await pressButton("Final: Use class time, 10:00 AM");
 
   expect(screen.getByText("Exam · Wed, Oct 14 · 10:00 AM")).toBeOnTheScreen();
 });
@@ -100,7 +101,7 @@ test.each([
 ])("%s applies to past deadlines only", async (action, expectedRows) => {
   const { api } = await renderReview({ assignments: [pastHomework, homework] });
 
-  await pressControl(action);
+  await pressButton(action);
   await pressSave();
 
   const rows = api.account.planner.assignments.map(({ title, status }) => `${title}: ${status}`);
@@ -114,27 +115,27 @@ test.each([
   ["modules", /^Edit Trees/, "Title", "title"],
   ["resources", /^Edit Forum/, "Title", "title"],
 ] as const)("an edit of one of the %s is saved", async (type, rowName, fieldLabel, fieldName) => {
-  const { api, user } = await renderReview({
+  const { api } = await renderReview({
     sessions: type === "sessions" ? [buildExtractedSession()] : [],
     assignments: type === "assignments" ? [homework] : [],
     modules: type === "modules" ? [buildExtractedModule()] : [],
     resources: type === "resources" ? [buildExtractedResource()] : [],
   });
 
-  await pressControl(rowName);
-  await user.paste(screen.getByLabelText(fieldLabel), "Edited");
-  await pressControl("Done");
+  await pressButton(rowName);
+  await fillField(fieldLabel, "Edited");
+  await pressButton("Done");
   await pressSave();
 
   expect(api.account.planner[type]).toMatchObject([{ [fieldName]: "Edited" }]);
 });
 
 test("a missed assignment can be added", async () => {
-  const { user } = await renderReview({ assignments: [homework] });
+  await renderReview({ assignments: [homework] });
 
-  await pressControl("Add assignment");
-  await user.paste(screen.getByLabelText("Title"), "Poster");
-  await pressControl("Add");
+  await pressButton("Add assignment");
+  await fillField("Title", "Poster");
+  await pressButton("Add");
 
   expect(screen.getByRole("checkbox", { name: "Include Poster" })).toBeChecked();
 });
@@ -142,14 +143,14 @@ test("a missed assignment can be added", async () => {
 test("Clear all unchecks one section", async () => {
   await renderReview({ sessions: [buildExtractedSession()], assignments: [homework, flaggedExam] });
 
-  await pressControl("Clear all assignments");
+  await pressButton("Clear all assignments");
 
   expect(screen.getByRole("button", { name: "Save 2 items" })).toBeOnTheScreen();
 });
 
 test("edits survive closing the app", async () => {
   const { api, device, importId, closeApp } = await renderReview({ assignments: [homework] });
-  await pressControl("Include Linked lists", "checkbox");
+  await pressControl("checkbox", "Include Linked lists");
   closeApp();
 
   await renderApp({ api, device, url: `/import/${importId}` });

@@ -1,10 +1,11 @@
 import { HttpError } from "@test/fakeApi/FakeServer";
 import { buildAssignment, buildCourse } from "@test/support/builders";
 import { buildExtractedAssignment, buildExtractedCourse } from "@test/support/importBuilders";
+import { fillField, pressButton, pressControl } from "@test/support/interactions";
 import { runAndSettle } from "@test/support/timers";
 import { screen } from "@testing-library/react-native";
 
-import { pressControl, pressSave, renderReview } from "./screenActions";
+import { pressSave, renderReview } from "./screenActions";
 
 const SAVE_ROUTE = "POST /imports/{id}/save";
 
@@ -21,7 +22,7 @@ test("only the checked items are saved", async () => {
   const { api } = await renderReview({
     assignments: [homework, buildExtractedAssignment({ title: "Heaps" })],
   });
-  await pressControl("Include Linked lists", "checkbox");
+  await pressControl("checkbox", "Include Linked lists");
 
   await pressSave();
 
@@ -70,8 +71,8 @@ test("the items can be saved to a course that does not match", async () => {
   const otherCourse = buildCourse({ name: "Programming II" });
   const { api } = await renderReview({ assignments: [homework] }, { courses: [otherCourse] });
 
-  await pressControl(/^Save to/);
-  await pressControl("Programming II", "radio");
+  await pressButton(/^Save to/);
+  await pressControl("radio", "Programming II");
   await pressSave();
 
   expect(api.account.planner.assignments).toMatchObject([{ courseId: otherCourse.id }]);
@@ -87,11 +88,11 @@ test("saving a course without a name opens its form instead", async () => {
 });
 
 test("queued changes are sent before the save", async () => {
-  const { api, user } = await renderReview({ assignments: [homework] }, { courses: [course] });
+  const { api } = await renderReview({ assignments: [homework] }, { courses: [course] });
   api.failNextRequest("PATCH /courses/{id}", new HttpError(503, "service_unavailable"));
-  await pressControl(/^Edit Data Structures/);
-  await user.paste(screen.getByLabelText("Course name"), "Structures");
-  await pressControl("Done");
+  await pressButton(/^Edit Data Structures/);
+  await fillField("Course name", "Structures");
+  await pressButton("Done");
 
   await pressSave();
 
@@ -132,8 +133,8 @@ test("saving needs a connection", async () => {
 test("a confirmed discard deletes the import", async () => {
   const { api } = await renderReview({ assignments: [homework] });
 
-  await pressControl("Discard");
-  await pressControl("Discard import");
+  await pressButton("Discard");
+  await pressButton("Discard import");
 
   expect(api.imports.pendingById.size).toBe(0);
 });

@@ -1,18 +1,13 @@
 import { createFakeApi, type FakeApiOptions } from "@test/fakeApi/createFakeApi";
 import { buildSyllabus } from "@test/support/importBuilders";
+import { pressButton } from "@test/support/interactions";
 import { renderApp } from "@test/support/renderApp";
-import { advanceTime } from "@test/support/timers";
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import type { ExtractedSyllabus } from "@/api/generated";
 
-export async function pressControl(name: string | RegExp, role = "button") {
-  await userEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
-
 export async function pressSave() {
-  await pressControl(/^Save \d+ item/);
+  await pressButton(/^Save \d+ item/);
 }
 
 export async function renderReview(
