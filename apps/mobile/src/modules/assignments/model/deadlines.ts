@@ -3,9 +3,17 @@ import { compareText } from "@/lib/text";
 
 type Deadline = Pick<Assignment, "dueAt">;
 
+// Lists read every deadline after each change. Rows are immutable, so each is parsed only once.
+const dueMsCache = new WeakMap<Deadline, number>();
+
 /** Returns Infinity for an assignment without a date, which is never overdue and sorts last. */
-export function getDueMs({ dueAt }: Deadline): number {
-  return dueAt === null ? Infinity : Date.parse(dueAt);
+export function getDueMs(assignment: Deadline): number {
+  let dueMs = dueMsCache.get(assignment);
+  if (dueMs === undefined) {
+    dueMs = assignment.dueAt === null ? Infinity : Date.parse(assignment.dueAt);
+    dueMsCache.set(assignment, dueMs);
+  }
+  return dueMs;
 }
 
 export function isOverdue(

@@ -30,9 +30,8 @@ export function CourseList(): ReactElement {
     queryClient.refetchQueries({ queryKey: PENDING_IMPORTS_QUERY_KEY }),
   );
   const { currentCourses, pastCourses } = useCoursesByStatus();
-  const currentSummaries = useCourseSummaries(currentCourses);
-  const pastSummaries = useCourseSummaries(pastCourses);
   const [isPastExpanded, setIsPastExpanded] = useState(false);
+  const items = useListItems(currentCourses, pastCourses, isPastExpanded);
 
   const pendingImports = usePendingImports();
   const badgeImports = pendingImports.filter((item) => item.courseId && isImportRunning(item));
@@ -45,11 +44,6 @@ export function CourseList(): ReactElement {
         <AddCoursePrompt title="No courses yet" />
       </ScreenScrollView>
     );
-  }
-
-  const items: ListItem[] = [...currentSummaries];
-  if (pastSummaries.length > 0) {
-    items.push(PAST_HEADER, ...(isPastExpanded ? pastSummaries : []));
   }
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
@@ -91,14 +85,23 @@ export function CourseList(): ReactElement {
   );
 }
 
-function useCourseSummaries(courses: readonly Course[]): CourseSummary[] {
+function useListItems(
+  currentCourses: readonly Course[],
+  pastCourses: readonly Course[],
+  isPastExpanded: boolean,
+): ListItem[] {
   const assignments = useRows("assignments");
   const sessions = useRows("sessions");
   const nowMs = useNowMs();
-  return useMemo(
-    () => summarizeCourses(courses, assignments, sessions, nowMs),
-    [courses, assignments, sessions, nowMs],
-  );
+
+  return useMemo(() => {
+    const visibleCourses = isPastExpanded ? [...currentCourses, ...pastCourses] : currentCourses;
+    const items: ListItem[] = summarizeCourses(visibleCourses, assignments, sessions, nowMs);
+    if (pastCourses.length > 0) {
+      items.splice(currentCourses.length, 0, PAST_HEADER);
+    }
+    return items;
+  }, [currentCourses, pastCourses, isPastExpanded, assignments, sessions, nowMs]);
 }
 
 function AddCoursePrompt({ title }: { title: string }): ReactElement {
