@@ -20,3 +20,13 @@ export function listDayRanges(
     endMs: getDayStartMs(addDays(date, 1), timeZone),
   }));
 }
+
+/** Returns undefined when `epochMs` is outside the consecutive `days`. */
+export function findDayContaining<Day extends DayRange>(
+  days: readonly Day[],
+  epochMs: number,
+): Day | undefined {
+  const isBeforeLastEnd = epochMs < (days.at(-1)?.endMs ?? -Infinity);
+  const day = isBeforeLastEnd ? days.find(({ endMs }) => epochMs < endMs) : undefined;
+  return day && day.startMs <= epochMs ? day : undefined;
+}

@@ -36,6 +36,16 @@ test("an event that ends at midnight does not appear on the next day", () => {
   ]);
 });
 
+test("an event keeps its wall-clock position on the day that daylight saving ends", () => {
+  const events = [
+    buildCalendarEvent({ startAt: "2026-11-01T10:00-05:00", endAt: "2026-11-01T11:00-05:00" }),
+  ];
+
+  const [day] = buildCalendarDays(buildPlanner({ events }), "2026-11-01", 1, "America/New_York");
+
+  expect(day?.timedItems).toMatchObject([{ startMinute: 600, endMinute: 660 }]);
+});
+
 test("a deadline falls on its day in the profile's time zone", () => {
   const days = buildDays({ assignments: [buildAssignment({ dueAt: "2026-10-06T03:59:00Z" })] });
 

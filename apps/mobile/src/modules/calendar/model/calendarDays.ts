@@ -1,6 +1,8 @@
 import type { Assignment, CalendarEvent, ClassSession } from "@/api/generated";
 import {
   addDays,
+  DAY_MS,
+  MINUTE_MS,
   type DayRange,
   listDayRanges,
   type LocalDate,
@@ -82,9 +84,23 @@ function splitEventByDay(event: CalendarEvent, days: DayRange[], timeZone: strin
       id: event.id,
       courseId: event.courseId,
       date: day.date,
-      startMinute: startMs <= day.startMs ? 0 : toLocalMinute(startMs, timeZone),
-      endMinute: endMs >= day.endMs ? MINUTES_PER_DAY : toLocalMinute(endMs, timeZone),
+      startMinute: clampToDayMinute(startMs, day, timeZone),
+      endMinute: clampToDayMinute(endMs, day, timeZone),
     }));
+}
+
+function clampToDayMinute(epochMs: number, day: DayRange, timeZone: string): number {
+  if (epochMs <= day.startMs) {
+    return 0;
+  }
+  if (epochMs >= day.endMs) {
+    return MINUTES_PER_DAY;
+  }
+  // Elapsed time differs from wall-clock time only on the day of a DST change.
+  const hasDstChange = day.endMs - day.startMs !== DAY_MS;
+  return hasDstChange
+    ? toLocalMinute(epochMs, timeZone)
+    : Math.floor((epochMs - day.startMs) / MINUTE_MS);
 }
 
 export function toLocalMinute(epochMs: number, timeZone: string): number {
