@@ -28,3 +28,12 @@ def test_dash_or_thick_bar_is_not_a_rule(end, thickness):
     _, lines = separate_ruling_lines(draw_line((90, 300), end, thickness), PIXELS_PER_POINT)
 
     assert lines == []
+
+
+def test_rule_that_noise_has_broken_up_is_one_line():
+    image = draw_line((90, 300), (810, 300))
+    image[:, 300:600:20] = 255
+
+    _, lines = separate_ruling_lines(image, PIXELS_PER_POINT)
+
+    assert len(lines) == 1

@@ -65,8 +65,8 @@ def _find_prominent_name(
     best_score, best_name = MIN_SCORE, None
     for cursor in title_block.cursors:
         proximity_score = _score_code_proximity(cursor, code)
-        is_field_value = any(left.text.endswith(":") for left in cursor.list_left()[:1])
-        if (cursor.line_index >= TITLE_LINE_COUNT or is_field_value) and not proximity_score:
+        is_field = len(cursor.line.spans) > 1 and cursor.line.spans[0].text.endswith(":")
+        if (cursor.line_index >= TITLE_LINE_COUNT or is_field) and not proximity_score:
             continue
         score = title_block.score_prominence(cursor) + proximity_score
         score -= SENTENCE_PENALTY * bool(SENTENCE_PATTERN.search(cursor.text))

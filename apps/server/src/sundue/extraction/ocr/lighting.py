@@ -12,8 +12,9 @@ STROKE_KERNEL_SHARE = 0.01
 MIN_FILL_HEIGHT_SHARE = 0.015
 MIN_FILL_WIDTH_SHARE = 0.06
 MAX_FILL_BRIGHTNESS = 140
-MIN_FILL_COVERAGE = 0.7
-RULE_REMOVAL_KERNEL_PIXELS = 5
+MIN_FILL_DARK_SHARE = 0.75
+MAX_STROKE_PIXELS = 9
+MAX_BORDER_PIXELS = 25
 OUTLINE_THICKNESS_PIXELS = 3
 SAMPLE_STEP = 4
 # About 2.7 standard deviations of normally distributed noise.
@@ -55,18 +56,18 @@ def _estimate_white_point(image: MatLike) -> float:
 def _invert_dark_fills(image: MatLike) -> MatLike:
     """Invert each dark rectangle, such as a table's header, and keep its outline as a rule."""
     _, dark = cv2.threshold(image, MAX_FILL_BRIGHTNESS, WHITE, cv2.THRESH_BINARY_INV)
-    kernel_size = RULE_REMOVAL_KERNEL_PIXELS
-    solid = apply_morphology(dark, cv2.MORPH_OPEN, kernel_size, kernel_size)
+    filled = apply_morphology(dark, cv2.MORPH_CLOSE, MAX_STROKE_PIXELS, MAX_STROKE_PIXELS)
+    solid = apply_morphology(filled, cv2.MORPH_OPEN, MAX_BORDER_PIXELS, MAX_BORDER_PIXELS)
     contours, _ = cv2.findContours(solid, cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_SIMPLE)
-    fills = [cv2.convexHull(contour) for contour in contours if _is_fill(contour, min(image.shape))]
+    fills = [hull for hull in map(cv2.convexHull, contours) if _is_fill(hull, dark)]
     mask = cv2.drawContours(np.zeros_like(image), fills, -1, (WHITE,), cv2.FILLED)
     return cv2.drawContours(cv2.bitwise_xor(image, mask), fills, -1, (0,), OUTLINE_THICKNESS_PIXELS)
 
 
-def _is_fill(contour: MatLike, page_side: int) -> bool:
-    height, width = sorted(cv2.minAreaRect(contour)[1])
-    return (
-        height >= MIN_FILL_HEIGHT_SHARE * page_side
-        and width >= MIN_FILL_WIDTH_SHARE * page_side
-        and cv2.contourArea(contour) >= MIN_FILL_COVERAGE * width * height
-    )
+def _is_fill(hull: MatLike, dark: MatLike) -> bool:
+    """A bold heading is as large as a fill, but a smaller share of it is dark."""
+    height_share, width_share = sorted(side / min(dark.shape) for side in cv2.minAreaRect(hull)[1])
+    if height_share < MIN_FILL_HEIGHT_SHARE or width_share < MIN_FILL_WIDTH_SHARE:
+        return False
+    inside = cv2.fillConvexPoly(np.zeros_like(dark), hull, (WHITE,))
+    return cv2.mean(dark, inside)[0] >= MIN_FILL_DARK_SHARE * WHITE

@@ -12,6 +12,7 @@ MIN_HORIZONTAL_LENGTH_POINTS = 36
 MIN_VERTICAL_LENGTH_POINTS = 22
 MAX_MEAN_THICKNESS_POINTS = 3
 MAX_BREAK_POINTS = 2
+SEARCH_LENGTH_RATIO = 6
 # Blur joins the serifs of a word into a short stroke, but one with ink all along its side.
 MAX_WORD_LENGTH_POINTS = 90
 MAX_ADJACENT_INK_SHARE = 0.25
@@ -40,9 +41,11 @@ def separate_ruling_lines(
 def _find_horizontal_rules(
     ink: MatLike, min_length_points: float, pixels_per_point: float
 ) -> tuple[MatLike, list[RulingLine]]:
-    strokes = apply_morphology(ink, cv2.MORPH_OPEN, round(min_length_points * pixels_per_point), 1)
-    max_break = round(MAX_BREAK_POINTS * pixels_per_point)
-    strokes = apply_morphology(strokes, cv2.MORPH_CLOSE, max_break, 1)
+    strokes = _find_horizontal_strokes(
+        ink,
+        min_length=round(min_length_points * pixels_per_point),
+        max_break=round(MAX_BREAK_POINTS * pixels_per_point),
+    )
     other_ink = cv2.subtract(ink, apply_morphology(strokes, cv2.MORPH_DILATE, 3, 3))
     margin = ADJACENT_MARGIN_PIXELS
     mask = np.zeros_like(ink)
@@ -60,3 +63,11 @@ def _find_horizontal_rules(
                 RulingLine(left / pixels_per_point, y, (left + width) / pixels_per_point, y)
             )
     return mask, lines
+
+
+def _find_horizontal_strokes(ink: MatLike, *, min_length: int, max_break: int) -> MatLike:
+    """Noise breaks up a faint rule, so each unbroken stroke is followed across short gaps."""
+    unbroken = apply_morphology(ink, cv2.MORPH_OPEN, min_length, 1)
+    search_area = apply_morphology(unbroken, cv2.MORPH_DILATE, SEARCH_LENGTH_RATIO * min_length, 1)
+    bridged = apply_morphology(cv2.bitwise_and(ink, search_area), cv2.MORPH_CLOSE, max_break, 1)
+    return apply_morphology(bridged, cv2.MORPH_OPEN, min_length, 1)

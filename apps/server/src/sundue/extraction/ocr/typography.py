@@ -19,6 +19,7 @@ DESCENDER_DEPTH = 0.2
 COMMA_DEPTH = 0.13
 LINE_ASCENT = 0.88
 LINE_DESCENT = 0.22
+MAX_DIGIT_GAP = 0.38
 # Estimates this close to the body text's size differ only by measurement error.
 BODY_SIZE_TOLERANCE = 0.14
 MIN_MEASURABLE_CHARACTER_COUNT = 4
@@ -37,14 +38,14 @@ def build_words(
     if not recognized:
         return
     body_size = median(map(_estimate_font_size, recognized))
-    stroke_widths = {word: _measure_stroke_width(word, image) for word in recognized}
-    min_bold_stroke_width = MIN_BOLD_STROKE_RATIO * median(stroke_widths.values())
+    body_stroke_width = median(_measure_stroke_width(word, image) for word in recognized)
+    min_bold_stroke_width = MIN_BOLD_STROKE_RATIO * body_stroke_width
     for phrase in filter(_is_text, _group_phrases(recognized, max_gap=body_size)):
         font_size = _estimate_phrase_size(phrase, body_size)
         baseline = median(
             word.bottom - _get_descent(word.text) * font_size for word in _list_measurable(phrase)
         )
-        for word in phrase:
+        for word in _join_split_numbers(phrase, font_size):
             yield Word(
                 text=correct_word(
                     word.text,
@@ -56,7 +57,7 @@ def build_words(
                 right=word.right / pixels_per_point,
                 bottom=(baseline + LINE_DESCENT * font_size) / pixels_per_point,
                 font_size=font_size / pixels_per_point,
-                is_bold=stroke_widths[word] > min_bold_stroke_width,
+                is_bold=_measure_stroke_width(word, image) > min_bold_stroke_width,
             )
 
 
@@ -80,7 +81,21 @@ def _is_text(phrase: list[RecognizedWord]) -> bool:
     return any(
         word.confidence >= MIN_PHRASE_CONFIDENCE or SUBSTANTIAL_WORD_PATTERN.search(word.text)
         for word in phrase
+        if word.text != "|"
     )
+
+
+def _join_split_numbers(phrase: list[RecognizedWord], font_size: float) -> list[RecognizedWord]:
+    """The digit 1 is so narrow that Tesseract sees a space in "11"."""
+    words = phrase[:1]
+    for word in phrase[1:]:
+        previous = words[-1]
+        is_close = word.left - previous.right < MAX_DIGIT_GAP * font_size
+        if is_close and previous.text.endswith("1") and word.text.startswith("1"):
+            words[-1] = previous._replace(text=previous.text + word.text, right=word.right)
+        else:
+            words.append(word)
+    return words
 
 
 def _list_measurable(phrase: list[RecognizedWord]) -> list[RecognizedWord]:
