@@ -21,7 +21,7 @@ HOMEWORK_NOUN = (
     r"|(?:topic|thesis|problem|personal|artist) statements?|(?:practice|\d) problems|concept maps?"
     r"|(?:lesson|business|marketing|unit|research) plans?"
     r"|(?:literature|lit|book|article|film|peer|critical|paper) reviews?"
-    r"|(?:discussion|reading|study) (?:boards?|questions?|forums?)"
+    r"|(?:discussion|reading|study|research) (?:boards?|questions?|forums?)"
     r"|(?:program|discussion|activity|task|challenge|case|brief|assign)(?=\.? ?#?\d)"
 )
 FORM_NOUN = r"surveys?|evaluations?|forms?|agreements?|contracts?|logs?|questionnaires?|training"

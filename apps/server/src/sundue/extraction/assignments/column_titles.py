@@ -4,6 +4,7 @@ import re
 
 from sundue.extraction.assignments.clauses import Clause
 from sundue.extraction.assignments.events import EVENT_PATTERN, FINAL_EXAM_PATTERN
+from sundue.extraction.assignments.kinds import classify_kind
 from sundue.extraction.assignments.non_deadlines import NEGATION_PATTERN, READING_PATTERN
 from sundue.extraction.schedule.roles import is_mixed_label
 from sundue.extraction.schedule.segment import Role
@@ -13,6 +14,7 @@ from sundue.extraction.vocabulary import (
     ROMAN_NUMERAL,
     convert_to_singular,
 )
+from sundue.kinds import AssignmentKind
 
 GENERIC_NOUNS = ("assignment", "assessment", "deliverable", "evaluation", "milestone")
 
@@ -49,7 +51,13 @@ def build_column_title(phrase: str, clause: Clause) -> str | None:
 def qualify_stage(title: str, clause: Clause) -> str:
     """Name both the work and its stage, of which a heading or a "Draft due" header gives one."""
     if STAGE_PATTERN.fullmatch(title):
-        work = NUMBERED_NOUN_PATTERN.search(clause.segment.subject.masked)
-        return f"{work[0]} {title}" if work and not clause.segment.anchor else title
+        work = NUMBERED_NOUN_PATTERN.search(clause.earlier_text)
+        return (
+            f"{work[0]} {title}"
+            if work
+            and classify_kind(work[0]) is not AssignmentKind.EXAM
+            and clause.earlier_text[work.end() :].startswith(":")
+            else title
+        )
     stage = STAGE_HEADER_PATTERN.search(clause.segment.label.masked)
     return f"{title} {stage[1].lower()}" if stage and clause.segment.row_details.dates else title

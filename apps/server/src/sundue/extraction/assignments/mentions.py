@@ -5,7 +5,12 @@ from dataclasses import replace
 
 from sundue.extraction import vocabulary
 from sundue.extraction.assignments.candidate import Candidate, Evidence, TitleMention
-from sundue.extraction.assignments.clause_dates import select_due_mentions, select_due_time
+from sundue.extraction.assignments.clause_dates import (
+    DatePurpose,
+    group_dates,
+    select_due_mentions,
+    select_due_time,
+)
 from sundue.extraction.assignments.clauses import Clause
 from sundue.extraction.assignments.due_dates import resolve_due_date
 from sundue.extraction.assignments.due_rules import DueRule, select_rules
@@ -40,7 +45,10 @@ def _apply_row_dates(mention: TitleMention) -> list[TitleMention]:
     anchor = mention.segment.anchor
     if mention.own_date or anchor is None:
         return [mention]
-    row_dates = select_due_mentions(mention.segment.row_details)
+    groups = group_dates(mention.segment.row_details)
+    row_dates = [
+        day for group in groups if group.purpose is not DatePurpose.OTHER for day in group.mentions
+    ]
     own_dates = [row_date for row_date in row_dates if row_date in anchor.mentions]
     return [replace(mention, own_date=own_date) for own_date in own_dates] or [mention]
 

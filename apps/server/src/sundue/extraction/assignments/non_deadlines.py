@@ -13,17 +13,19 @@ NOT_A_GENRE = "".join(
     f"(?<!{genre} )" for genre in ("peer", "literature", "lit", "book", "article", "film", "paper")
 )
 PREPARATION = (
-    rf"{NOT_A_GENRE}reviews?(?! (?:paper|essay|quiz\b|assignment))|revision for|(?<!case )study"
+    rf"{NOT_A_GENRE}reviews?(?! (?:paper|essay|quiz\b|assignment))|revision for|(?<!case )study(?: for| days?| guide| session|$)"
     r"|prep(?:are|aration|aring)?|practice(?! problems)|mock|sample|preview|brainstorm\w*|rehearsals?|planning"
 )
 CLASS_WORK = (
     r"work(?:ing)? (?:on|days?|time|sessions?)|work$|work ?days?|workshops?|discuss(?:ing|ion of)?"
-    r"|intro(?:duction)? (?:to|of)|introduc(?:e|ing)|overview|begin|start|continue|assign(?= [a-z])"
+    r"|intro(?:duction)? (?:to|of)|introduc(?:e|ing)|overview|begin|start|continue|sign[- ]up|assign(?= [a-z])"
     r"|q ?& ?a|help|tips|how to|instructions|guidelines|consultations?|conferences?|meetings?"
     r"|kick-?off|explain\w*|info(?:rmation)?$|intro(?:duction)?$|discussion$|skills$"
 )
 FOLLOW_UP = r"go(?:ing)? over|return|feedback(?: on|$)|debrief\w*|recap|post-?mortem"
-EXAM_SCOPE = r"(?<=[\dmi] )(?:materials?|content|topics|wrapper|questions)"
+EXAM_SCOPE = (
+    r"(?<=[\dmi] )(?:materials?|content|topics|wrapper|questions|elections?)|exam(?:ination)? of"
+)
 PERIOD = r"break|recess|holiday|(?<=[ms] )(?:week|period)$"
 
 ACTIVITY_PATTERN = re.compile(

@@ -14,8 +14,6 @@ from sundue.extraction.text import build_quote, collapse_whitespace, truncate_te
 from sundue.limits import MAX_TITLE_LENGTH
 
 DEFAULT_DUE_TIME = time(23, 59)
-# A deadline of "11:59" without am or pm is the end of the day.
-AMBIGUOUS_END_OF_DAY = time(11, 59)
 
 
 def build_assignment(
@@ -28,16 +26,13 @@ def build_assignment(
 ) -> ExtractedAssignment:
     due_date = candidate.due_date
     due_time = _find_due_time(candidate, due_date.value, rules, sessions) if due_date else None
-    local_time = DEFAULT_DUE_TIME if due_time in (None, AMBIGUOUS_END_OF_DAY) else due_time
-    due_at = due_date and datetime.combine(
-        due_date.value, local_time or DEFAULT_DUE_TIME, time_zone
-    ).astimezone(UTC)
+    due_at = due_date and datetime.combine(due_date.value, due_time or DEFAULT_DUE_TIME, time_zone)
     confidence, flag_reason = assess_confidence(candidate, calendar)
     quote, date_text = _build_source(candidate)
     return ExtractedAssignment(
         title=truncate_text(candidate.title[0].upper() + candidate.title[1:], MAX_TITLE_LENGTH),
         kind=candidate.kind,
-        due_at=due_at,
+        due_at=due_at.astimezone(UTC) if due_at else None,
         is_time_stated=due_time is not None,
         weight_pct=candidate.weight_pct,
         confidence=confidence,

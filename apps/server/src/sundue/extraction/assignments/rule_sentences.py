@@ -40,7 +40,8 @@ PREDICATE_END_PATTERN = re.compile(
     rf"\b(?:but|unless|late|except|that|which|either)\b|(?!posted by){RELEASE_CUE}", re.IGNORECASE
 )
 OTHER_POLICY_PATTERN = re.compile(
-    r"\b(?:late|extensions?|if|solutions?|regrade\w*|office|e-?mails|access)\b", re.IGNORECASE
+    r"\b(?:late|extensions?|if|solutions?\b.*\b(?:posted|available)|regrade\w*|office|e-?mails|access)\b",
+    re.IGNORECASE,
 )
 INSTRUCTOR_ACTION_PATTERN = re.compile(r"\bI will (?:post|assign|send|return)\b", re.IGNORECASE)
 ALL_WORK_PATTERN = re.compile(

@@ -28,7 +28,7 @@ CHANNEL = (
     r"(?:on|in|to|via|by|through) (?:canvas|blackboard|moodle|gradescope|brightspace|d2l|e-?mail)"
     r"|online(?=\W*$)"
 )
-FILLER = rf"(?<![\w-])(?:{CHANNEL}|{TIMING_WORD}|{FUNCTION_WORD}|reminder|note|please)(?![\w-])"
+FILLER = rf"(?<![\w-])(?:{CHANNEL}|{TIMING_WORD}|{FUNCTION_WORD}|reminder|note|please|weight|worth)(?![\w-])"
 LEADING_VERB = r"(?:complete|take(?![- ]home)|prepare and|last day to)\b"
 LENGTH = r"\d+(?:-\d+)?[ -](?:page|word)s?\b"
 LIST_NUMBER = r"(?:\d\d?|[a-h])[.)]\s"

@@ -9,7 +9,7 @@ from zoneinfo import ZoneInfo
 from sundue.extraction.dates.date_order import DateOrder, choose_date_order
 from sundue.extraction.dates.mention import DateMention
 from sundue.extraction.dates.scanner import DateToken, WrittenDate, scan_dates
-from sundue.extraction.dates.short_dates import rewrite_short_dates, uses_short_dates
+from sundue.extraction.dates.short_dates import find_short_date_separator, rewrite_short_dates
 from sundue.extraction.dates.term import find_term
 from sundue.extraction.dates.term_dates import find_term_dates
 from sundue.extraction.dates.years import LEAP_YEAR, YearWindow, build_date, choose_year_window
@@ -63,8 +63,8 @@ def build_course_calendar(
     scan_dates_once = cache(scan_dates)
     texts = [passage.text for passage in document.passages]
     written_dates = [token.first for text in texts for token in scan_dates_once(text)]
-    if uses_short_dates(texts, len(written_dates)):
-        scan_dates_once = cache(lambda text: scan_dates(rewrite_short_dates(text)))
+    if separator := find_short_date_separator(texts, len(written_dates)):
+        scan_dates_once = cache(lambda text: scan_dates(rewrite_short_dates(text, separator)))
         written_dates = [token.first for text in texts for token in scan_dates_once(text)]
     term = find_term(document, upload_date)
     date_order = choose_date_order(written_dates, time_zone)

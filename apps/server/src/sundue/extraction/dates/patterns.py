@@ -13,8 +13,8 @@ WEEKDAY_CODE = r"(?:mo?|tu?|we?|th|r|fr?|sa|su)(?![a-z])"
 DASH = r"[-\u2012-\u2015\u2212]"
 DAY = r"(?:3[01]|[12]\d|0?[1-9])(?!\d)"
 ORDINAL_SUFFIX = r"(?: ?(?:st|nd|rd)\b|th\b|(?-i: th\b))?"
-LONG_YEAR = r"(?:1[5-9]|20)\d\d(?![\d:])"
-YEAR = rf"(?:{LONG_YEAR}|\d\d(?![\d:]))"
+LONG_YEAR = r"(?:1[5-9]|20)\d\d(?!:?\d)"
+YEAR = rf"(?:{LONG_YEAR}|\d\d(?!:?\d))"
 NUMBER_START = r"(?<![\d$#§/])(?<!\d[.:])"
 NOT_A_QUANTITY = r"(?![:.]\d| ?%| ?[ap]\.?m\b| ?(?:points|pts|pages|words|noon|midnight)\b)"
 NOT_A_FRACTION = (
@@ -50,4 +50,6 @@ DATE_PATTERN = re.compile(DATE, re.IGNORECASE)
 MONTH_PATTERN = re.compile(rf"\b{MONTH}", re.IGNORECASE)
 WEEKDAY_PATTERN = re.compile(rf"\b{WEEKDAY}", re.IGNORECASE)
 WEEK_LABEL_PATTERN = re.compile(WEEK_LABEL, re.IGNORECASE)
-LEADING_DATE_PATTERN = re.compile(rf"\W{{0,2}}(?:{WEEKDAY_PREFIX})?{DATE}", re.IGNORECASE)
+LEADING_DATE_PATTERN = re.compile(
+    rf"(?:\d\d?\.? \(|\W{{0,2}})(?:{WEEKDAY_PREFIX})?{DATE}", re.IGNORECASE
+)

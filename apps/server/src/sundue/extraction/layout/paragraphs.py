@@ -6,6 +6,7 @@ from dataclasses import dataclass
 
 from sundue.extraction.dates.patterns import LEADING_DATE_PATTERN, MONTH, WEEK_LABEL_PATTERN
 from sundue.extraction.layout.document import Line, Paragraph
+from sundue.extraction.vocabulary import NOUN, NUMBERED_NOUN
 
 # Ratios are relative to the font size.
 MAX_LINE_PITCH_RATIO = 1.75
@@ -15,6 +16,7 @@ MIN_HEADING_SIZE_RATIO = 1.12
 MAX_FONT_SIZE_DIFFERENCE = 1.1
 MAX_CENTERING_ERROR = 3.0
 MAX_HEADING_WORD_COUNT = 12
+MIN_COMPLETE_LINE_WORD_COUNT = 3
 
 BULLET_PATTERN = re.compile(
     r"[\u2022\u2023\u2043\u2219\u00b7\u00a7\u25a0-\u25ff\u2610-\u2612\u2700-\u27bf\ue000-\uf8ff]+"
@@ -23,6 +25,10 @@ BULLET_PATTERN = re.compile(
 LIST_NUMBER_PATTERN = re.compile(r"\(?(?:\d\d?|[a-h])[.)]\s+(?=\D)")
 LABEL_PATTERN = re.compile(r"[A-Z][\w/#-]*(?: [\w/#&-]+){0,2}:(?:\s|$)")
 COURSEWORK_START_PATTERN = re.compile(r"(?:hw|homework|problem set) ?#?\d|read\b", re.IGNORECASE)
+COURSEWORK_LINE_PATTERN = re.compile(
+    rf"(?:{NUMBERED_NOUN}|(?:module|chapter|unit) \d+ {NOUN}|(?:\w+ )?quiz)(?:$| due\b)",
+    re.IGNORECASE,
+)
 OPEN_ENDING_PATTERN = re.compile(
     rf"(?:[,&@(/+#]|\w-|\b(?:(?-i:a)|an|the|and|or|of|on|by|at|to|for|from|with|is|are|{MONTH}))$",
     re.IGNORECASE,
@@ -110,6 +116,10 @@ def _starts_item(previous: Line, line: Line) -> bool:
     if LEADING_DATE_PATTERN.match(line.text):
         last_word = previous.spans[-1].words[-1].text.lower()
         return not (last_word.endswith(("day", ":")) or last_word in ("due", "before", "until"))
+    if len(previous.words) >= MIN_COMPLETE_LINE_WORD_COUNT and COURSEWORK_LINE_PATTERN.match(
+        line.text
+    ):
+        return True
     item_patterns = (
         COURSEWORK_START_PATTERN,
         LIST_NUMBER_PATTERN,

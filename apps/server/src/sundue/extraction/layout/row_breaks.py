@@ -12,7 +12,8 @@ from sundue.extraction.reading.page import Page
 MIN_SEPARATOR_WIDTH_SHARE = 0.6
 MIN_ROW_GAP_DIFFERENCE = 1.5
 MAX_SEPARATOR_INDENT = 40.0
-MIN_BLANK_LINE_PITCH_RATIO = 1.6
+MIN_BLANK_LINE_PITCH_RATIO = 2.1
+MAX_WRAPPED_PITCH_RATIO = 1.35
 
 WEIGHT_CELL_PATTERN = re.compile(r"\t.*\d ?%")
 
@@ -24,10 +25,10 @@ def split_rows(region: AlignedRegion, pages: Sequence[Page]) -> list[list[Line]]
     if all(WEIGHT_CELL_PATTERN.search(lines[anchor].text) for anchor in anchors):
         # In a grading table, a row may lack a date but not a weight.
         anchors = [i for i, line in enumerate(lines) if WEIGHT_CELL_PATTERN.search(line.text)]
-    for previous_anchor, anchor in pairwise(anchors):
+    for previous_anchor, anchor in pairwise(sorted({0, *anchors})):
         candidates = range(previous_anchor + 1, anchor + 1)
         if ruled_starts.isdisjoint(candidates):
-            starts.add(_find_widest_gap(lines, candidates))
+            starts.update(_find_widest_gaps(lines, candidates))
     repeated_headers = {line for line in lines[1:] if region.header and line.text == lines[0].text}
     rows = (
         [line for line in lines[start:end] if line not in repeated_headers]
@@ -61,11 +62,13 @@ def _find_ruled_starts(lines: Sequence[Line], pages: Sequence[Page]) -> set[int]
     return starts
 
 
-def _find_widest_gap(lines: Sequence[Line], candidates: range) -> int:
-    """Return the candidate with the most space above it. Among equals, rows are top-aligned."""
-    gaps = {index: abs(lines[index].box.top - lines[index - 1].box.top) for index in candidates}
+def _find_widest_gaps(lines: Sequence[Line], candidates: range) -> list[int]:
+    """Return the candidates with the most space above them. If all are equal, rows start at dates."""
+    pitches = {index: abs(lines[index].box.top - lines[index - 1].box.top) for index in candidates}
     anchor = candidates[-1]
-    if gaps[anchor] > lines[anchor].font_size * MIN_BLANK_LINE_PITCH_RATIO:
-        return anchor
-    min_gap = max(gaps.values()) - MIN_ROW_GAP_DIFFERENCE
-    return max(index for index, gap in gaps.items() if gap >= min_gap)
+    if pitches[anchor] > lines[anchor].font_size * MIN_BLANK_LINE_PITCH_RATIO:
+        return [anchor]
+    min_pitch = max(pitches.values()) - MIN_ROW_GAP_DIFFERENCE
+    widest = [index for index, pitch in pitches.items() if pitch >= min_pitch]
+    is_padded = min_pitch > lines[anchor].font_size * MAX_WRAPPED_PITCH_RATIO
+    return widest if is_padded else widest[-1:]

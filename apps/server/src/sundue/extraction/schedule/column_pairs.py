@@ -27,7 +27,9 @@ def pair_due_columns(columns: Sequence[Column]) -> dict[Column, Column]:
     pairs = {}
     for due_column in _find_due_columns(columns, title_columns) if text_columns else ():
         preceding = [column for column in title_columns if column.index < due_column.index]
-        described = [column for column in text_columns if column.has_coursework]
+        described = [
+            column for column in text_columns if column.role is Role.NONE and column.has_words
+        ]
         pairs[due_column] = (preceding[::-1] or title_columns or described or text_columns)[0]
     return pairs
 

@@ -23,6 +23,8 @@ WEIGHT_MARK = "\x05"
 ANY_MARK = "[\x01-\x05]"
 
 TIME_HINT_PATTERN = re.compile(r"\d(?::\d| ?[ap]\.?m|h\d)|noon|midnight", re.IGNORECASE)
+# As a deadline, "11:55" is in the evening, and "12 am" ends the stated day.
+END_OF_DAY_PATTERN = re.compile(r"11:5[59](?::59)?|12(?::00)? ?a\.?m\.?", re.IGNORECASE)
 WEIGHT_PATTERN = re.compile(
     r"(?<![\d.])(?P<before>\d\d?(?:\.\d+)?) ?(?:%|per ?cent\b)|%(?P<after>\d\d?)\b", re.IGNORECASE
 )
@@ -113,7 +115,9 @@ def _apply_marks(text: str, marks: list[Mark]) -> str:
 def _find_other_marks(text: str) -> Iterator[Mark]:
     if TIME_HINT_PATTERN.search(text):
         for clock_time in find_clock_times(text):
-            yield Mark(clock_time.start, clock_time.end, TIME_MARK, clock_time.value)
+            is_end_of_day = END_OF_DAY_PATTERN.fullmatch(text, clock_time.start, clock_time.end)
+            value = time(23, clock_time.value.minute or 59) if is_end_of_day else clock_time.value
+            yield Mark(clock_time.start, clock_time.end, TIME_MARK, value)
     for match in LONE_WEEKDAY_PATTERN.finditer(text):
         yield Mark(*match.span(), WEEKDAY_MARK, parse_weekday(match[0]))
     if patterns.DIGIT_PATTERN.search(text):

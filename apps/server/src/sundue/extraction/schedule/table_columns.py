@@ -61,8 +61,7 @@ class Column:
     kind: ColumnKind
     role: Role
     header: MaskedText
-    has_coursework: bool
-    """Whether most cells name coursework."""
+    has_words: bool
 
 
 def classify_columns(table: Table, calendar: CourseCalendar) -> list[Column]:
@@ -74,9 +73,9 @@ def classify_columns(table: Table, calendar: CourseCalendar) -> list[Column]:
         # Beside a column of months, bare numbers are dates whatever their header.
         follows_months = columns and columns[-1].kind is ColumnKind.MONTH
         kind = _classify_column("date" if follows_months else header, texts)
-        has_coursework = bool(texts) and _is_typical(texts, _names_coursework)
+        has_words = bool(texts) and _is_typical(texts, _count_content_words)
         header_text = mask_text(header, calendar)
-        columns.append(Column(index, kind, _find_role(header, texts), header_text, has_coursework))
+        columns.append(Column(index, kind, _find_role(header, texts), header_text, has_words))
     return columns
 
 

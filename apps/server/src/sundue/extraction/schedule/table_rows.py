@@ -15,7 +15,7 @@ from sundue.extraction.schedule.column_pairs import (
     pair_due_columns,
     select_columns,
 )
-from sundue.extraction.schedule.masking import MaskedText, mask_text
+from sundue.extraction.schedule.masking import TIME_MARK, MaskedText, mask_text
 from sundue.extraction.schedule.outline import OutlineReader
 from sundue.extraction.schedule.partial_dates import PartialDateReader
 from sundue.extraction.schedule.segment import Anchor, Role, Segment
@@ -26,6 +26,7 @@ from sundue.extraction.schedule.table_columns import (
     Column,
     ColumnKind,
 )
+from sundue.extraction.vocabulary import NOUN_PATTERN
 
 FINAL_EXAM_PATTERN = re.compile(r"\bfinals?(?: exam| week|$)", re.IGNORECASE)
 NUMBER_PATTERN = re.compile(r"\d\d?(?:\.\d+)?")
@@ -147,10 +148,19 @@ class TableReader:
 
     def _apply_due_cell(self, context: Segment, due_cell: Cell, due_column: Column) -> Segment:
         due_text = mask_text(due_cell.single_line_text, self._calendar)
+        # Beside a column of topics, "Homework due" names the work and the topic describes it.
+        is_named_by_header = context.role is Role.TOPIC and NOUN_PATTERN.search(
+            due_column.header.masked
+        )
+        label = (
+            due_column.header
+            if is_named_by_header
+            else context.label.append_text(due_column.header)
+        )
         return replace(
             context,
             role=Role.DUE,
-            label=context.label.append_text(due_column.header),
+            label=label,
             row_details=due_text.append_text(context.row_details),
         )
 
@@ -163,7 +173,9 @@ class TableReader:
         times = [
             text.remove_dates()
             for text in texts
-            if text.times and not CONTENT_WORD_PATTERN.search(text.masked)
+            if text.times
+            and not CONTENT_WORD_PATTERN.search(text.masked.partition(TIME_MARK)[0])
+            and not NOUN_PATTERN.search(text.masked)
         ]
         return mask_text(" ".join(times + weights), self._calendar)
 
