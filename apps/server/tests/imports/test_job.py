@@ -1,6 +1,6 @@
 import json
 from datetime import timedelta
-from unittest.mock import Mock, patch
+from unittest.mock import Mock
 from uuid import uuid4
 
 import psycopg
@@ -112,12 +112,10 @@ def test_discarded_import_is_not_extracted(client, queued_import, extractor, run
 
 
 def test_attempt_resumes_after_an_outage(
-    client, queued_import, file_storage, task_queue, run_pending_tasks
+    client, queued_import, file_storage, run_pending_tasks, monkeypatch
 ):
-    task_queue.pending_tasks *= 2
-    outage = patch.object(file_storage, "read_file", side_effect=FileStorageUnavailableError)
-    with outage, pytest.raises(FileStorageUnavailableError):
-        run_pending_tasks()
+    monkeypatch.setattr("sundue.imports.tasks.OUTAGE_RETRY_DELAY_SECONDS", 0)
+    file_storage.read_file = Mock(side_effect=[FileStorageUnavailableError, SAMPLE_PDF])
 
     run_pending_tasks()
 

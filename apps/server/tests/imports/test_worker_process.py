@@ -6,6 +6,7 @@ import time
 from datetime import timedelta
 
 import pytest
+from kombu import pools
 
 from dev.broker import create_dev_broker, declare_default_queue
 from dev.databases import create_temporary_database, migrate_database
@@ -50,7 +51,8 @@ def database(worker_settings):
 def task_queue(worker_settings, monkeypatch):
     # Celery prefers this variable to the broker that it is given.
     monkeypatch.delenv("CELERY_BROKER_URL", raising=False)
-    return CeleryTaskQueue(create_dev_broker(worker_settings))
+    yield CeleryTaskQueue(create_dev_broker(worker_settings))
+    pools.reset()
 
 
 @pytest.fixture

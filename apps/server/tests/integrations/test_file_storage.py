@@ -1,14 +1,12 @@
 """One contract for the boto3 adapter, against a local moto server, and for its dev stand-in."""
 
 import socket
-from uuid import uuid4
 
-import httpx2
 import pytest
-from moto.server import ThreadedMotoServer
 
 from sundue.integrations.file_storage import FileStorageUnavailableError
 from sundue.integrations.s3_file_storage import S3FileStorage
+from tests.production.deployment import BUCKET, run_s3_server
 
 
 def create_s3_storage(endpoint_url, bucket):
@@ -23,17 +21,13 @@ def create_s3_storage(endpoint_url, bucket):
 
 @pytest.fixture(scope="module")
 def s3_endpoint_url():
-    server = ThreadedMotoServer("127.0.0.1", port=0, verbose=False)
-    server.start()
-    yield "http://{}:{}".format(*server.get_host_and_port())
-    server.stop()
+    with run_s3_server() as endpoint_url:
+        yield endpoint_url
 
 
 @pytest.fixture
 def s3_storage(s3_endpoint_url):
-    bucket = uuid4().hex
-    httpx2.put(f"{s3_endpoint_url}/{bucket}").raise_for_status()
-    return create_s3_storage(s3_endpoint_url, bucket)
+    return create_s3_storage(s3_endpoint_url, BUCKET)
 
 
 @pytest.fixture(params=["s3_storage", "file_storage"])

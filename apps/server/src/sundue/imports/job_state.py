@@ -19,7 +19,7 @@ from sundue.revisions.notifications import ImportChangedFrame, publish_notificat
 
 @dataclass(frozen=True, kw_only=True)
 class Attempt:
-    """One published request to run a job. Celery's retries of that message keep its `id`."""
+    """One worker's run of a job. It keeps its `id` when it resumes after an outage."""
 
     id: UUID
     import_id: UUID

@@ -1,5 +1,5 @@
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, TypeVar
 from uuid import UUID
 
 from pydantic import Field
@@ -22,7 +22,8 @@ from sundue.imports.limits import MAX_SAVED_ITEM_COUNT
 from sundue.imports.models import ImportFailure, ImportStatus
 from sundue.schemas import ApiModel
 
-ItemListField = Field(default_factory=list, max_length=MAX_SAVED_ITEM_COUNT)
+ItemT = TypeVar("ItemT")
+ItemList = Annotated[list[ItemT], Field(default_factory=list, max_length=MAX_SAVED_ITEM_COUNT)]
 
 
 class SyllabusImportSummary(ApiModel):
@@ -90,8 +91,8 @@ class ImportSave(ApiModel):
     """Creates the course with `courseId`. Without it, that course must exist."""
     course_details: ImportedCourseDetails | None = None
     """The fields to change in an existing course."""
-    sessions: Annotated[list[ImportedClassSession], ItemListField]
-    assignments: Annotated[list[ImportedAssignment], ItemListField]
-    moved_assignments: Annotated[list[MovedAssignment], ItemListField]
-    modules: Annotated[list[ImportedCourseModule], ItemListField]
-    resources: Annotated[list[ImportedResource], ItemListField]
+    sessions: ItemList[ImportedClassSession]
+    assignments: ItemList[ImportedAssignment]
+    moved_assignments: ItemList[MovedAssignment]
+    modules: ItemList[ImportedCourseModule]
+    resources: ItemList[ImportedResource]

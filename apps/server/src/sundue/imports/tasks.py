@@ -1,3 +1,4 @@
+import time
 from contextlib import suppress
 from uuid import UUID, uuid4
 
@@ -12,19 +13,22 @@ from sundue.imports.limits import EXTRACTION_TIMEOUT_SECONDS, HARD_TIMEOUT_SECON
 from sundue.services import get_worker_services
 from sundue.task_queue import TaskQueue, TaskQueueUnavailableError
 
-OUTAGE_RETRY_DELAY_SECONDS = 3
+OUTAGE_RETRY_DELAY_SECONDS = 2
 
 
 @shared_task(
     name="imports.extract",
     soft_time_limit=EXTRACTION_TIMEOUT_SECONDS,
     time_limit=HARD_TIMEOUT_SECONDS,
-    autoretry_for=(ServiceUnavailableError,),
-    default_retry_delay=OUTAGE_RETRY_DELAY_SECONDS,
-    max_retries=EXTRACTION_TIMEOUT_SECONDS // OUTAGE_RETRY_DELAY_SECONDS,
 )
-def extract_import(import_id: str, attempt_id: str) -> None:
-    run_attempt(get_worker_services(), Attempt(id=UUID(attempt_id), import_id=UUID(import_id)))
+def extract_import(import_id: str) -> None:
+    attempt = Attempt(id=uuid4(), import_id=UUID(import_id))
+    # The time limit ends this loop. Celery's own retry needs the broker, which may be down too.
+    while True:
+        try:
+            return run_attempt(get_worker_services(), attempt)
+        except ServiceUnavailableError:
+            time.sleep(OUTAGE_RETRY_DELAY_SECONDS)
 
 
 @shared_task(name="imports.sweep")
@@ -41,6 +45,6 @@ def sweep_imports() -> None:
 
 
 def enqueue_extraction(task_queue: TaskQueue, import_id: UUID) -> None:
-    """Publish a new attempt. If the broker is unavailable, a later sweep publishes one."""
+    """Publish the job. If the broker is unavailable, a later sweep publishes it."""
     with suppress(TaskQueueUnavailableError):
-        task_queue.enqueue(extract_import, str(import_id), str(uuid4()))
+        task_queue.enqueue(extract_import, str(import_id))
