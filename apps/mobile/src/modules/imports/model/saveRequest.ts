@@ -5,7 +5,7 @@ import { getNextPosition } from "@/modules/courses/model/moduleOrder";
 import type { DraftItemOf } from "./draft";
 import type { Review, ReviewEntry } from "./review";
 
-type CourseRequest = Pick<ImportSave, "courseId" | "newCourse" | "courseUpdate">;
+type CourseRequest = Pick<ImportSave, "courseId" | "newCourse" | "courseDetails">;
 type AssignmentRequest = Required<Pick<ImportSave, "assignments" | "movedAssignments">>;
 
 export function buildSaveRequest(review: Review): ImportSave {

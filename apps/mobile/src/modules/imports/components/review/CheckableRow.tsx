@@ -18,7 +18,8 @@ interface CheckableRowProps extends PropsWithChildren {
   tags?: EntryTag[];
   checkboxLabel?: string;
   isChecked: boolean;
-  onCheck: (isChecked: boolean) => void;
+  /** Without it, an icon replaces the checkbox. */
+  onCheck?: (isChecked: boolean) => void;
   onEdit: () => void;
 }
 
@@ -41,7 +42,13 @@ export function CheckableRow({
   return (
     <View>
       <View style={styles.row}>
-        <Checkbox label={checkboxLabel} isChecked={isChecked} onChange={onCheck} />
+        {onCheck ? (
+          <Checkbox label={checkboxLabel} isChecked={isChecked} onChange={onCheck} />
+        ) : (
+          <View style={styles.icon}>
+            <Icon name="library" color={colors.primary} />
+          </View>
+        )}
         <Touchable
           aria-label={labelParts.filter(Boolean).join(", ")}
           onPress={() => onEdit()}
@@ -84,6 +91,7 @@ export function CheckableRow({
 
 const useStyles = makeStyles(({ colors }) => ({
   row: { flexDirection: "row", alignItems: "center", paddingLeft: space.xs },
+  icon: { width: size.touchTarget, alignItems: "center" },
   summary: {
     flex: 1,
     minHeight: size.row,

@@ -26,8 +26,13 @@ export function CourseSummary({ review, updateDraft, onEdit }: CourseSummaryProp
   const { errorMessage } = useCourseValidation(review);
   const [isChoosingTarget, setIsChoosingTarget] = useState(false);
   const courses = [...currentCourses, ...pastCourses];
-  const detailNames = details.map((detail) => detail.name);
+  const newDetails = details.filter(({ value, storedValue }) => value !== storedValue);
   const isFlagged = !target && !draft.isCourseConfirmed && draft.extractedCourse.flagReason;
+
+  function selectNewDetails(isChecked: boolean): void {
+    const names = newDetails.map((detail) => detail.name);
+    updateDraft((current) => selectDetails(current, names, isChecked));
+  }
 
   return (
     <>
@@ -37,10 +42,8 @@ export function CourseSummary({ review, updateDraft, onEdit }: CourseSummaryProp
           subtitle={describeCourse(review)}
           warning={errorMessage ?? (isFlagged ? "Check the course's name" : undefined)}
           checkboxLabel="Include course details"
-          isChecked={details.length === 0 || details.some((detail) => detail.isChecked)}
-          onCheck={(isChecked) =>
-            updateDraft((current) => selectDetails(current, detailNames, isChecked))
-          }
+          isChecked={newDetails.length === 0 || newDetails.some((detail) => detail.isChecked)}
+          onCheck={newDetails.length > 0 ? selectNewDetails : undefined}
           onEdit={onEdit}
         />
         {courses.length > 0 && (
