@@ -4,6 +4,7 @@ import { renderApp } from "@test/support/renderApp";
 import { advanceTime, runAndSettle } from "@test/support/timers";
 import { screen } from "@testing-library/react-native";
 import { router } from "expo-router";
+import { AccessibilityInfo } from "react-native";
 
 import { REQUEST_TIMEOUT_MS } from "@/api/createApiClient";
 import { MINUTE_MS } from "@/lib/time";
@@ -33,6 +34,16 @@ describe("a reply", () => {
     await receiveFirstChunk();
 
     expect(screen.getByText(FIRST_CHUNK)).toBeOnTheScreen();
+  });
+
+  test("is announced to screen readers once it is complete", async () => {
+    await renderChat();
+    await sendMessage();
+
+    await receiveAllChunks();
+
+    const announcements = jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls;
+    expect(announcements).toEqual([["The tutor has replied"]]);
   });
 
   test("keeps what has arrived after Stop", async () => {

@@ -22,14 +22,14 @@ const renameSchema = z.object({
 interface ConversationMenuProps {
   conversation: Conversation;
   onClose: () => void;
-  onDeleted?: () => void;
+  onDeletionConfirmed?: () => void;
 }
 
 /** Renames or deletes `conversation`. It is open while it is mounted. */
 export function ConversationMenu({
   conversation,
   onClose,
-  onDeleted,
+  onDeletionConfirmed,
 }: ConversationMenuProps): ReactElement {
   const { updateConversation, deleteConversation } = useConversationActions();
   const [isRenaming, setIsRenaming] = useState(false);
@@ -45,10 +45,10 @@ export function ConversationMenu({
     if (!isConfirmed) {
       return;
     }
+    onDeletionConfirmed?.();
     try {
       await deleteConversation(conversation.id);
       showToast({ message: "Conversation deleted" });
-      onDeleted?.();
     } catch (error) {
       showToast({ message: getErrorMessage(error), isError: true });
     }

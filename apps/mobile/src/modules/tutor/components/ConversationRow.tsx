@@ -9,7 +9,6 @@ import { Tag } from "@/components/Tag";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { useTimeSettings } from "@/lib/ClockProvider";
-import { joinDetails } from "@/lib/text";
 import { formatTime, toLocalDateTime } from "@/lib/time";
 import { getCourseLabel } from "@/modules/courses/model/labels";
 import { space, useTheme } from "@/theme";
@@ -59,9 +58,7 @@ export const ConversationRow = memo(function ConversationRow({
               numberOfLines={1}
               style={styles.caption}
             >
-              {isStreaming
-                ? "Replying…"
-                : joinDetails(formatTime(time, settings), assignment?.title)}
+              {isStreaming ? "Replying…" : (assignment?.title ?? formatTime(time, settings))}
             </Text>
           </View>
         </View>

@@ -24,7 +24,7 @@ export function useScrollToEnd<Item>(lastItemKey: string | undefined): ScrollToE
 
   useEffect(() => {
     if (isAtEnd) {
-      list.current?.scrollToEnd({ animated: false });
+      list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
     }
   }, [isAtEnd, lastItemKey]);
 

@@ -29,7 +29,6 @@ const NEW_CHAT_ID = "new";
 type RouteParams = { id: string; courseId?: string; assignmentId?: string };
 
 interface ScreenNavigation {
-  isFocused: () => boolean;
   setParams: (params: RouteParams) => void;
 }
 
@@ -80,7 +79,7 @@ export function ConversationScreen(): ReactElement {
         <ConversationMenu
           conversation={conversation}
           onClose={() => setIsMenuOpen(false)}
-          onDeleted={() => navigation.isFocused() && goBack()}
+          onDeletionConfirmed={goBack}
         />
       )}
     </Screen>

@@ -1,11 +1,13 @@
 import { FlashList } from "@shopify/flash-list";
+import { LinearGradient } from "expo-linear-gradient";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
 import { IconButton } from "@/components/IconButton";
-import { makeStyles, radius, space } from "@/theme";
+import { applyOpacity, makeStyles, radius, space, useTheme } from "@/theme";
 
 import type { Chat } from "../../hooks/useChat";
+import { useReplyAnnouncement } from "../../hooks/useReplyAnnouncement";
 import { useScrollToEnd } from "../../hooks/useScrollToEnd";
 import type { Exchange } from "../../model/exchanges";
 import { PageLoader } from "../PageLoader";
@@ -21,6 +23,7 @@ export function ExchangeList({ chat }: { chat: Chat }): ReactElement {
   const [startRenderingFromBottom] = useState(exchanges.length >= SCREEN_FILLING_EXCHANGE_COUNT);
   const lastMessageId = exchanges.at(-1)?.messageId;
   const { listProps, isAtEnd, scrollToEnd } = useScrollToEnd<Exchange>(lastMessageId);
+  useReplyAnnouncement(exchanges.at(-1)?.status);
 
   return (
     <View style={styles.container}>
@@ -44,9 +47,11 @@ export function ExchangeList({ chat }: { chat: Chat }): ReactElement {
         onStartReached={hasOlderPage ? loadOlderPage : undefined}
         onStartReachedThreshold={1}
         maintainVisibleContentPosition={{ startRenderingFromBottom }}
+        contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
+        keyboardDismissMode="on-drag"
       />
+      <EdgeFades />
       {!isAtEnd && (
         <View style={styles.endButton}>
           <IconButton icon="arrow-down" label="Scroll to latest" onPress={scrollToEnd} />
@@ -56,8 +61,22 @@ export function ExchangeList({ chat }: { chat: Chat }): ReactElement {
   );
 }
 
+function EdgeFades(): ReactElement {
+  const styles = useStyles();
+  const { background } = useTheme().colors;
+  const transparent = applyOpacity(background, 0);
+  return (
+    <>
+      <LinearGradient colors={[background, transparent]} style={[styles.fade, { top: 0 }]} />
+      <LinearGradient colors={[transparent, background]} style={[styles.fade, { bottom: 0 }]} />
+    </>
+  );
+}
+
 const useStyles = makeStyles(({ shadows }) => ({
   container: { flex: 1 },
+  content: { paddingVertical: space.xs },
+  fade: { position: "absolute", left: 0, right: 0, height: space.md, pointerEvents: "none" },
   endButton: {
     position: "absolute",
     right: space.lg,

@@ -19,7 +19,7 @@ import { PhotoPreview } from "./PhotoPreview";
 import { StepModeSwitch } from "./StepModeSwitch";
 
 const COUNTER_THRESHOLD = 0.9 * MAX_MESSAGE_LENGTH;
-const MAX_INPUT_HEIGHT = 132;
+const MAX_INPUT_HEIGHT = 120;
 
 export function Composer({ chat, draftId }: { chat: Chat; draftId: string }): ReactElement {
   const styles = useStyles();
@@ -142,7 +142,8 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     alignSelf: "center",
     maxHeight: MAX_INPUT_HEIGHT,
     paddingHorizontal: 0,
-    paddingVertical: 10,
+    marginVertical: space.xs,
+    paddingVertical: space.sm,
   },
   spinner: { width: size.touchTarget, height: size.touchTarget },
 }));

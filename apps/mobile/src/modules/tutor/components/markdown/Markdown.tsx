@@ -152,7 +152,12 @@ const useStyles = makeStyles(({ colors }) => ({
     letterSpacing: 0.6,
     textTransform: "uppercase",
   },
-  quote: { paddingLeft: space.md, borderLeftWidth: 3, borderColor: colors.primaryContainer },
+  quote: {
+    marginVertical: space.xs,
+    paddingLeft: space.md,
+    borderLeftWidth: 3,
+    borderColor: colors.primaryContainer,
+  },
   rule: { height: 1, marginVertical: space.xs, backgroundColor: colors.outline },
   list: { gap: space.xs },
   item: { flexDirection: "row", gap: 6 },

@@ -1,4 +1,4 @@
-// These imports select the few TeX packages that replies need. `AllPackages` would add all 34.
+// These imports select the few TeX packages that replies need, to keep the bundle small.
 import "mathjax-full/js/input/tex/ams/AmsConfiguration";
 import "mathjax-full/js/input/tex/boldsymbol/BoldsymbolConfiguration";
 import "mathjax-full/js/input/tex/cancel/CancelConfiguration";

@@ -1,5 +1,8 @@
 import type { FormulaToken, MarkdownToken } from "./parseMarkdown";
+import { typesetFormula } from "./typesetFormula";
 
+/** A formula cannot wrap, and a wider one would be illegible when shrunk to fit a line. */
+const MAX_INLINE_WIDTH_EM = 18;
 const STEP_LABEL_PATTERN = /^step \d+:?$/i;
 const SENTENCE_BREAK_PATTERN = /[.!?]\s/;
 
@@ -18,7 +21,7 @@ export function splitAtDisplayFormulas(
   const parts: (MarkdownToken[] | FormulaToken)[] = [];
   for (const token of tokens) {
     const lastPart = parts.at(-1);
-    if (token.type === "formula" && token.isDisplay) {
+    if (token.type === "formula" && needsOwnLine(token)) {
       parts.push(token);
     } else if (Array.isArray(lastPart)) {
       lastPart.push(token);
@@ -28,6 +31,10 @@ export function splitAtDisplayFormulas(
   }
   // The full stop after a display formula would otherwise be a line of its own.
   return parts.filter((part, index) => index === 0 || !isPunctuationOnly(part));
+}
+
+function needsOwnLine(token: FormulaToken): boolean {
+  return token.isDisplay || (typesetFormula(token)?.width ?? 0) > MAX_INLINE_WIDTH_EM;
 }
 
 function isPunctuationOnly(part: MarkdownToken[] | FormulaToken): boolean {
