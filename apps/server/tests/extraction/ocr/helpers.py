@@ -65,9 +65,9 @@ def simulate_photo(page):
     offsets = np.float32([[220, 140], [-160, 90], [-50, -120], [70, -60]])
     matrix = cv2.getPerspectiveTransform(corners, corners + offsets)
     warped = cv2.warpPerspective(np.asarray(page), matrix, page.size, borderValue=DESK_BRIGHTNESS)
-    grain = np.random.default_rng(seed=1).normal(scale=4, size=warped.shape)
+    noise = np.random.default_rng(seed=1).normal(scale=4, size=warped.shape)
     return Image.fromarray(
-        (warped * np.linspace(0.9, 0.5, width) + grain).clip(0, 255).astype(np.uint8)
+        (warped * np.linspace(0.9, 0.5, width) + noise).clip(0, 255).astype(np.uint8)
     )
 
 

@@ -43,6 +43,7 @@ def test_class_that_starts_on_a_holiday_first_meets_on_its_next_weekday():
         "Mar 8\tEnzymes\nMar 11\tSpring Break\nMar 18\tMembranes",
         "Week 8 (Mar 4): Enzymes\nWeek 9: Spring Break\nWeek 10 (Mar 18): Membranes",
         "Mar 8\tEnzymes\nSpring Break\nMar 18\tMembranes",
+        "Classes begin Jan 17, spring break March 11-15, last class May 3",
         "There will be no class on March 11, 13 and 15.",
     ],
 )
@@ -70,6 +71,7 @@ def test_holiday_in_a_weekly_row_skips_only_its_day(notice):
     "schedule",
     [
         "The essay is due March 8, before spring break.",
+        "Feb 16\tEnzymes\nPresidents' Day",
         "Classes resume March 18 after the break",
         "Feb 5\tThe holiday season in retail",
         "Feb 5\tHow proteins break",

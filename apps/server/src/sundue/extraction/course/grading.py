@@ -132,8 +132,7 @@ def _find_breakdown(components: list[_Component]) -> list[_Component]:
 
 def _find_summary(document: Document) -> str | None:
     for paragraph in document.paragraphs:
-        if paragraph.text.endswith(".") and SUMMARY_PATTERN.search(
-            paragraph.text, 0, MAX_LIST_ITEM_LENGTH
-        ):
+        opening = paragraph.text[:MAX_LIST_ITEM_LENGTH]
+        if SUMMARY_PATTERN.search(opening) and paragraph.text.endswith("."):
             return truncate_text(collapse_whitespace(paragraph.text), MAX_SUMMARY_LENGTH)
     return None

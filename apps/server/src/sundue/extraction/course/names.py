@@ -27,7 +27,9 @@ NAME_LABEL_PATTERN = compile_label_pattern(
 )
 # Further down, "Title" labels a textbook and "Course" starts a wrapped heading.
 SHORT_LABEL_PATTERN = compile_label_pattern(r"(?:title|course)(?= ?:)")
-UNFINISHED_TITLE_PATTERN = re.compile(r"(?:\b(?:to|of|and|in|for|the|with|on)|[&,])$", re.I)
+UNFINISHED_TITLE_PATTERN = re.compile(
+    r"(?:\b(?:to|of|and|in|for|the|with|on)|[&,])$", re.IGNORECASE
+)
 TITLE_CONTINUATION_PATTERN = re.compile(r"(?:to|of|and|in|for|with|&) ", re.IGNORECASE)
 SENTENCE_PATTERN = re.compile(r"(?:\b[a-z]+[,.]? ){6}|^[a-z]+ .*[A-Z]")
 NUMBER_PATTERN = re.compile(r"\d+")

@@ -18,15 +18,17 @@ MAX_BORDER_PIXELS = 25
 OUTLINE_THICKNESS_PIXELS = 3
 SAMPLE_STEP = 4
 # About 2.7 standard deviations of normally distributed noise.
-GRAIN_QUARTILE_DEVIATIONS = 4
+NOISE_QUARTILE_DEVIATIONS = 4
 MIN_WHITE_POINT = 160
 MAX_INK_BRIGHTNESS = 230
 
 
 def normalize_lighting(image: MatLike) -> MatLike:
-    """Remove shadows, cell shading and grain, and invert light text on dark fills."""
+    """Remove shadows, cell shading and noise, and invert light text on dark fills."""
     evenly_lit = _divide_by_background(image, SHADOW_KERNEL_SHARE)
-    return _remove_grain(_divide_by_background(_invert_dark_fills(evenly_lit), STROKE_KERNEL_SHARE))
+    return _remove_sensor_noise(
+        _divide_by_background(_invert_dark_fills(evenly_lit), STROKE_KERNEL_SHARE)
+    )
 
 
 def _divide_by_background(image: MatLike, kernel_share: float) -> MatLike:
@@ -36,7 +38,7 @@ def _divide_by_background(image: MatLike, kernel_share: float) -> MatLike:
     return cv2.divide(image, background, scale=WHITE)
 
 
-def _remove_grain(image: MatLike) -> MatLike:
+def _remove_sensor_noise(image: MatLike) -> MatLike:
     """Make the paper pure white. Tesseract spends minutes on the sensor noise of a blank area."""
     if _estimate_white_point(image) < MAX_INK_BRIGHTNESS:
         # Smoothing keeps thin strokes distinguishable from strong noise.
@@ -49,8 +51,8 @@ def _remove_grain(image: MatLike) -> MatLike:
 def _estimate_white_point(image: MatLike) -> float:
     """Return the brightness of the darkest paper. Ink covers less than a quarter of a page."""
     lower_quartile, median = np.percentile(image[::SAMPLE_STEP, ::SAMPLE_STEP], [25, 50])
-    grain_depth = GRAIN_QUARTILE_DEVIATIONS * (median - lower_quartile)
-    return max(float(median - grain_depth), MIN_WHITE_POINT)
+    noise_amplitude = NOISE_QUARTILE_DEVIATIONS * (median - lower_quartile)
+    return max(float(median - noise_amplitude), MIN_WHITE_POINT)
 
 
 def _invert_dark_fills(image: MatLike) -> MatLike:

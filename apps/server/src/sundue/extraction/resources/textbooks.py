@@ -14,6 +14,7 @@ from sundue.extraction.text import build_quote, truncate_text
 ISBN_CONFIDENCE = 0.95
 LISTED_CONFIDENCE = 0.75
 MAX_BOOK_LIST_COUNT = 6
+LEADING_BOOK_LIST_COUNT = 2
 MAX_PARAGRAPHS_WITHOUT_BOOK = 3
 
 QUALIFIER = (
@@ -41,7 +42,7 @@ OTHER_LABEL_PATTERN = re.compile(
 @dataclass(frozen=True)
 class _BookList:
     status: str | None
-    promises_books: bool
+    accepts_bare_titles: bool
     """True under "Textbooks", where a bare title is a book, and False under "Materials"."""
     items: list[tuple[Paragraph, str]] = field(default_factory=list)
 
@@ -50,7 +51,7 @@ def find_textbooks(document: Document) -> Iterator[ExtractedResource]:
     book_lists = _find_book_lists(_list_paragraphs(document))
     # "Required readings" under every week lists articles, not the books of the course.
     has_weekly_readings = len(book_lists) > MAX_BOOK_LIST_COUNT
-    for book_list in book_lists[: 2 if has_weekly_readings else None]:
+    for book_list in book_lists[: LEADING_BOOK_LIST_COUNT if has_weekly_readings else None]:
         note = f"{book_list.status} book" if book_list.status else "Book"
         for paragraph, title in _iterate_books(book_list):
             isbn = ISBN_PATTERN.search(paragraph.text)
@@ -104,7 +105,7 @@ def _iterate_books(book_list: _BookList) -> Iterator[tuple[Paragraph, str]]:
         if index - last_book_index > MAX_PARAGRAPHS_WITHOUT_BOOK:
             return
         names_author = paragraph.is_list_item and "," in text
-        is_expected = book_list.promises_books and (index == 0 or names_author)
+        is_expected = book_list.accepts_bare_titles and (index == 0 or names_author)
         if title := parse_book_title(text, is_expected=is_expected):
             last_book_index = index
             yield paragraph, title

@@ -58,8 +58,12 @@ GROUPS_BY_SPECIFICITY = ("office_hours", "excluded", "lab", "discussion", "lectu
 VERB_PATTERN = re.compile(r"\b(?:is|are|will|must|by|due)\b", re.IGNORECASE)
 MEETING_PATTERN = re.compile(rf"\b(?:{MEETING})\b", re.IGNORECASE)
 MEETING_VERB_PATTERN = re.compile(r"\b(?:meets?|held|convenes?|takes? place)\b", re.IGNORECASE)
-EXCLUDED_SENTENCE_PATTERN = re.compile(rf"\b(?:due|deadlines?|submit\w*|{SERVICE})\b", re.I)
-TRAILING_LABEL_PATTERN = re.compile(r"[^()\d]*\(([^()\d]{2,25})\)|[\s:,-]+([a-z ]+)$", re.I)
+EXCLUDED_SENTENCE_PATTERN = re.compile(
+    rf"\b(?:due|deadlines?|submit\w*|{SERVICE})\b", re.IGNORECASE
+)
+TRAILING_LABEL_PATTERN = re.compile(
+    r"[^()\d]*\(([^()\d]{2,25})\)|[\s:,-]+([a-z ]+)$", re.IGNORECASE
+)
 
 
 @dataclass(frozen=True)
@@ -69,7 +73,7 @@ class Classification:
 
 
 def classify_meeting_time(meeting_time: MeetingTime) -> Classification | None:
-    """Let the nearest telling word decide; return None for deadlines, exams and services."""
+    """Let the nearest keyword decide; return None for deadlines, exams and services."""
     sentence_before = get_sentence_before(meeting_time)
     if _is_business_hours(meeting_time) or _is_unrelated_sentence(meeting_time, sentence_before):
         return None

@@ -14,7 +14,7 @@ HEADING_LINE_COUNT = 10
 
 # A full stop after a short word is taken for an abbreviation: "Dr.", "Rm.", "Thurs.", "p.m.".
 SENTENCE_END_PATTERN = re.compile(
-    r"(?:(?<=\w{4})(?<!prof|tues|hurs|thur|weds|bldg)\.|[!?])\s", re.I
+    r"(?:(?<=\w{4})(?<!prof|tues|hurs|thur|weds|bldg)\.|[!?])\s", re.IGNORECASE
 )
 LABEL_END_PATTERN = re.compile(r":(?!\d\d|//)")
 FUNCTION_WORD_PATTERN = re.compile(r"\b(?:the|will|is|are|be|you|we|to|of)\b", re.IGNORECASE)

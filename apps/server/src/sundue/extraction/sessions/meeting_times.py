@@ -24,7 +24,9 @@ from sundue.extraction.weekdays import ANY_NAME, find_weekday_sets
 
 CONTACT_DETAILS_LINE_COUNT = 40
 
-TIME_HINT_PATTERN = re.compile(r"\d(?::\d|\s?(?:[ap]\.?m|[-\u2010-\u2015\u2212~]|to\b))", re.I)
+TIME_HINT_PATTERN = re.compile(
+    r"\d(?::\d|\s?(?:[ap]\.?m|[-\u2010-\u2015\u2212~]|to\b))", re.IGNORECASE
+)
 LINE_BREAK_PATTERN = re.compile(
     rf"{RANGE_BOUND}(?:{RANGE_SEPARATOR}\n|\n{RANGE_SEPARATOR}){RANGE_BOUND}"
     rf"|days?(?:,\n|,? (?:and|&)\n|,?\n(?:and|&) )(?:{ANY_NAME})",
