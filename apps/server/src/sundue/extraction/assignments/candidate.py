@@ -5,6 +5,7 @@ from datetime import date, time
 from enum import IntEnum, auto
 from functools import cached_property
 
+from sundue.extraction.assignments.kinds import classify_kind
 from sundue.extraction.assignments.title_keys import TitleKey, build_title_key
 from sundue.extraction.dates.arithmetic import list_days
 from sundue.extraction.dates.mention import DateMention
@@ -39,6 +40,19 @@ class TitleMention:
     own_date: DateMention | None = None
     """A date in the clause, which overrides the segment's anchor."""
 
+    @cached_property
+    def key(self) -> TitleKey:
+        return build_title_key(self.title)
+
+    @cached_property
+    def kind(self) -> AssignmentKind:
+        return classify_kind(self.title)
+
+    @property
+    def is_event(self) -> bool:
+        is_test = self.kind in (AssignmentKind.EXAM, AssignmentKind.QUIZ)
+        return is_test or "presentation" in self.key.words
+
     @property
     def details(self) -> MaskedText:
         return self.clause.append_text(self.segment.row_details)
@@ -51,6 +65,8 @@ class DueDate:
     window: tuple[date, date] | None = None
     """The range that the syllabus gives, if it does not name the day."""
     doubt: FlagReason | None = None
+    is_entry_date: bool = False
+    """Whether this is simply the date of the row or heading under which the work is listed."""
 
     def list_days(self) -> list[date]:
         return list_days(*self.window) if self.window else [self.value]
@@ -60,7 +76,6 @@ class DueDate:
 class Candidate:
     mention: TitleMention
     title: str
-    kind: AssignmentKind
     due_date: DueDate | None
     due_time: time | None = None
     is_in_class: bool = False
@@ -80,3 +95,7 @@ class Candidate:
     @property
     def evidence(self) -> Evidence:
         return self.mention.evidence
+
+    @property
+    def kind(self) -> AssignmentKind:
+        return self.mention.kind

@@ -2,11 +2,18 @@
 
 import re
 from collections.abc import Collection, Sequence
+from dataclasses import replace
 from datetime import timedelta
 
 from sundue.extraction.assignments.candidate import DueDate, Evidence, TitleMention
-from sundue.extraction.assignments.due_rules import DueRule
-from sundue.extraction.dates.arithmetic import ONE_DAY, ONE_WEEK, find_next_weekday, list_days
+from sundue.extraction.assignments.due_rules import DueRule, select_rules
+from sundue.extraction.dates.arithmetic import (
+    MONDAY,
+    ONE_DAY,
+    ONE_WEEK,
+    find_next_weekday,
+    list_days,
+)
 from sundue.extraction.dates.mention import DateMention
 from sundue.extraction.schedule.anchors import WEEK_START_PATTERN
 from sundue.extraction.schedule.masking import WEEK_MARK, WEEKDAY_MARK
@@ -14,9 +21,7 @@ from sundue.extraction.schedule.segment import Anchor
 from sundue.extraction.schemas import FlagReason
 from sundue.extraction.vocabulary import UNDECIDED_PATTERN
 
-MONDAY = 1
 MAX_WINDOW_LENGTH = timedelta(days=14)
-MAX_LEAD_TIME = timedelta(days=2)
 MIN_EXAM_PERIOD_LENGTH = timedelta(days=4)
 
 DUE_LATER_PATTERN = re.compile(
@@ -28,8 +33,6 @@ NEXT_WEEKDAY_PATTERN = re.compile(rf"\b(?:next|following) {WEEKDAY_MARK}", re.IG
 DAY_OF_MONTH_PATTERN = re.compile(
     r"\b(?:on|by|due) the (?P<day>\d\d?)(?:st|nd|rd|th)\b(?! \w{3})", re.IGNORECASE
 )
-AFTER_CLASS_PATTERN = re.compile(r"\b(?:following|next|after)\b", re.IGNORECASE)
-BEFORE_CLASS_PATTERN = re.compile(r"\b(?:before|prior to|preceding) [a-z]", re.IGNORECASE)
 FINAL_EXAM_PATTERN = re.compile(r"\bfinal(?: exam\w*)?$", re.IGNORECASE)
 
 
@@ -43,15 +46,15 @@ def resolve_due_date(
         return _build_exact_date(mention.own_date)
     if stated_day := _find_stated_day(anchor, mention):
         return stated_day
-    rule = next((rule for rule in rules if rule.weekday or rule.day_offset), None)
     if anchor.is_one_day:
-        return _resolve_entry_day(anchor, mention, rule, class_weekdays)
+        return _build_entry_date(anchor, mention, class_weekdays)
     if "presentation" in mention.title.lower() and (mention.own_date or len(anchor.mentions) > 1):
         return _build_exact_date(anchor.mentions[0])
     if _is_exam_period(anchor, mention) or anchor.last_date - anchor.first_date > MAX_WINDOW_LENGTH:
         return None
-    if rule and rule.weekday:
-        return _find_weekday(anchor, rule.weekday)
+    for rule in select_rules(rules, mention):
+        if rule.weekday:
+            return _find_weekday(anchor, rule.weekday)
     return _resolve_window(anchor, mention, class_weekdays)
 
 
@@ -101,35 +104,17 @@ def _find_weekday(anchor: Anchor, weekday: int) -> DueDate:
     return DueDate(find_next_weekday(start_date, weekday), anchor.mentions[0])
 
 
-def _resolve_entry_day(
-    anchor: Anchor, mention: TitleMention, rule: DueRule | None, class_weekdays: Collection[int]
+def _build_entry_date(
+    anchor: Anchor, mention: TitleMention, class_weekdays: Collection[int]
 ) -> DueDate:
-    """Apply `rule` to work that is only listed beside a day, or whose day stands for a week."""
-    source, day = anchor.mentions[0], anchor.first_date
-    is_only_listed = mention.evidence <= Evidence.COURSEWORK_COLUMN
-    meets_on_other_days = bool(set(class_weekdays) - {day.isoweekday()})
-    is_whole_week = mention.segment.is_in_weekly_list and meets_on_other_days
-    if rule and rule.weekday == day.isoweekday():
-        return _build_exact_date(source)
-    if rule and rule.weekday and (is_only_listed or is_whole_week):
-        due_date = find_next_weekday(day, rule.weekday)
-        if not is_whole_week and _is_due_before_class(
-            rule, day + ONE_WEEK - due_date, day.isoweekday()
-        ):
-            due_date -= ONE_WEEK
-        return DueDate(due_date, source, doubt=FlagReason.DATE_INFERRED)
-    if rule and is_only_listed:
-        return DueDate(day + ONE_DAY * rule.day_offset, source, doubt=FlagReason.DATE_INFERRED)
-    if anchor.is_estimated or (is_whole_week and day.isoweekday() <= min(class_weekdays)):
-        return DueDate(day, source, (day, day + ONE_WEEK - ONE_DAY), FlagReason.DATE_INFERRED)
-    return _build_exact_date(source)
-
-
-def _is_due_before_class(rule: DueRule, lead_time: timedelta, class_weekday: int) -> bool:
-    text = rule.sentence.masked
-    is_shortly_before = class_weekday != MONDAY and lead_time <= MAX_LEAD_TIME
-    is_before = is_shortly_before or BEFORE_CLASS_PATTERN.search(text) is not None
-    return is_before and not AFTER_CLASS_PATTERN.search(text)
+    """Use the entry's date, with a doubt if the class meets again before the next entry."""
+    day = anchor.first_date
+    due_date = replace(_build_exact_date(anchor.mentions[0]), is_entry_date=True)
+    meets_later_in_week = any(weekday > day.isoweekday() for weekday in class_weekdays)
+    if anchor.is_estimated or (mention.segment.is_in_weekly_list and meets_later_in_week):
+        window = (day, day + ONE_WEEK - ONE_DAY)
+        return replace(due_date, window=window, doubt=FlagReason.DATE_INFERRED)
+    return due_date
 
 
 def _is_exam_period(anchor: Anchor, mention: TitleMention) -> bool:

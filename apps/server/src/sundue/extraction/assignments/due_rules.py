@@ -3,36 +3,50 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import time
-from enum import IntEnum
+from enum import Enum, IntEnum, auto
 from functools import cached_property
 
+from sundue.extraction.assignments.candidate import Evidence, TitleMention
 from sundue.extraction.assignments.kinds import classify_kind
-from sundue.extraction.assignments.title_keys import TitleKey, build_title_key
+from sundue.extraction.assignments.title_keys import (
+    STAGE_WORDS,
+    TitleKey,
+    build_title_key,
+)
 from sundue.extraction.schedule.masking import MaskedText
 from sundue.extraction.schedule.segment import Segment
 from sundue.kinds import AssignmentKind
 
 ALL_WORK = "work"
 NEUTRAL_WORDS = frozenset(
-    {"weekly", "daily", "written", "writing", "graded", "online", "course", "brief", "short"}
+    {"written", "writing", "graded", "online", "course", "major", "other", "individual", "short"}
+    | {"brief", "submitting", "late", "reading"}
 )
+FREQUENCY_WORDS = frozenset({"weekly", "daily"})
 
 
 class Relevance(IntEnum):
     NONE = 0
-    GENERAL = 1
-    SAME_NOUN = 2
-    SAME_NAME = 3
+    GENERAL = auto()
+    SAME_NOUN = auto()
+    SAME_NAME = auto()
 
 
-@dataclass(frozen=True)
+class ClassOffset(Enum):
+    """When work is due, relative to the class beside which it is listed."""
+
+    DAY_BEFORE = auto()
+    NEXT_CLASS = auto()
+    NEXT_WEEK = auto()
+
+
+@dataclass(frozen=True, eq=False)
 class DueRule:
     subject: str
     sentence: MaskedText
     segment: Segment
     weekday: int | None
-    day_offset: int
-    """Days from the class at which the work is listed: -1 for "the night before class"."""
+    class_offset: ClassOffset | None
     due_time: time | None
     is_in_class: bool
 
@@ -40,25 +54,40 @@ class DueRule:
     def key(self) -> TitleKey:
         return build_title_key(self.subject)
 
-    def measure_relevance(self, key: TitleKey, kind: AssignmentKind) -> Relevance:
-        subject_words, title_words = self.key.words - NEUTRAL_WORDS, key.words - NEUTRAL_WORDS
-        if not subject_words or not self.key.numbers <= key.numbers:
+    @cached_property
+    def kind(self) -> AssignmentKind:
+        return classify_kind(self.subject)
+
+    def measure_relevance(self, mention: TitleMention) -> Relevance:
+        key = mention.key
+        is_narrower = (self.key.words - key.words) & (STAGE_WORDS | {"final"})
+        if not self.key.words or is_narrower or not self.key.numbers <= key.numbers:
             return Relevance.NONE
         if self.key.words <= key.words or self.key.initials in key.words:
             return Relevance.SAME_NAME
-        is_event = kind in (AssignmentKind.EXAM, AssignmentKind.QUIZ) or "presentation" in key.words
-        is_nested = subject_words <= title_words or (title_words and title_words <= subject_words)
-        if self.key.is_synonym(key) or (is_nested and kind is classify_kind(self.subject)):
-            return Relevance.SAME_NOUN
-        if subject_words == {ALL_WORK}:
-            is_covered = not is_event or kind is AssignmentKind.QUIZ
-        else:
-            is_covered = not is_event and self.key.words - {"written", "writing"} == {"assignment"}
-        return Relevance.GENERAL if is_covered else Relevance.NONE
+        shared_words = self.key.words & key.words - NEUTRAL_WORDS - FREQUENCY_WORDS - {"final"}
+        if (shared_words and mention.kind is self.kind) or self.key.is_synonym(key):
+            is_other_exam = "midterm" in self.key.words and "final" in key.words
+            return Relevance.NONE if is_other_exam else Relevance.SAME_NOUN
+        return Relevance.GENERAL if self._covers_kind(mention) else Relevance.NONE
+
+    def _covers_kind(self, mention: TitleMention) -> bool:
+        subject_words = self.key.words - NEUTRAL_WORDS
+        if subject_words in ({ALL_WORK}, {"assignment"}):
+            is_online = subject_words == {ALL_WORK} or mention.evidence >= Evidence.DUE_COLUMN
+            return not mention.is_event or (mention.kind is AssignmentKind.QUIZ and is_online)
+        is_about_homework = bool(subject_words & {"homework"}) or subject_words == {
+            "weekly",
+            "assignment",
+        }
+        is_essay = bool(mention.key.words & {"paper", "essay"})
+        if subject_words in ({"paper"}, {"essay"}):
+            return is_essay
+        return is_about_homework and mention.kind is AssignmentKind.HOMEWORK and not is_essay
 
 
-def select_rules(rules: Sequence[DueRule], key: TitleKey, kind: AssignmentKind) -> list[DueRule]:
-    """Return the rules that apply to the title with `key`, the most specific first."""
-    ranked_rules = [(rule.measure_relevance(key, kind), rule) for rule in rules]
+def select_rules(rules: Sequence[DueRule], mention: TitleMention) -> list[DueRule]:
+    """Return the rules that apply to `mention`, the most specific first."""
+    ranked_rules = [(rule.measure_relevance(mention), rule) for rule in rules]
     ranked_rules.sort(key=lambda pair: -pair[0])
     return [rule for relevance, rule in ranked_rules if relevance]

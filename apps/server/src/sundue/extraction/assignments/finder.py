@@ -12,6 +12,7 @@ from sundue.extraction.assignments.merging import merge_candidates
 from sundue.extraction.assignments.recurrence import expand_recurring_work
 from sundue.extraction.assignments.repeats import resolve_repeats
 from sundue.extraction.assignments.results import build_assignment
+from sundue.extraction.assignments.rule_dates import apply_day_rules
 from sundue.extraction.assignments.rule_sentences import find_due_rules
 from sundue.extraction.assignments.stated_weights import find_stated_weights
 from sundue.extraction.assignments.weights import assign_weights
@@ -41,6 +42,7 @@ def find_assignments(
         for clause in clauses
         for candidate in find_candidates(clause, rules, class_weekdays)
     ]
+    candidates = apply_day_rules(candidates, rules, class_weekdays)
     candidates = resolve_repeats(merge_candidates(drop_unconfirmed(candidates, weights)))
     class_dates = list_class_dates(segments, sessions, calendar, no_class_dates)
     candidates += expand_recurring_work(rules, candidates, class_dates)

@@ -3,23 +3,21 @@
 from collections.abc import Collection, Iterator, Sequence
 from dataclasses import replace
 
-from sundue.extraction import vocabulary
+from sundue.extraction.assignments import clause_dates
 from sundue.extraction.assignments.candidate import Candidate, Evidence, TitleMention
-from sundue.extraction.assignments.clause_dates import (
-    DatePurpose,
-    group_dates,
-    select_due_mentions,
-    select_due_time,
-)
 from sundue.extraction.assignments.clauses import Clause
 from sundue.extraction.assignments.due_dates import resolve_due_date
-from sundue.extraction.assignments.due_rules import DueRule, select_rules
-from sundue.extraction.assignments.kinds import classify_kind
+from sundue.extraction.assignments.due_rules import DueRule
 from sundue.extraction.assignments.list_items import find_list_items
 from sundue.extraction.assignments.sentences import find_sentence_items
-from sundue.extraction.assignments.title_keys import build_title_key
 from sundue.extraction.assignments.title_phrases import select_title_phrase
 from sundue.extraction.schedule.segment import Role
+from sundue.extraction.vocabulary import (
+    IN_CLASS_PATTERN,
+    NOUN_PATTERN,
+    UNDECIDED_PATTERN,
+    is_plural,
+)
 from sundue.kinds import AssignmentKind
 
 
@@ -45,48 +43,40 @@ def _apply_row_dates(mention: TitleMention) -> list[TitleMention]:
     anchor = mention.segment.anchor
     if mention.own_date or anchor is None:
         return [mention]
-    groups = group_dates(mention.segment.row_details)
-    row_dates = [
-        day for group in groups if group.purpose is not DatePurpose.OTHER for day in group.mentions
+    own_dates = [
+        row_date
+        for group in clause_dates.group_dates(mention.segment.row_details)
+        if group.purpose is not clause_dates.DatePurpose.OTHER
+        for row_date in group.mentions
+        if row_date in anchor.mentions
     ]
-    own_dates = [row_date for row_date in row_dates if row_date in anchor.mentions]
     return [replace(mention, own_date=own_date) for own_date in own_dates] or [mention]
 
 
 def _build_candidate(
     mention: TitleMention, rules: Sequence[DueRule], class_weekdays: Collection[int]
 ) -> Candidate:
-    kind = classify_kind(mention.title)
-    details = mention.details
-    own_rules = select_rules(rules, build_title_key(mention.title), kind)
-    has_own_weight = len(details.weights) == 1 and len(select_due_mentions(details)) <= 1
+    details, label = mention.details, mention.segment.label
+    is_one_item = len(clause_dates.select_due_mentions(details)) <= 1
     return Candidate(
         mention=mention,
         title=mention.title,
-        kind=kind,
-        due_date=resolve_due_date(mention, own_rules, class_weekdays),
-        due_time=select_due_time(details) or next(iter(mention.segment.label.times), None),
-        is_in_class=bool(
-            vocabulary.IN_CLASS_PATTERN.search(f"{details.masked} {mention.segment.label.masked}")
-        ),
-        weight_pct=details.weights[0] if has_own_weight else None,
+        due_date=resolve_due_date(mention, rules, class_weekdays),
+        due_time=clause_dates.select_due_time(details) or clause_dates.select_due_time(label),
+        is_in_class=IN_CLASS_PATTERN.search(f"{details.masked} {label.masked}") is not None,
+        weight_pct=details.weights[0] if is_one_item and len(details.weights) == 1 else None,
     )
 
 
 def _needs_date(candidate: Candidate) -> bool:
     """Return whether an undated mention is a real assignment whose date is still to come."""
-    mention, key = candidate.mention, candidate.key
+    mention = candidate.mention
     is_exam = candidate.kind is AssignmentKind.EXAM
-    if vocabulary.is_plural(candidate.title) or not (
-        is_exam or vocabulary.NOUN_PATTERN.search(candidate.title)
-    ):
+    if is_plural(candidate.title) or not (is_exam or NOUN_PATTERN.search(candidate.title)):
         return False
     if mention.evidence is Evidence.SENTENCE:
-        return bool(key.numbers or key.words & {"final", "midterm"})
-    is_undecided = vocabulary.UNDECIDED_PATTERN.search(mention.details.masked)
-    return bool(
-        mention.segment.anchor
-        or mention.own_date
-        or is_undecided
-        or (is_exam and (candidate.weight_pct or mention.segment.role is Role.TOPIC))
-    )
+        return candidate.key.is_unique
+    if is_exam and (candidate.weight_pct or mention.segment.role is Role.TOPIC):
+        return True
+    is_undecided = UNDECIDED_PATTERN.search(mention.details.masked)
+    return bool(mention.segment.anchor or mention.own_date or is_undecided)

@@ -2,12 +2,11 @@
 
 import re
 from collections.abc import Iterator, Sequence
-from datetime import date, timedelta
+from datetime import date
 
 from sundue.extraction.assignments.candidate import Candidate, DueDate, Evidence, TitleMention
-from sundue.extraction.assignments.due_rules import DueRule
-from sundue.extraction.assignments.kinds import classify_kind
-from sundue.extraction.dates.arithmetic import find_monday, find_next_weekday
+from sundue.extraction.assignments.due_rules import ClassOffset, DueRule
+from sundue.extraction.dates.arithmetic import ONE_DAY, find_monday, find_next_weekday
 from sundue.extraction.schemas import FlagReason
 from sundue.extraction.vocabulary import NOUN_PATTERN, convert_to_singular
 
@@ -41,8 +40,7 @@ def expand_recurring_work(
 
 
 def _is_listed(rule: DueRule, candidates: Sequence[Candidate]) -> bool:
-    kind = classify_kind(rule.subject)
-    return sum(candidate.kind is kind for candidate in candidates) >= MIN_LISTED_SERIES_LENGTH
+    return sum(candidate.kind is rule.kind for candidate in candidates) >= MIN_LISTED_SERIES_LENGTH
 
 
 def _expand_rule(rule: DueRule, class_dates: Sequence[date]) -> Iterator[Candidate]:
@@ -57,7 +55,6 @@ def _expand_rule(rule: DueRule, class_dates: Sequence[date]) -> Iterator[Candida
         yield Candidate(
             mention=mention,
             title=title,
-            kind=classify_kind(title),
             due_date=DueDate(due_date, doubt=FlagReason.RECURRENCE_RULE),
             due_time=rule.due_time,
             is_in_class=rule.is_in_class,
@@ -71,5 +68,6 @@ def _list_due_dates(rule: DueRule, class_dates: Sequence[date]) -> list[date]:
         due_dates = (find_next_weekday(monday, rule.weekday) for monday in sorted(mondays))
         return [due_date for due_date in due_dates if due_date > class_dates[0]]
     if EVERY_CLASS_PATTERN.search(text):
-        return [day + timedelta(days=rule.day_offset) for day in class_dates]
+        is_day_before = rule.class_offset is ClassOffset.DAY_BEFORE
+        return [day - ONE_DAY if is_day_before else day for day in class_dates]
     return []

@@ -53,7 +53,7 @@ def _find_due_time(
     """Use what the item says about itself, then the most specific general rule."""
     sources: list[Candidate | DueRule] = [
         candidate,
-        *select_rules(rules, candidate.key, candidate.kind),
+        *select_rules(rules, candidate.mention),
     ]
     for source in sources:
         if source.due_time:

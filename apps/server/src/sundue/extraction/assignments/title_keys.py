@@ -12,7 +12,7 @@ STOP_WORDS = frozenset({"an", "and", "the", "of", "for", "in", "on", "to", "your
 STAGE_WORDS = frozenset(
     {"topic", "proposal", "outline", "draft", "bibliography", "presentation", "revision", "peer"}
 )
-SYNONYM_SETS = ({"homework", "assignment", "problem", "set", "weekly"}, {"paper", "essay"})
+SYNONYM_SETS = ({"homework", "assignment", "problem", "set", "weekly", "a"}, {"paper", "essay"})
 SPELLINGS = {
     "hw": "homework",
     "hwk": "homework",
@@ -43,7 +43,7 @@ class TitleKey:
     words: frozenset[str]
     numbers: frozenset[str]
     initials: str = field(compare=False)
-    """The abbreviation of a title of several words: "pa" for "Programming assignments"."""
+    """The abbreviation of the title: "pa" for "Programming assignments"."""
 
     @property
     def is_unique(self) -> bool:
@@ -82,7 +82,7 @@ def build_title_key(title: str) -> TitleKey:
     words = tokens - numbers - STOP_WORDS
     if words in ({"midterm"}, {"final"}):
         words.add("exam")
-    initials = "".join(word[0] for word in title.lower().split()) if " " in title else ""
+    initials = "".join(word[0] for word in title.lower().split())
     return TitleKey(frozenset(words), frozenset(number.lstrip("0") for number in numbers), initials)
 
 

@@ -1,5 +1,6 @@
 from datetime import date, timedelta
 
+MONDAY = 1
 DAYS_PER_WEEK = 7
 ONE_DAY = timedelta(days=1)
 ONE_WEEK = timedelta(weeks=1)

@@ -20,7 +20,7 @@ COLUMN_NAME = (
 COLUMN_NAME_PATTERN = re.compile(rf"\b{COLUMN_NAME}\b(?! ?#?\d)", re.IGNORECASE)
 COLUMN_NAMES_ONLY_PATTERN = re.compile(rf"(?:\W*\b{COLUMN_NAME}\b)+\W*", re.IGNORECASE)
 TIME_COLUMN_NAME_PATTERN = re.compile(
-    rf"\b(?:dates?|days?|weeks?|wk|deadlines?|session|(?<=.)due|{WEEKDAY})\b", re.IGNORECASE
+    rf"\b(?:dates?|days?|weeks?|wk|deadlines?|session|end|(?<=.)due|{WEEKDAY})\b", re.IGNORECASE
 )
 VALUE_PATTERN = re.compile(r"(?:week |.*# ?)?[\d.]+ ?%?", re.IGNORECASE)
 

@@ -115,7 +115,8 @@ def _is_wrapped(previous: Line, line: Line, frame: TextFrame) -> bool:
 def _starts_item(previous: Line, line: Line) -> bool:
     if LEADING_DATE_PATTERN.match(line.text):
         last_word = previous.spans[-1].words[-1].text.lower()
-        return not (last_word.endswith(("day", ":")) or last_word in ("due", "before", "until"))
+        awaits_date = last_word.endswith(("day", ":")) or last_word in ("due", "before", "until")
+        return not awaits_date or LEADING_DATE_PATTERN.match(previous.text) is not None
     if len(previous.words) >= MIN_COMPLETE_LINE_WORD_COUNT and COURSEWORK_LINE_PATTERN.match(
         line.text
     ):

@@ -20,7 +20,7 @@ MAX_WORD_COUNT_BESIDE_DATE = 4
 MIN_COURSEWORK_CELL_COUNT = 3
 
 DATE_HEADER_PATTERN = re.compile(r"\b(?:dates?|when|deadlines?|due)\b", re.IGNORECASE)
-CLOSING_HEADER_PATTERN = re.compile(r"\bclos(?:es?|ing)\b", re.IGNORECASE)
+CLOSING_HEADER_PATTERN = re.compile(r"\b(?:clos(?:es?|ing)|^ends?)\b", re.IGNORECASE)
 GRADING_DATE_HEADER_PATTERN = re.compile(
     r"\b(?:evaluation|return(?:ed)?|grad(?:ed|ing|es)|feedback|late|solutions?)\b", re.IGNORECASE
 )
