@@ -93,9 +93,10 @@ def find_course_code(title_block: TitleBlock) -> CourseCode | None:
 def _build_code(
     match: re.Match[str], matches: list[re.Match[str]], cursor: SpanCursor
 ) -> CourseCode:
-    variants = sorted(_list_variants(match, matches), key=lambda other: len(_get_subject(other)))
-    shortest = match if _is_abbreviated(match) else variants[0]
-    return CourseCode(_get_code_text(shortest), _get_code_text(variants[-1]), cursor)
+    variants = _list_variants(match, matches)
+    shortest = min([match, *variants], key=lambda variant: len(_get_subject(variant)))
+    longest = max([match, *variants], key=lambda variant: len(_get_subject(variant)))
+    return CourseCode(_get_code_text(shortest), _get_code_text(longest), cursor)
 
 
 def _find_matches(text: str) -> list[re.Match[str]]:
