@@ -17,7 +17,7 @@ HOMEWORK_NOUN = (
     r"|reflections?|responses?|journals?|exercises?|worksheets?|labs?|reports?|(?<!to )posts?(?!-| an? )|memos?"
     r"|summar(?:y|ies)|case stud(?:y|ies)|critiques?|write[- ]?ups?|entry|entries|prompts?"
     r"|analys[ie]s|notebooks?|blogs?|annotations?|assessments?|check-?ins?|checks?|pr[eé]cis"
-    r"|commentar(?:y|ies)|(?:case|policy|research) briefs?|(?:final|your) article"
+    r"|commentar(?:y|ies)|op-eds?|(?:case|policy|research) briefs?|(?:final|your) article"
     r"|(?:topic|thesis|problem|personal|artist) statements?|(?:practice|\d) problems|concept maps?"
     r"|(?:lesson|business|marketing|unit|research) plans?"
     r"|(?:literature|lit|book|article|film|peer|critical|paper) reviews?"

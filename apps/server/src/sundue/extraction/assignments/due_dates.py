@@ -82,7 +82,9 @@ def _find_stated_day(anchor: Anchor, mention: TitleMention) -> DueDate | None:
     """Read "due Friday", "due next Monday" or "on the 24th" relative to `anchor`."""
     text = mention.clause.masked
     if weekdays := mention.clause.weekdays or mention.segment.label.weekdays:
-        if NEXT_WEEKDAY_PATTERN.search(text):
+        if NEXT_WEEKDAY_PATTERN.search(
+            text if mention.clause.weekdays else mention.segment.label.masked
+        ):
             return DueDate(
                 find_next_weekday(anchor.last_date + ONE_DAY, weekdays[0]), anchor.mentions[0]
             )
@@ -109,6 +111,8 @@ def _build_entry_date(
 ) -> DueDate:
     """Use the entry's date, with a doubt if the class meets again before the next entry."""
     day = anchor.first_date
+    if mention.segment.label.dates:
+        return _build_exact_date(anchor.mentions[0])
     due_date = replace(_build_exact_date(anchor.mentions[0]), is_entry_date=True)
     meets_later_in_week = any(weekday > day.isoweekday() for weekday in class_weekdays)
     if anchor.is_estimated or (mention.segment.is_in_weekly_list and meets_later_in_week):

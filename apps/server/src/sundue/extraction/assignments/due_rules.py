@@ -89,5 +89,5 @@ class DueRule:
 def select_rules(rules: Sequence[DueRule], mention: TitleMention) -> list[DueRule]:
     """Return the rules that apply to `mention`, the most specific first."""
     ranked_rules = [(rule.measure_relevance(mention), rule) for rule in rules]
-    ranked_rules.sort(key=lambda pair: -pair[0])
+    ranked_rules.sort(key=lambda pair: (-pair[0], pair[1].due_time is None))
     return [rule for relevance, rule in ranked_rules if relevance]

@@ -3,7 +3,7 @@
 import re
 
 from sundue.extraction.assignments.noun_phrases import find_noun_phrases
-from sundue.extraction.vocabulary import ITEM_NUMBER, NOUN, ORDINAL_WORD
+from sundue.extraction.vocabulary import ITEM_NUMBER, NOUN, NUMBERED_NOUN_PATTERN, ORDINAL_WORD
 
 MAX_QUIZ_TITLE_WORD_COUNT = 6
 
@@ -46,8 +46,10 @@ def find_event_title(title: str, *, date_count: int) -> str | None:
         return final_exam[0]
     if FULL_EVENT_TITLE_PATTERN.search(title):
         return title
-    phrase = next(iter(find_noun_phrases(title)), None)
-    if phrase is None or phrase.follows_preposition:
-        return None
-    is_series = date_count > 1 and PLURAL_EVENT_PATTERN.search(phrase.text)
-    return phrase.text if is_series or EVENT_PATTERN.search(phrase.text) else None
+    for phrase in find_noun_phrases(title):
+        is_series = date_count > 1 and PLURAL_EVENT_PATTERN.search(phrase.text)
+        if not phrase.follows_preposition and (is_series or EVENT_PATTERN.search(phrase.text)):
+            return phrase.text
+        if NUMBERED_NOUN_PATTERN.search(phrase.text):
+            break
+    return None

@@ -6,7 +6,7 @@ from sundue.extraction import vocabulary
 from sundue.extraction.assignments.candidate import Evidence
 from sundue.extraction.assignments.clause_dates import select_due_mentions
 from sundue.extraction.assignments.clauses import Clause
-from sundue.extraction.assignments.non_deadlines import is_activity, is_citation
+from sundue.extraction.assignments.non_deadlines import is_activity, is_citation, is_event_activity
 from sundue.extraction.schedule.roles import is_mixed_label
 from sundue.extraction.schedule.segment import Role
 
@@ -43,7 +43,8 @@ def weigh_evidence(title: str, event_title: str | None, clause: Clause) -> Evide
         return None if _is_description(title, clause) else Evidence.DUE_COLUMN
     if SUBMISSION_PATTERN.search(text.masked):
         return Evidence.SUBMIT_VERB
-    if is_activity(title) or _is_released(event_title, clause):
+    is_class_time = is_event_activity(title, event_title) if event_title else is_activity(title)
+    if is_class_time or _is_released(event_title, clause):
         return None
     if event_title:
         return Evidence.DUE_COLUMN if segment.role is Role.DUE else Evidence.EVENT

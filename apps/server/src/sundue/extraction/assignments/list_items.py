@@ -12,13 +12,15 @@ from sundue.extraction.assignments.evidence import weigh_evidence
 from sundue.extraction.assignments.non_deadlines import is_never_coursework
 from sundue.extraction.assignments.title_phrases import select_title_phrase
 from sundue.extraction.assignments.titles import split_titles
-from sundue.extraction.vocabulary import NOUN_PATTERN
+from sundue.extraction.dates.arithmetic import ONE_WEEK
+from sundue.extraction.dates.mention import DateMention
+from sundue.extraction.vocabulary import DUE_CUE_PATTERN, NOUN_PATTERN
 
 NAME_PATTERN = re.compile(r"[^\W\d]{3}|[^\W\d]{2}[ -]?#?\d|[^\W\d]\d|\w\w-\w\w")
 
 
 def find_list_items(clause: Clause) -> Iterator[TitleMention]:
-    own_dates = select_due_mentions(clause.text)
+    own_dates = _select_own_dates(clause)
     for title in _list_titles(clause):
         if not NAME_PATTERN.search(title) or is_never_coursework(title, clause.text.masked):
             continue
@@ -28,6 +30,19 @@ def find_list_items(clause: Clause) -> Iterator[TitleMention]:
                 yield TitleMention(
                     event_title or title, evidence, clause.text, clause.segment, own_date
                 )
+
+
+def _select_own_dates(clause: Clause) -> list[DateMention]:
+    """Without a due cue, a range before the entry's date is the material that an exam covers."""
+    own_dates, anchor = select_due_mentions(clause.text), clause.segment.anchor
+    if not anchor or not anchor.mentions or DUE_CUE_PATTERN.search(clause.text.masked):
+        return own_dates
+    is_coverage = (
+        len(own_dates) == 1
+        and own_dates[0].is_range
+        and own_dates[0].first_date < anchor.first_date - ONE_WEEK
+    )
+    return [] if is_coverage else own_dates
 
 
 def _list_titles(clause: Clause) -> list[str]:

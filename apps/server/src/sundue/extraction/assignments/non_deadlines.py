@@ -9,6 +9,8 @@ from sundue.extraction.vocabulary import (
     NUMBERED_NOUN_PATTERN,
 )
 
+MAX_ACTIVITY_WORD_COUNT = 2
+
 NOT_A_GENRE = "".join(
     f"(?<!{genre} )" for genre in ("peer", "literature", "lit", "book", "article", "film", "paper")
 )
@@ -20,7 +22,7 @@ CLASS_WORK = (
     r"work(?:ing)? (?:on|days?|time|sessions?)|work$|work ?days?|workshops?|discuss(?:ing|ion of)?"
     r"|intro(?:duction)? (?:to|of)|introduc(?:e|ing)|overview|begin|start|continue|sign[- ]up|assign(?= [a-z])"
     r"|q ?& ?a|help|tips|how to|instructions|guidelines|consultations?|conferences?|meetings?"
-    r"|kick-?off|explain\w*|info(?:rmation)?$|intro(?:duction)?$|discussion$|skills$"
+    r"|kick-?off|explain\w*|info(?:rmation)?$|(?<!\d )intro(?:duction)?$|discussion$|skills$"
 )
 FOLLOW_UP = r"go(?:ing)? over|return|feedback(?: on|$)|debrief\w*|recap|post-?mortem"
 EXAM_SCOPE = (
@@ -33,6 +35,7 @@ ACTIVITY_PATTERN = re.compile(
 )
 # "Exam 1: Introduction to cells" is an exam, but "Exam 1: Review" is not.
 LONG_SUBTITLE_PATTERN = re.compile(r"(?::| [-\u2013\u2014]| on| over| covering)(?: \S+){3,}$")
+REMARK_START_PATTERN = re.compile(r":| [-\u2013\u2014]| no | last day", re.IGNORECASE)
 NEGATION_PATTERN = re.compile(
     r"^(?:none|nothing|not|n/?a|total|weight)\b|(?<![\w-])no (?!class|lecture|\d)|^no \w+$",
     re.IGNORECASE,
@@ -65,11 +68,25 @@ def is_citation(title: str, clause: str) -> bool:
     return pattern.search(clause) is not None and not NUMBERED_NOUN_PATTERN.match(title)
 
 
+def is_event_activity(title: str, event_title: str) -> bool:
+    """Only the words before an event, or one word after it, make it "Exam 1 review"."""
+    before, _, after = title.partition(event_title)
+    next_words = after.split()
+    return is_activity(" ".join([before + event_title, *next_words[:1]])) or (
+        len(next_words) <= MAX_ACTIVITY_WORD_COUNT
+        and not after.startswith((" and", " &"))
+        and is_activity(title)
+    )
+
+
 def is_never_coursework(title: str, clause: str) -> bool:
     """Return whether `title` is a reading, a negation or the registrar's, even if it is "due"."""
+    noun = NOUN_PATTERN.search(title)
+    remark = REMARK_START_PATTERN.search(title, noun.end()) if noun else None
+    head = title[: remark.start()] if remark else title
     return bool(
         READING_PATTERN.match(title)
-        or NEGATION_PATTERN.search(title)
+        or NEGATION_PATTERN.search(head)
         or NOTHING_DUE_PATTERN.search(clause)
-        or ADMINISTRATION_PATTERN.search(title)
+        or ADMINISTRATION_PATTERN.search(head)
     )

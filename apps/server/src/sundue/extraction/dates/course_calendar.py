@@ -2,7 +2,7 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass, replace
-from datetime import date
+from datetime import date, timedelta
 from functools import cache
 from zoneinfo import ZoneInfo
 
@@ -11,12 +11,13 @@ from sundue.extraction.dates.mention import DateMention
 from sundue.extraction.dates.scanner import DateToken, WrittenDate, scan_dates
 from sundue.extraction.dates.short_dates import find_short_date_separator, rewrite_short_dates
 from sundue.extraction.dates.term import find_term
-from sundue.extraction.dates.term_dates import find_term_dates
+from sundue.extraction.dates.term_dates import MAX_GAP_WITHIN_TERM, find_term_dates
 from sundue.extraction.dates.years import LEAP_YEAR, YearWindow, build_date, choose_year_window
 from sundue.extraction.layout.document import Document
 
 # A year that is further off belongs to a citation, not to last year's copy of the syllabus.
 MAX_STALE_YEAR_COUNT = 2
+FINALS_PERIOD = timedelta(days=14)
 
 
 @dataclass(frozen=True)
@@ -35,7 +36,7 @@ class CourseCalendar:
 
     def _resolve_token(self, token: DateToken, text: str) -> DateMention | None:
         first_date = self._resolve_written_date(token.first)
-        if first_date is None:
+        if first_date is None or self._is_fraction(token.first, first_date):
             return None
         last_date = self._resolve_written_date(token.last) if token.last else None
         return DateMention(
@@ -47,6 +48,16 @@ class CourseCalendar:
             has_weekday_mismatch=token.first.weekday not in (None, first_date.isoweekday()),
             has_ambiguous_order=self.date_order.is_ambiguous and token.first.is_swappable,
         )
+
+    def _is_fraction(self, written: WrittenDate, resolved: date) -> bool:
+        """Return whether a bare "1/2" or "3/4" falls too far from the term to be a date."""
+        if not (written.is_numeric and self.start_date and self.end_date):
+            return False
+        is_near_term = (
+            self.start_date - MAX_GAP_WITHIN_TERM <= resolved <= self.end_date + FINALS_PERIOD
+        )
+        is_bare = not (written.weekday or written.year) and written.day - written.month in (1, 2)
+        return is_bare and not is_near_term
 
     def _resolve_written_date(self, written: WrittenDate) -> date | None:
         ordered = written.apply_order(is_day_first=self.date_order.is_day_first)

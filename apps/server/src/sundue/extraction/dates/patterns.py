@@ -16,7 +16,9 @@ ORDINAL_SUFFIX = r"(?: ?(?:st|nd|rd)\b|th\b|(?-i: th\b))?"
 LONG_YEAR = r"(?:1[5-9]|20)\d\d(?!:?\d)"
 YEAR = rf"(?:{LONG_YEAR}|\d\d(?!:?\d))"
 NUMBER_START = r"(?<![\d$#§/])(?<!\d[.:])"
-NOT_A_QUANTITY = r"(?![:.]\d| ?%| ?[ap]\.?m\b| ?(?:points|pts|pages|words|noon|midnight)\b)"
+NOT_A_QUANTITY = (
+    r"(?![:.]\d| ?%| ?[ap]\.?m\b| ?(?:points|pts|pages?|words|minutes?|questions|noon|midnight)\b)"
+)
 NOT_A_FRACTION = (
     r"(?!/?\d|(?:rd|th)s?\b| (?:of|hours?|letter|grade|credits?|page|inch(?:es)?)\b|\")"
 )

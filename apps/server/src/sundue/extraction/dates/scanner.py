@@ -8,9 +8,11 @@ from sundue.extraction.weekdays import find_weekday_sets
 
 MONTH_PREFIXES = "jan feb mar apr may jun jul aug sep oct nov dec".split()  # noqa: SIM905
 MAX_PREFIX_LENGTH = 18
+NUMERIC_IDIOMS = ("1/2", "24/7")
 
 BARE_DAY = rf"(?P<day>{patterns.DAY}){patterns.NOT_A_QUANTITY}{patterns.ORDINAL_SUFFIX}"
 SEPARATOR = rf"(?:(?P<range>{patterns.RANGE_SEPARATOR})|{patterns.LIST_SEPARATOR})"
+HOURS_RANGE = rf"(?:1[0-2]|\d){patterns.DASH}(?:1[0-2]|\d)\b"
 NOT_A_TIME_RANGE = rf"(?!{patterns.RANGE_SEPARATOR}(?:noon|\d\d?(?:[:.]\d| ?[ap]\.?m\b)))"
 
 WEEKDAY_BEFORE_PATTERN = re.compile(rf"{patterns.WEEKDAY_PREFIX}$", re.IGNORECASE)
@@ -20,7 +22,7 @@ WEEKDAY_AFTER_PATTERN = re.compile(
     re.IGNORECASE,
 )
 DAY_AFTER_PATTERN = re.compile(
-    rf"\.?{SEPARATOR}{BARE_DAY}{NOT_A_TIME_RANGE}(?![a-z])(?:,? {patterns.LONG_YEAR})?",
+    rf"(?!, {HOURS_RANGE})\.?{SEPARATOR}{BARE_DAY}{NOT_A_TIME_RANGE}(?![a-z])(?:,? {patterns.LONG_YEAR})?",
     re.IGNORECASE,
 )
 DAY_BEFORE_PATTERN = re.compile(
@@ -29,8 +31,12 @@ DAY_BEFORE_PATTERN = re.compile(
     re.IGNORECASE,
 )
 RANGE_SEPARATOR_PATTERN = re.compile(rf"\.?{patterns.RANGE_SEPARATOR}", re.IGNORECASE)
+DATE_CONTEXT_PATTERN = re.compile(
+    rf"(?:^|\t|\b(?:on|by|due):? |{patterns.DASH} ?|{patterns.WEEKDAY_PREFIX})$", re.IGNORECASE
+)
 NUMBERED_LABEL_PATTERN = re.compile(
-    r"\b(?:ch|chs|chap|chapters?|sections?|sec|pp?|vol|no|units?|weeks|room)\.? ?$", re.IGNORECASE
+    r"\b(?:ch|chs|chap|chapters?|sections?|sec|pp?|vol|no|units?|weeks|room|part)\.? ?$",
+    re.IGNORECASE,
 )
 
 
@@ -101,7 +107,9 @@ def _parse_match(match: re.Match[str]) -> WrittenDate | None:
     if year is not None and year < 100:
         year += 2000
     is_numeric = match["month_d"] is not None
-    if match[0] == "24/7":
+    if match[0] in NUMERIC_IDIOMS and not _search_before(
+        DATE_CONTEXT_PATTERN, match.string, match.start()
+    ):
         return None
     if is_numeric and _search_before(NUMBERED_LABEL_PATTERN, match.string, match.start()):
         return None

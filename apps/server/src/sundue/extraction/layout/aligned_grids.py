@@ -9,6 +9,7 @@ from sundue.extraction.layout.aligned_regions import find_aligned_regions
 from sundue.extraction.layout.columns import find_gutters
 from sundue.extraction.layout.document import Cell, Line, Row
 from sundue.extraction.layout.grid import Grid
+from sundue.extraction.layout.headers import is_header_continuation
 from sundue.extraction.layout.lines import build_line
 from sundue.extraction.layout.paragraphs import TextFrame, build_paragraphs
 from sundue.extraction.layout.row_breaks import split_rows
@@ -25,8 +26,10 @@ def find_aligned_grids(
     position = 0
     for region in find_aligned_regions(lines):
         if gutters := find_gutters(region.lines, region.header):
-            grid = _build_grid(split_rows(region, pages), gutters, body_font_size)
-            items += [*lines[position : region.start], grid]
+            rows, preceding = split_rows(region, pages), list(lines[position : region.start])
+            if region.header and preceding and _is_top_of_header(preceding[-1], region.header):
+                rows[0].insert(0, preceding.pop())
+            items += [*preceding, _build_grid(rows, gutters, body_font_size)]
             position = region.start + len(region.lines)
     return [*items, *lines[position:]]
 
@@ -35,6 +38,14 @@ def prepend_line(grid: Grid, line: Line, body_font_size: float) -> Grid:
     """Return `grid` with `line`, a header above its top border, as the first row."""
     header_grid = _build_grid([[line]], grid.column_edges[1:-1], body_font_size)
     return replace(grid, rows=header_grid.rows + grid.rows)
+
+
+def _is_top_of_header(line: Line, header: Line) -> bool:
+    """Return whether `line` is the first line of a header cell that wraps."""
+    is_adjacent = abs(header.box.top - line.box.bottom) < header.font_size
+    return (
+        is_adjacent and line.box.left > header.spans[0].right and is_header_continuation(line.text)
+    )
 
 
 def _build_grid(

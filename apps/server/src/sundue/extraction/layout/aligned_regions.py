@@ -11,7 +11,7 @@ from sundue.extraction.dates.patterns import (
     LEADING_DATE_PATTERN,
     ORDINAL_SUFFIX,
     WEEK_LABEL,
-    WEEK_LABEL_PATTERN,
+    WEEKDAY,
     WEEKDAY_PREFIX,
 )
 from sundue.extraction.layout.columns import list_gaps
@@ -25,8 +25,10 @@ MAX_LAST_ROW_GAP_RATIO = 2.5
 MAX_REFERENCE_COUNT = 6
 
 ANCHOR_PATTERN = re.compile(f"{LEADING_DATE_PATTERN.pattern}|{WEEK_LABEL}", re.IGNORECASE)
+DATE_LABEL_PATTERN = re.compile(rf"(?:{WEEK_LABEL}|{WEEKDAY})\W*", re.IGNORECASE)
 SHORT_ANCHOR_PATTERN = re.compile(
-    rf"{WEEK_LABEL}|(?:{WEEKDAY_PREFIX})?\d\d?(?:[-.]\d\d?)?{ORDINAL_SUFFIX}$", re.IGNORECASE
+    rf"{WEEK_LABEL}|{WEEKDAY}\W*$|(?:{WEEKDAY_PREFIX})?\d\d?(?:[-.]\d\d?)?{ORDINAL_SUFFIX}$",
+    re.IGNORECASE,
 )
 
 
@@ -108,20 +110,18 @@ def _find_anchors(lines: Sequence[Line], header: Line | None) -> list[int]:
 
 def _find_column_anchors(lines: Sequence[Line], reference: Span) -> list[int]:
     anchors: list[int] = []
-    is_below_week_label = False
+    is_below_label = False
     for index, line in enumerate(lines):
         words = (
             word for span in line.spans if _are_aligned(span, reference) for word in span.words
         )
         text = " ".join(word.text for word in words if word.right > reference.left)
         is_date = LEADING_DATE_PATTERN.match(text)
-        # "Week 3" with its date on the next line is one cell.
-        if (is_date and not is_below_week_label) or (
-            not is_date and SHORT_ANCHOR_PATTERN.match(text)
-        ):
+        # "Week 3" or "Monday," with its date on the next line is one cell.
+        if (is_date and not is_below_label) or (not is_date and SHORT_ANCHOR_PATTERN.match(text)):
             anchors.append(index)
         if text:
-            is_below_week_label = WEEK_LABEL_PATTERN.fullmatch(text.rstrip(":")) is not None
+            is_below_label = DATE_LABEL_PATTERN.fullmatch(text) is not None
     return anchors
 
 

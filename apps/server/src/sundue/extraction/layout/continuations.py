@@ -9,6 +9,7 @@ from sundue.extraction.layout.tables import build_table, continues_table
 
 # A footnote or a unit's heading may interrupt a table.
 MAX_INTERRUPTING_LINE_COUNT = 2
+MAX_PAGE_BREAK_LINE_COUNT = 6
 
 
 def join_continued_blocks(items: Iterable[Paragraph | Grid], body_font_size: float) -> list[Block]:
@@ -22,7 +23,7 @@ def join_continued_blocks(items: Iterable[Paragraph | Grid], body_font_size: flo
             paragraphs.append(item)
             continue
         line_count = sum(len(paragraph.lines) for paragraph in paragraphs)
-        is_adjacent = open_table and line_count <= MAX_INTERRUPTING_LINE_COUNT
+        is_adjacent = open_table and line_count <= _get_max_line_count(open_table[-1], item)
         if is_adjacent and continues_table(open_table[0], item):
             open_table[-1] = open_table[-1].append_banners(paragraphs)
         else:
@@ -32,6 +33,11 @@ def join_continued_blocks(items: Iterable[Paragraph | Grid], body_font_size: flo
         paragraphs = []
     groups += paragraphs
     return [group if isinstance(group, Paragraph) else build_table(group) for group in groups]
+
+
+def _get_max_line_count(previous: Grid, grid: Grid) -> int:
+    is_on_next_page = grid.rows[0].page_number == previous.rows[0].page_number + 1
+    return MAX_PAGE_BREAK_LINE_COUNT if is_on_next_page else MAX_INTERRUPTING_LINE_COUNT
 
 
 def _continues_on_next_page(previous: Paragraph, paragraph: Paragraph) -> bool:

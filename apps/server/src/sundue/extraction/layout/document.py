@@ -52,6 +52,10 @@ class Paragraph:
     def page_number(self) -> int:
         return self.lines[0].page_number
 
+    @property
+    def left(self) -> float:
+        return self.lines[0].box.left
+
 
 @dataclass(frozen=True, slots=True, eq=False)
 class Cell:

@@ -15,7 +15,8 @@ COLUMN_NAME = (
     r"|homework|hw|due|deadline|deliverable|assessment|activit(?:y|ie)|lecture|class|session"
     r"|module|unit|lesson|lab|quiz(?:ze)?|exam|test|project|note|comment|detail|description|task"
     r"|item|event|weight(?:ing)?|point|percent(?:age)?|value|component|time|title|type|agenda"
-    rf"|submission|discussion|tutorial|milestone|{WEEKDAY})s?"
+    rf"|when|what|prep(?:aration)?|work|focus|material|problem set|pset|to do|turn in"
+    rf"|submission|discussion|tutorial|recitation|milestone|{WEEKDAY}|^(?:m|tu?|w|th|r|f)$)s?"
 )
 COLUMN_NAME_PATTERN = re.compile(rf"\b{COLUMN_NAME}\b(?! ?#?\d)", re.IGNORECASE)
 COLUMN_NAMES_ONLY_PATTERN = re.compile(rf"(?:\W*\b{COLUMN_NAME}\b)+\W*", re.IGNORECASE)

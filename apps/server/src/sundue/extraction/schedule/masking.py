@@ -29,9 +29,10 @@ WEIGHT_PATTERN = re.compile(
     r"(?<![\d.])(?P<before>\d\d?(?:\.\d+)?) ?(?:%|per ?cent\b)|%(?P<after>\d\d?)\b", re.IGNORECASE
 )
 WEEKDAY_CODE = r"(?-i:M|Tu?|W|Th|R|F)"
+NOT_A_WORD = r"(?!thus)(?:(?!(?:sun|sat)\b)|(?<=due )|(?<=by )|(?<=on )|(?<=\()|(?=...[:.]))"
 LONE_WEEKDAY_PATTERN = re.compile(
-    rf"\b(?=[mtwrfs])(?:{patterns.WEEKDAY}(?<!the sun)(?<!thus)"
-    rf"|^{WEEKDAY_CODE}(?=[:\t])|(?:(?<=\()|(?<=due )){WEEKDAY_CODE}(?=\)|$))",
+    rf"\b(?=[mtwrfs])(?:{NOT_A_WORD}{patterns.WEEKDAY}"
+    rf"|^{WEEKDAY_CODE}(?=[:\t]|$)|(?:(?<=\()|(?<=due )){WEEKDAY_CODE}(?=\)|$))",
     re.IGNORECASE,
 )
 

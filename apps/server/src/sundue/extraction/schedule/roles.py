@@ -17,6 +17,7 @@ LABEL_MODIFIER = r"required|recommended|optional|suggested|weekly|assigned|what(
 LABEL_WORD = rf"(?:{DUE}|{COURSEWORK}|{RELEASED}|{READING}|{TOPIC}|{LABEL_MODIFIER})\b"
 
 DUE_PATTERN = re.compile(rf"\b(?:{DUE})\b", re.IGNORECASE)
+DUE_LATER_PATTERN = re.compile(r"\b(?:next|following)\b", re.IGNORECASE)
 COURSEWORK_PATTERN = re.compile(rf"\b(?<!reading )(?:{COURSEWORK})\b", re.IGNORECASE)
 RELEASED_PATTERN = re.compile(rf"\b(?:{RELEASED})\b(?![- ]of)", re.IGNORECASE)
 READING_PATTERN = re.compile(rf"\b(?:{READING})\b", re.IGNORECASE)
@@ -39,7 +40,11 @@ def classify_label(label: str) -> Role:
     is_released = RELEASED_PATTERN.search(label)
     is_topic = TOPIC_PATTERN.search(label)
     if DUE_PATTERN.search(label):
-        return Role.COURSEWORK if is_reading or is_topic or is_released else Role.DUE
+        return (
+            Role.COURSEWORK
+            if is_reading or is_topic or is_released or DUE_LATER_PATTERN.search(label)
+            else Role.DUE
+        )
     if is_released and not is_reading:
         return Role.RELEASED
     if is_coursework:

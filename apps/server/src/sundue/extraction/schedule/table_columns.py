@@ -39,6 +39,7 @@ VAGUE_HEADER_PATTERN = re.compile(
 )
 POINTS_HEADER_PATTERN = re.compile(r"\b(?:points?|pts|marks?|value)\b", re.IGNORECASE)
 GRADED_WORK_PATTERN = re.compile(rf"(?:\S+ ){{0,2}}(?!{CLASS_ACTIVITY_NOUN}){NOUN}", re.IGNORECASE)
+NUMBERED_ITEM_PATTERN = re.compile(r"#\d|.*\w.*\bdue\b", re.IGNORECASE)
 CONTENT_WORD_PATTERN = re.compile(r"\b(?!week|module|unit|due|class)[^\W\d]{3,}", re.IGNORECASE)
 
 
@@ -143,7 +144,8 @@ def _classify_date_column(header: str) -> ColumnKind:
 
 def _is_date_cell(text: MaskedText) -> bool:
     has_few_words = _count_content_words(text) <= MAX_WORD_COUNT_BESIDE_DATE
-    return bool(text.dates) and has_few_words and not NOUN_PATTERN.search(text.masked)
+    is_item = _names_coursework(text) or NUMBERED_ITEM_PATTERN.match(text.masked)
+    return bool(text.dates) and has_few_words and not is_item
 
 
 def _names_coursework(text: MaskedText) -> bool:

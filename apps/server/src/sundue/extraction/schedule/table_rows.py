@@ -18,11 +18,13 @@ from sundue.extraction.schedule.column_pairs import (
 from sundue.extraction.schedule.masking import TIME_MARK, MaskedText, mask_text
 from sundue.extraction.schedule.outline import OutlineReader
 from sundue.extraction.schedule.partial_dates import PartialDateReader
+from sundue.extraction.schedule.roles import DUE_LATER_PATTERN
 from sundue.extraction.schedule.segment import Anchor, Role, Segment
 from sundue.extraction.schedule.stacked_dates import list_paragraph_anchors
 from sundue.extraction.schedule.table_columns import (
     CONTENT_WORD_PATTERN,
     WEEK_CELL_PATTERN,
+    WEEK_HEADER_PATTERN,
     Column,
     ColumnKind,
 )
@@ -51,6 +53,11 @@ class TableReader:
         self._column_anchors: dict[Column, Anchor | None] = {}
 
     def read_table(self, table: Table) -> Iterator[Segment]:
+        # A header such as "Homework (due next class)" states a rule.
+        rule_headers = (
+            c.header for c in self._columns if DUE_LATER_PATTERN.search(c.header.masked)
+        )
+        yield from (replace(self._context, text=header, anchor=None) for header in rule_headers)
         read_cells: set[Cell] = set()
         for row in table.rows:
             self._update_week(row)
@@ -83,6 +90,11 @@ class TableReader:
         self._row_anchor = anchors.narrow_week(self._week, weekday)
         for column in self._date_readers:
             anchor = self._read_anchor(row, column)
+            is_week_date = WEEK_HEADER_PATTERN.match(column.header.masked) or not row.get_cell(
+                column.index
+            )
+            if anchor and weekday and is_week_date:
+                anchor = anchors.narrow_anchor(anchor, weekday)
             self._column_anchors[column] = anchors.narrow_week(anchor, weekday)
 
     def _read_anchor(self, row: Row, column: Column) -> Anchor | None:
