@@ -55,7 +55,7 @@ DUE_CUE = rf"(?:{DUE_WORD}|{SUBMIT_VERB}|{SUBMITTED})"
 RELEASE_CUE = (
     r"\b(?:assigned|released?|(?<!-)out(?![- ]of)|posted|opens|(?<!- )open(?![- ](?:book|note))|available"
     r"|distributed|announced|issued|introduced|begins|starts|launch(?:es)?|handouts?|returned"
-    r"|solutions?\W*$|grades|results\W*$|(?:handed|given) back|cancell?ed)(?!\w)"
+    r"|solutions?\W*$|grades|given\W*$|receive|results\W*$|(?:handed|given) back|cancell?ed)(?!\w)"
 )
 FINITE_VERB = r"\b(?:will|must|should|shall|can|may|have|has|you|we|is|are|was|were)\b"
 

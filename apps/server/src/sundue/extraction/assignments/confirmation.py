@@ -42,8 +42,19 @@ def _drop_unmarked(listed: Sequence[Candidate]) -> Sequence[Candidate]:
     marked_count = sum(item.evidence >= Evidence.DUE_COLUMN for item in listed)
     if marked_count < max(MIN_DUE_WORD_COUNT, named_count):
         return listed
+    series_lengths = Counter(item.key.words for item in unmarked if item.key.numbers)
+    marked_names = {item.key.words for item in listed if item not in unmarked}
+
+    def is_own_series(item: Candidate) -> bool:
+        return (
+            series_lengths[item.key.words] >= MIN_SERIES_LENGTH
+            and item.key.words not in marked_names
+        )
+
     return [
-        item for item in listed if item not in unmarked or item.mention.segment.role is Role.DUE
+        item
+        for item in listed
+        if item not in unmarked or item.mention.segment.role is Role.DUE or is_own_series(item)
     ]
 
 

@@ -115,9 +115,11 @@ def _build_entry_date(
         return _build_exact_date(anchor.mentions[0])
     due_date = replace(_build_exact_date(anchor.mentions[0]), is_entry_date=True)
     meets_later_in_week = any(weekday > day.isoweekday() for weekday in class_weekdays)
-    if anchor.is_estimated or (mention.segment.is_in_weekly_list and meets_later_in_week):
-        window = (day, day + ONE_WEEK - ONE_DAY)
-        return replace(due_date, window=window, doubt=FlagReason.DATE_INFERRED)
+    is_week = anchor.is_estimated or mention.segment.is_in_weekly_list
+    if is_week:
+        due_date = replace(due_date, window=(day, day + ONE_WEEK - ONE_DAY))
+    if anchor.is_estimated or (is_week and meets_later_in_week):
+        return replace(due_date, doubt=FlagReason.DATE_INFERRED)
     return due_date
 
 

@@ -34,9 +34,10 @@ def merge_candidates(candidates: Iterable[Candidate]) -> list[Candidate]:
 
 def combine_candidates(kept: Candidate, other: Candidate) -> Candidate:
     is_more_specific = kept.key.words <= other.key.words and other.key.numbers > kept.key.numbers
+    is_listed_name = kept.evidence is Evidence.SENTENCE < other.evidence
     return replace(
         kept,
-        title=other.title if is_more_specific else kept.title,
+        title=other.title if is_more_specific or is_listed_name else kept.title,
         due_time=kept.due_time or other.due_time,
         is_in_class=kept.is_in_class or other.is_in_class,
         weight_pct=kept.weight_pct or other.weight_pct,
@@ -53,7 +54,11 @@ def are_in_one_list(first: Candidate, second: Candidate) -> bool:
 def _rank_candidate(candidate: Candidate) -> tuple[bool, bool, int]:
     """Sort exact dates before doubtful ones before none, and then by evidence."""
     due_date = candidate.due_date
-    return due_date is None, bool(due_date and due_date.doubt), -candidate.evidence
+    return (
+        due_date is None,
+        bool(due_date and (due_date.doubt or due_date.window)),
+        -candidate.evidence,
+    )
 
 
 def _find_same_assignment(
@@ -77,6 +82,8 @@ def _are_compatible(kept: Candidate, other: Candidate) -> bool:
 def _is_paraphrase(kept: Candidate, other: Candidate) -> bool:
     if kept.kind is AssignmentKind.EXAM:
         return True
+    if kept.due_date and other.due_date and kept.due_date.value != other.due_date.value:
+        return False
     if (
         min(kept.evidence, other.evidence) in PARAPHRASING_EVIDENCE
         and kept.evidence is not other.evidence

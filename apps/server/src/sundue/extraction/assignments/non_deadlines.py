@@ -2,6 +2,7 @@
 
 import re
 
+from sundue.extraction.schedule.masking import DATE_MARK, WEEKDAY_MARK
 from sundue.extraction.vocabulary import (
     ADMINISTRATION_PATTERN,
     NOUN,
@@ -22,7 +23,7 @@ CLASS_WORK = (
     r"work(?:ing)? (?:on|days?|time|sessions?)|work$|work ?days?|workshops?|discuss(?:ing|ion of)?"
     r"|intro(?:duction)? (?:to|of)|introduc(?:e|ing)|overview|begin|start|continue|sign[- ]up|assign(?= [a-z])"
     r"|q ?& ?a|help|tips|how to|instructions|guidelines|consultations?|conferences?|meetings?"
-    r"|kick-?off|explain\w*|info(?:rmation)?$|(?<!\d )intro(?:duction)?$|discussion$|skills$"
+    r"|kick-?off|small group|impromptu|guest|explain\w*|info(?:rmation)?$|(?<!\d )intro(?:duction)?$|discussion$|skills$"
 )
 FOLLOW_UP = r"go(?:ing)? over|return|feedback(?: on|$)|debrief\w*|recap|post-?mortem"
 EXAM_SCOPE = (
@@ -41,6 +42,14 @@ NEGATION_PATTERN = re.compile(
     re.IGNORECASE,
 )
 NOTHING_DUE_PATTERN = re.compile(r"\b(?:nothing|none|not)(?: is)? due\b", re.IGNORECASE)
+DATELESS_PREVIEW_PATTERN = re.compile(
+    rf"\W*(?:coming up|upcoming|looking ahead|(?:for )?next (?:week|class|time))\b[^{DATE_MARK}{WEEKDAY_MARK}]*$",
+    re.IGNORECASE,
+)
+GENERAL_RULE_PATTERN = re.compile(
+    r"^\W*(?:note\W+)?all (?:\w+ )?(?:assignments|work|quizzes|homeworks?|items)\b|\bunless\b|\b(?:each|every) week\b",
+    re.IGNORECASE,
+)
 WRITTEN_WORK = rf"(?!assign){NOUN}|question|note|guide|discussion|review|reaction"
 READING_PATTERN = re.compile(
     rf"(?:(?:required|optional|finish|no) )?(?:p?re-?)?read(?:ings?)?\b(?! (?:{WRITTEN_WORK}))"
@@ -88,5 +97,7 @@ def is_never_coursework(title: str, clause: str) -> bool:
         READING_PATTERN.match(title)
         or NEGATION_PATTERN.search(head)
         or NOTHING_DUE_PATTERN.search(clause)
+        or DATELESS_PREVIEW_PATTERN.match(clause)
+        or GENERAL_RULE_PATTERN.search(clause)
         or ADMINISTRATION_PATTERN.search(head)
     )

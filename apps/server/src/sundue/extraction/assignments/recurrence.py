@@ -40,7 +40,8 @@ def expand_recurring_work(
 
 
 def _is_listed(rule: DueRule, candidates: Sequence[Candidate]) -> bool:
-    return sum(candidate.kind is rule.kind for candidate in candidates) >= MIN_LISTED_SERIES_LENGTH
+    covered_count = sum(bool(rule.measure_relevance(item.mention)) for item in candidates)
+    return covered_count >= MIN_LISTED_SERIES_LENGTH
 
 
 def _expand_rule(rule: DueRule, class_dates: Sequence[date]) -> Iterator[Candidate]:

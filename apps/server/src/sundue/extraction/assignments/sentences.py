@@ -9,17 +9,18 @@ from sundue.extraction.assignments.candidate import Evidence, TitleMention
 from sundue.extraction.assignments.clause_dates import DateGroup, DatePurpose, group_dates
 from sundue.extraction.assignments.clauses import Clause
 from sundue.extraction.assignments.noun_phrases import NounPhrase, find_noun_phrases
-from sundue.extraction.schedule.masking import DATE_MARK
+from sundue.extraction.schedule.masking import DATE_MARK, WEIGHT_MARK
 
 MAX_EVENT_DISTANCE = 110
 MAX_COORDINATED_WORD_COUNT = 7
+PRESENTATION_TITLE = "Presentation"
 GENERIC_NOUNS = ("assignment", "exam", "test", "paper", "essay")
 
 DEADLINE_CUE_PATTERN = re.compile(
     rf"{vocabulary.DUE_CUE}|\b(?:by|no later than|on or before)\W*(?:on\W*)?$", re.IGNORECASE
 )
 DATE_INTRODUCTION_PATTERN = re.compile(
-    r"(?:^|\b(?:on|by|due|is|are|be|for|before|until|than|held|given|place|class|week of|from"
+    r"(?:^|\b(?:on|by|due|is|are|be|for|before|until|than|held|given|place|class|lecture|week of|from"
     rf"|between|[ecmp][sd]?t|{vocabulary.EXAM_NOUN})|[^\w\s])\s*$",
     re.IGNORECASE,
 )
@@ -57,6 +58,9 @@ TRAILING_DETAILS_PATTERN = re.compile(
 EMBEDDED_ITEM_PATTERN = re.compile(
     rf"{vocabulary.NUMBERED_NOUN}(?= due\b)|(?<!for )(?<!on )\bquiz{vocabulary.ITEM_NUMBER}$",
     re.IGNORECASE,
+)
+PRESENT_VERB_PATTERN = re.compile(
+    r"\b(?:you|students?|groups?|teams?) will present\b", re.IGNORECASE
 )
 SAME_DAY_PATTERN = re.compile(r"\b(?:today|tonight|this class)\b", re.IGNORECASE)
 
@@ -137,6 +141,10 @@ def _find_title(before: str, after: str, clause: Clause) -> str | None:
     ) <= MAX_COORDINATED_WORD_COUNT and not clause.text.masked.startswith(before)
     if phrases and is_coordinated and DEADLINE_CUE_PATTERN.search(clause.text.masked):
         return phrases[0].text
+    if phrases and WEIGHT_MARK in before[phrases[-1].end :]:
+        return phrases[-1].text
+    if PRESENT_VERB_PATTERN.search(before):
+        return PRESENTATION_TITLE
     events = [phrase for phrase in phrases if EVENT_NOUN_PATTERN.search(phrase.text)]
     subjects = [phrase for phrase in events if not phrase.follows_preposition] or events
     if subjects and len(before) - events[-1].end <= MAX_EVENT_DISTANCE:

@@ -29,7 +29,7 @@ CHANNEL = (
     r"|online(?=\W*$)"
 )
 FILLER = rf"(?<![\w-])(?:{CHANNEL}|{TIMING_WORD}|{FUNCTION_WORD}|reminder|note|please|weight|worth)(?![\w-])"
-LEADING_VERB = r"(?:complete|take(?![- ]home)|prepare and|last day to)\b"
+LEADING_VERB = r"(?:complete|finish|take(?![- ]home)|prepare and|last day to)\b"
 LENGTH = r"\d+(?:-\d+)?[ -](?:page|word)s?\b"
 LIST_NUMBER = r"(?:\d\d?|[a-h])[.)]\s"
 EDGE_PUNCTUATION = r"[^\w\"\u201c\u201d\]+#]"

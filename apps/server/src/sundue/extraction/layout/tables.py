@@ -30,10 +30,10 @@ def continues_table(first_grid: Grid, grid: Grid) -> bool:
 def build_table(grids: Sequence[Grid]) -> Table:
     widest_grid = max(grids, key=lambda grid: grid.column_count)
     header_rows = _align_rows(_find_header_rows(grids[0]), grids[0], widest_grid)
+    header_texts = {row.text for row in header_rows}
     rows = []
     for grid in grids:
-        repeated_rows = _find_header_rows(grid)
-        body_rows = [row for row in grid.rows if row.cells and row not in repeated_rows]
+        body_rows = [row for row in grid.rows if row.cells and row.text not in header_texts]
         rows += _align_rows(body_rows, grid, widest_grid)
     headers = (_join_header(header_rows, index) for index in range(widest_grid.column_count))
     return Table(tuple(headers), tuple(rows), grids[0].is_ruled)

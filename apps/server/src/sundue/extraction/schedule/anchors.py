@@ -110,13 +110,6 @@ def narrow_anchor(anchor: Anchor, weekday: int) -> Anchor:
     return Anchor((DateMention(0, 0, anchor.mentions[0].text, day, day),), anchor.week_number)
 
 
-def narrow_week(anchor: Anchor | None, weekday: int | None) -> Anchor | None:
-    """Apply the `weekday` of a table row, unless `anchor` is a single day already."""
-    if anchor and weekday and not (anchor.mentions and anchor.is_one_day):
-        return narrow_anchor(anchor, weekday)
-    return anchor
-
-
 def find_week_starts(anchors: Sequence[Anchor], term_start: date | None) -> dict[int, date]:
     """Return the Monday of each numbered week whose dates the syllabus states."""
     votes = Counter(

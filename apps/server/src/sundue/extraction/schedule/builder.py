@@ -53,7 +53,7 @@ def _read_table(table: Table, context: Segment, calendar: CourseCalendar) -> lis
         return list(read_calendar_grid(table, columns, context, calendar))
     has_date_column = any(column.kind not in UNDATED_COLUMN_KINDS for column in columns)
     if any(table.headers) or (has_date_column and not _is_form(table)):
-        return list(TableReader(columns, context, calendar).read_table(table))
+        return list(TableReader(table, columns, context, calendar).read_segments())
     paragraphs = [paragraph for row in table.rows for paragraph in _flatten_row(row)]
     return close_lists(OutlineReader(context, calendar).read_paragraphs(paragraphs))
 

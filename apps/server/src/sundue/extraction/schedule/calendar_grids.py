@@ -3,8 +3,9 @@
 from collections.abc import Iterator, Sequence
 from dataclasses import replace
 
+from sundue.extraction.dates.arithmetic import ONE_DAY, ONE_WEEK, find_next_weekday
 from sundue.extraction.dates.course_calendar import CourseCalendar
-from sundue.extraction.layout.document import Cell, Row, Table
+from sundue.extraction.layout.document import Row, Table
 from sundue.extraction.schedule.anchors import build_anchor, narrow_anchor
 from sundue.extraction.schedule.masking import DATE_MARK, mask_text
 from sundue.extraction.schedule.outline import OutlineReader
@@ -30,21 +31,17 @@ def read_calendar_grid(
     date_reader = PartialDateReader(calendar)
     date_reader.note_month(context.heading.original)
     week: Anchor | None = None
-    # The dates may have a row of their own, above the row of their content.
-    day_anchors: dict[int, Anchor] = {}
     for row in table.rows:
         for cell in row.cells:
             date_reader.note_month(cell.text)
-        if (row_week := _read_week(row, columns, calendar)) and row_week != week:
-            week, day_anchors = row_week, {}
+        # The dates may have a row of their own, above the row of their content.
+        day_anchors = _read_days(row, columns, date_reader)
+        week = _find_week(day_anchors, columns) or _read_week(row, columns, calendar) or week
         for cell in row.cells:
             column = columns[cell.column_index]
-            anchor = week
-            if _is_day_column(column):
-                if own_anchor := _read_day(cell, date_reader):
-                    day_anchors[column.index] = own_anchor
-                weekday = column.header.weekdays[0]
-                anchor = day_anchors.get(column.index) or (week and narrow_anchor(week, weekday))
+            anchor = day_anchors.get(column) or week
+            if week and anchor is week and _is_day_column(column):
+                anchor = narrow_anchor(week, column.header.weekdays[0])
             cell_context = replace(context, anchor=anchor, role=column.role, label=column.header)
             yield from OutlineReader(cell_context, calendar).read_paragraphs(cell.paragraphs)
 
@@ -62,6 +59,25 @@ def _read_week(row: Row, columns: Sequence[Column], calendar: CourseCalendar) ->
     return anchor and replace(anchor, is_week_start=True)
 
 
-def _read_day(cell: Cell, date_reader: PartialDateReader) -> Anchor | None:
-    text = date_reader.mask_date_cell(cell.paragraphs[0].lines[0].text)
-    return Anchor((text.dates[0],)) if text.masked.lstrip("(").startswith(DATE_MARK) else None
+def _read_days(
+    row: Row, columns: Sequence[Column], date_reader: PartialDateReader
+) -> dict[Column, Anchor]:
+    """Return the date with which each day's cell begins, if any."""
+    day_anchors = {}
+    for cell in row.cells:
+        if _is_day_column(column := columns[cell.column_index]):
+            first_line = cell.paragraphs[0].lines[0].text
+            text = date_reader.mask_paragraph(first_line, column.header.weekdays[0])
+            if text.masked.lstrip("(").startswith(DATE_MARK):
+                day_anchors[column] = Anchor((text.dates[0],))
+    return day_anchors
+
+
+def _find_week(day_anchors: dict[Column, Anchor], columns: Sequence[Column]) -> Anchor | None:
+    """Return the week that starts in the grid's first column, from any one dated cell."""
+    first_weekday = next(filter(_is_day_column, columns)).header.weekdays[0]
+    for anchor in day_anchors.values():
+        start = find_next_weekday(anchor.first_date - ONE_WEEK + ONE_DAY, first_weekday)
+        mention = replace(anchor.mentions[0], first_date=start, last_date=start)
+        return Anchor((mention,), is_week_start=True)
+    return None

@@ -3,14 +3,11 @@
 from collections.abc import Sequence
 
 from sundue.extraction.schedule.segment import Role
-from sundue.extraction.schedule.table_columns import Column, ColumnKind
+from sundue.extraction.schedule.table_columns import Column, ColumnKind, select_columns
 
 ENTRY_DATE_KINDS = (ColumnKind.CLASS_DATE, ColumnKind.RELEASE_DATE)
+DATE_KINDS = (*ENTRY_DATE_KINDS, ColumnKind.DUE_DATE)
 TITLE_ROLES = (Role.COURSEWORK, Role.DUE, Role.RELEASED)
-
-
-def select_columns(columns: Sequence[Column], *kinds: ColumnKind) -> list[Column]:
-    return [column for column in columns if column.kind in kinds]
 
 
 def find_entry_date_column(columns: Sequence[Column], column: Column) -> Column | None:

@@ -6,7 +6,7 @@ from dataclasses import replace
 
 from sundue.extraction.dates.course_calendar import CourseCalendar
 from sundue.extraction.layout.document import Paragraph
-from sundue.extraction.schedule.anchors import split_anchor
+from sundue.extraction.schedule.anchors import ENTRY_NAME, split_anchor
 from sundue.extraction.schedule.details import completes_segment, is_due_label, is_shared_due_date
 from sundue.extraction.schedule.masking import MaskedText
 from sundue.extraction.schedule.partial_dates import PartialDateReader
@@ -22,6 +22,7 @@ EXAM_PERIOD_ENTRY_PATTERN = re.compile(EXAM_PERIOD_ENTRY, re.IGNORECASE)
 FINAL_EXAM_ENTRY_PATTERN = re.compile(
     rf"{EXAM_PERIOD_ENTRY}|\W*final exam(?! review)", re.IGNORECASE
 )
+ENTRY_NAME_PATTERN = re.compile(rf"(?P<name>{ENTRY_NAME}) \d+(?::|$)", re.IGNORECASE)
 # "Due dates" heads a whole dated list, whereas "Due:" is part of one entry.
 LIST_HEADING_PATTERN = re.compile(r"\b(?:dates|deadlines)\b", re.IGNORECASE)
 
@@ -36,6 +37,7 @@ class OutlineReader:
         self._state = context
         self._inline_label_left: float | None = None
         self._inline_anchor_left: float | None = None
+        self._entry_name: str | None = None
 
     def read_paragraphs(self, paragraphs: Sequence[Paragraph]) -> list[Segment]:
         for paragraph in paragraphs:
@@ -92,6 +94,8 @@ class OutlineReader:
         # A week number within a table cell does not replace the row's date.
         if anchor and (anchor.mentions or not self._context.anchor):
             self._state = replace(self._state, anchor=anchor)
+            label = ENTRY_NAME_PATTERN.match(paragraph.text)
+            self._entry_name = label["name"] if label else None
             self._inline_anchor_left = paragraph.left if text.masked.strip(" :") else None
             if self._inline_label_left or not LIST_HEADING_PATTERN.search(self._state.label.masked):
                 self._end_label()
@@ -99,10 +103,12 @@ class OutlineReader:
             self._state = replace(self._state, anchor=self._context.anchor)
 
     def _starts_undated_entry(self, paragraph: Paragraph) -> bool:
-        """A schedule often ends with a line for the final exam that has no date."""
+        """Recognise "Class 6:" after a dated "Class 5", and a last line for the final exam."""
         is_aligned = (
             self._inline_anchor_left and paragraph.left < self._inline_anchor_left + MIN_INDENT
         )
+        if self._entry_name and (label := ENTRY_NAME_PATTERN.match(paragraph.text)):
+            return label["name"] == self._entry_name and paragraph.is_heading
         pattern = FINAL_EXAM_ENTRY_PATTERN if is_aligned else EXAM_PERIOD_ENTRY_PATTERN
         return pattern.match(paragraph.text) is not None
 

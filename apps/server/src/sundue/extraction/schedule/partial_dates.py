@@ -9,6 +9,8 @@ from sundue.extraction.dates.mention import DateMention
 from sundue.extraction.dates.scanner import parse_month, parse_weekday
 from sundue.extraction.schedule.masking import DATE_MARK, Mark, MaskedText, mask_text
 
+MONTHS_PER_YEAR = 12
+
 MONTH_ONLY_PATTERN = re.compile(rf"(?P<month>{patterns.MONTH})\W*(?:20\d\d)?", re.IGNORECASE)
 BARE_DAY_PATTERN = re.compile(
     rf"(?:{patterns.WEEKDAY_PREFIX})?(?P<day>{patterns.DAY}){patterns.ORDINAL_SUFFIX}"
@@ -33,46 +35,39 @@ class PartialDateReader:
 
     def mask_date_cell(self, text: str) -> MaskedText:
         """Mask `text`, in which a leading number is a day."""
-        masked_text = mask_text(text, self._calendar)
-        if not masked_text.dates and (match := BARE_DAY_PATTERN.match(text)):
-            masked_text = self._mask_bare_day(match) or masked_text
-        if masked_text.dates:
-            self._remember_date(masked_text.dates[0].first_date)
-        return masked_text
+        match = None if self._calendar.find_dates(text) else BARE_DAY_PATTERN.match(text)
+        return self._mask_text(text, match, match and self._complete_day(int(match["day"])))
 
-    def mask_paragraph(self, text: str) -> MaskedText:
-        """Mask `text`, in which a leading number is a day only if its weekday confirms that."""
+    def mask_paragraph(self, text: str, column_weekday: int | None = None) -> MaskedText:
+        """Mask `text`, in which a leading number is a day only if a weekday confirms that."""
         match = BARE_DAY_PATTERN.match(text) if self._month else None
-        day = self._complete_day(int(match["day"])) if match and match["weekday"] else None
-        if (
-            match
-            and day
-            and not match["last_day"]
-            and day.isoweekday() == parse_weekday(match["weekday"])
-        ):
-            return self.mask_date_cell(text)
-        masked_text = mask_text(text, self._calendar)
-        if masked_text.dates:
-            self._remember_date(masked_text.dates[0].first_date)
-        return masked_text
-
-    def _mask_bare_day(self, match: re.Match[str]) -> MaskedText | None:
-        first_date = self._complete_day(int(match["day"]))
-        if first_date is None:
-            return None
-        self._remember_date(first_date)
-        last_date = self._complete_day(int(match["last_day"] or match["day"])) or first_date
-        mention = DateMention(*match.span(), match[0], first_date, max(first_date, last_date))
-        day = MaskedText(
-            match[0], DATE_MARK * match.end(), (Mark(*match.span(), DATE_MARK, mention),)
+        if not match or patterns.LEADING_DATE_PATTERN.match(text):
+            return self._mask_text(text, None, None)
+        weekday = parse_weekday(match["weekday"]) if match["weekday"] else column_weekday
+        # The first row of a month's grid may begin in the month before.
+        days = (self._complete_day(int(match["day"]), month_offset) for month_offset in (0, -1))
+        return self._mask_text(
+            text, match, next((day for day in days if day and day.isoweekday() == weekday), None)
         )
-        return day.append_text(mask_text(match.string[match.end() :], self._calendar))
 
-    def _complete_day(self, day: int) -> date | None:
+    def _mask_text(self, text: str, match: re.Match[str] | None, day: date | None) -> MaskedText:
+        if not (match and day):
+            masked_text = mask_text(text, self._calendar)
+            if masked_text.dates:
+                self._remember_date(masked_text.dates[0].first_date)
+            return masked_text
+        self._remember_date(day)
+        last_day = self._complete_day(int(match["last_day"] or match["day"])) or day
+        mention = DateMention(*match.span(), match[0], day, max(day, last_day))
+        mark = Mark(*match.span(), DATE_MARK, mention)
+        rest = mask_text(text[match.end() :], self._calendar)
+        return MaskedText(match[0], DATE_MARK * match.end(), (mark,)).append_text(rest)
+
+    def _complete_day(self, day: int, month_offset: int = 0) -> date | None:
         if self._month is None:
             return None
-        month = self._month % 12 + 1 if day < self._day else self._month
-        return self._calendar.year_window.resolve_date(month, day)
+        month_index = self._month - 1 + (day < self._day) + month_offset
+        return self._calendar.year_window.resolve_date(month_index % MONTHS_PER_YEAR + 1, day)
 
     def _remember_date(self, day: date) -> None:
         self._month, self._day = day.month, day.day

@@ -7,7 +7,7 @@ from enum import Enum, auto
 
 from sundue.extraction.dates import patterns
 from sundue.extraction.dates.course_calendar import CourseCalendar
-from sundue.extraction.layout.document import Table
+from sundue.extraction.layout.document import Row, Table
 from sundue.extraction.schedule.masking import MaskedText, mask_text
 from sundue.extraction.schedule.partial_dates import MONTH_ONLY_PATTERN
 from sundue.extraction.schedule.roles import DUE_PATTERN, classify_label
@@ -78,6 +78,14 @@ def classify_columns(table: Table, calendar: CourseCalendar) -> list[Column]:
         header_text = mask_text(header, calendar)
         columns.append(Column(index, kind, _find_role(header, texts), header_text, has_words))
     return columns
+
+
+def select_columns(columns: Sequence[Column], *kinds: ColumnKind) -> list[Column]:
+    return [column for column in columns if column.kind in kinds]
+
+
+def list_cell_texts(row: Row, columns: Sequence[Column], kind: ColumnKind) -> list[str]:
+    return [cell.single_line_text for cell in row.cells if columns[cell.column_index].kind is kind]
 
 
 def _find_role(header: str, texts: Sequence[MaskedText]) -> Role:
