@@ -26,9 +26,7 @@ HOMEWORK_NOUN = (
 )
 FORM_NOUN = r"surveys?|evaluations?|forms?|agreements?|contracts?|logs?|questionnaires?|training"
 CODE = r"(?-i:[AHP]|[A-Z]A|MP)(?=\d\d?\b(?!\.\d))"
-NOUN = (
-    rf"\b(?:(?:{EXAM_NOUN}|{QUIZ_NOUN}|{PROJECT_NOUN}|{HOMEWORK_NOUN}|{FORM_NOUN})(?![a-z])|{CODE})"
-)
+NOUN = rf"\b(?=[a-z])(?:(?:{EXAM_NOUN}|{QUIZ_NOUN}|{PROJECT_NOUN}|{HOMEWORK_NOUN}|{FORM_NOUN})(?![a-z])|{CODE})"
 # In a schedule, these usually name a topic, a class activity or its material.
 CLASS_ACTIVITY_NOUN = (
     r"\b(?:lab(?!s? ?#?\w* ?(?:report|write))|discussion(?! post| board)|activity|case(?: study)?"

@@ -28,6 +28,7 @@ CLAUSE_END_PATTERN = re.compile(
     rf"\([^()]*\)|(?P<end>{SENTENCE_END}|[;\t|\u2022\u25cf]+| // | \*+(?=\w)"
     rf"|{DAY_LABEL_START}|{DUE_LABEL_START})"
 )
+DUE_HINT_PATTERN = re.compile(r"due|submit|tb[adc]|to be |exam|quiz|test|midterm|ed in\b")
 HEAD_END_PATTERN = re.compile(r"\([^()]*\)|(?P<end>: | [-\u2013\u2014] )")
 PARENTHESES_PATTERN = re.compile(r"\([^()]*\)")
 PROSE_VERB_PATTERN = re.compile(rf"{FINITE_VERB}(?! due\b[^{DATE_MARK}]*$)", re.IGNORECASE)
@@ -49,6 +50,8 @@ class Clause:
 
 
 def split_clauses(segment: Segment) -> Iterator[Clause]:
+    if not _may_state_timing(segment):
+        return
     ends = _find_ends(CLAUSE_END_PATTERN, segment.text)
     parts = [part for sentence in _split_at(segment.text, ends) for part in _split_head(sentence)]
     position = 0
@@ -58,6 +61,14 @@ def split_clauses(segment: Segment) -> Iterator[Clause]:
         for text in _split_at(part, item_starts):
             yield Clause(text, segment, segment.text.masked[:position], is_prose)
             position += len(text.masked)
+
+
+def _may_state_timing(segment: Segment) -> bool:
+    """Most of a syllabus is policy text, which this test skips cheaply."""
+    if segment.anchor or segment.text.marks or segment.row_details.masked or segment.label.masked:
+        return True
+    text = segment.text.masked.lower()
+    return DUE_HINT_PATTERN.search(text) is not None
 
 
 def _is_prose(text: MaskedText) -> bool:

@@ -62,7 +62,7 @@ def _is_released(event_title: str | None, clause: Clause) -> bool:
     text = clause.text.masked
     if event_title:
         before, _, after = text.partition(event_title)
-        text = " ".join(before.split()[-1:] + after.split()[:2])
+        text = " ".join([*before.split()[-1:], event_title, *after.split()[:2]])
     return bool(vocabulary.RELEASE_CUE_PATTERN.search(text)) and not select_due_mentions(
         clause.text
     )

@@ -14,12 +14,16 @@ from sundue.extraction.assignments.title_phrases import select_title_phrase
 from sundue.extraction.assignments.titles import split_titles
 from sundue.extraction.dates.arithmetic import ONE_WEEK
 from sundue.extraction.dates.mention import DateMention
-from sundue.extraction.vocabulary import DUE_CUE_PATTERN, NOUN_PATTERN
+from sundue.extraction.schedule.segment import Role
+from sundue.extraction.vocabulary import DUE_CUE, DUE_CUE_PATTERN, NOUN, NOUN_PATTERN
 
+COURSEWORK_HINT_PATTERN = re.compile(rf"\b(?=\w)(?:{NOUN}|{DUE_CUE}|final)", re.IGNORECASE)
 NAME_PATTERN = re.compile(r"[^\W\d]{3}|[^\W\d]{2}[ -]?#?\d|[^\W\d]\d|\w\w-\w\w")
 
 
 def find_list_items(clause: Clause) -> Iterator[TitleMention]:
+    if not _may_name_coursework(clause):
+        return
     own_dates = _select_own_dates(clause)
     for title in _list_titles(clause):
         if not NAME_PATTERN.search(title) or is_never_coursework(title, clause.text.masked):
@@ -30,6 +34,18 @@ def find_list_items(clause: Clause) -> Iterator[TitleMention]:
                 yield TitleMention(
                     event_title or title, evidence, clause.text, clause.segment, own_date
                 )
+
+
+def _may_name_coursework(clause: Clause) -> bool:
+    """Most cells are topics and readings, which this test skips cheaply."""
+    segment = clause.segment
+    if (
+        segment.role in (Role.DUE, Role.COURSEWORK)
+        or segment.row_details.masked
+        or clause.text.weights
+    ):
+        return True
+    return COURSEWORK_HINT_PATTERN.search(clause.text.masked) is not None
 
 
 def _select_own_dates(clause: Clause) -> list[DateMention]:

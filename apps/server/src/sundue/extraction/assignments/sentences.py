@@ -73,7 +73,7 @@ def find_sentence_items(clause: Clause) -> Iterator[TitleMention]:
     groups = group_dates(text)
     start = 0
     for group in groups:
-        if _is_about_policy(text.masked[: group.start]):
+        if not text.weights and _is_about_policy(text.masked[: group.start]):
             return
         if group.purpose is DatePurpose.OTHER:
             continue

@@ -17,7 +17,7 @@ LABEL_MODIFIER = r"required|recommended|optional|suggested|weekly|assigned|what(
 LABEL_WORD = rf"(?:{DUE}|{COURSEWORK}|{RELEASED}|{READING}|{TOPIC}|{LABEL_MODIFIER})\b"
 
 DUE_PATTERN = re.compile(rf"\b(?:{DUE})\b", re.IGNORECASE)
-DUE_LATER_PATTERN = re.compile(r"\b(?:next|following)\b", re.IGNORECASE)
+DUE_LATER_PATTERN = re.compile(r"\bdue\b.*\b(?:next|following)\b(?! dates)", re.IGNORECASE)
 COURSEWORK_PATTERN = re.compile(rf"\b(?<!reading )(?:{COURSEWORK})\b", re.IGNORECASE)
 RELEASED_PATTERN = re.compile(rf"\b(?:{RELEASED})\b(?![- ]of)", re.IGNORECASE)
 READING_PATTERN = re.compile(rf"\b(?:{READING})\b", re.IGNORECASE)

@@ -6,7 +6,6 @@ from datetime import date
 from enum import Enum, auto
 
 from sundue.extraction.dates.arithmetic import ONE_DAY, ONE_WEEK
-from sundue.extraction.dates.arithmetic import find_next_weekday as find_next_weekday
 from sundue.extraction.dates.mention import DateMention
 from sundue.extraction.schedule.masking import MaskedText
 
