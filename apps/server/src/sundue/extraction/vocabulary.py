@@ -5,28 +5,36 @@ import re
 EXAM_NOUN = (
     r"exam(?:ination)?s?|(?:mid|end)[- ]?(?:term|sem)s?|prelims?|tests?|practicals?|practicum"
 )
-QUIZ_NOUN = r"quiz(?:z?es)?|[it]rats?|^(?-i:R?Q)(?=\d\d?$)"
+QUIZ_NOUN = r"quiz(?:z?es)?|[it]rats?|^r?q(?=\d\d?$)"
 PROJECT_NOUN = (
     r"projects?|proj|prj|proposals?|prospectus|presentations?|portfolios?|posters?|thesis"
-    r"|milestones?|drafts?|outlines?|bibliograph(?:y|ies)|pitch(?:es)?|(?<!lecture )slides|abstracts?"
-    r"|checkpoints?|deliverables?|demos?|prototypes?|capstone|speech(?:es)?|talks?"
+    r"|milestones?|drafts?|outlines?|bibliograph(?:y|ies)|pitch(?:es)?|(?<!lecture )slides"
+    r"|abstracts?|checkpoints?|deliverables?|demos?|prototypes?|capstone|speech(?:es)?|talks?"
     r"|final (?:version|copy)|(?<=[,;] )(?:final|revision)(?= due)"
 )
-HOMEWORK_NOUN = (
-    r"home ?works?|hws?|hm?wk|assignments?|ass[nt]|(?:problem|p)[- ]?sets?|ps|essays?|papers?"
-    r"|reflections?|responses?|journals?|exercises?|worksheets?|labs?|reports?|(?<!to )posts?(?!-| an? )|memos?"
+PROBLEM_NOUN = (
+    r"home ?works?|hws?|hm?wk|assignments?|ass[nt]|(?:problem|p)[- ]?sets?|ps|exercises?"
+    r"|worksheets?|labs?|notebooks?|assessments?|check-?ins?|checks?|(?:practice|\d) problems"
+)
+REVIEW_GENRE = "literature|lit|book|article|film|peer|critical|paper"
+WRITING_NOUN = (
+    r"essays?|papers?|reflections?|responses?|journals?|reports?|(?<!to )posts?(?!-| an? )|memos?"
     r"|summar(?:y|ies)|case stud(?:y|ies)|critiques?|write[- ]?ups?|entry|entries|prompts?"
-    r"|analys[ie]s|notebooks?|blogs?|annotations?|assessments?|check-?ins?|checks?|pr[eé]cis"
-    r"|commentar(?:y|ies)|op-eds?|(?:case|policy|research) briefs?|(?:final|your) article"
-    r"|(?:topic|thesis|problem|personal|artist) statements?|(?:practice|\d) problems|concept maps?"
+    r"|analys[ie]s|blogs?|annotations?|pr[eé]cis|commentar(?:y|ies)|op-eds?"
+)
+# These words name coursework only with a modifier or a number.
+QUALIFIED_NOUN = (
+    rf"(?:{REVIEW_GENRE}) reviews?|(?:case|policy|research) briefs?|(?:final|your) article"
+    r"|(?:topic|thesis|problem|personal|artist) statements?|concept maps?"
     r"|(?:lesson|business|marketing|unit|research) plans?"
-    r"|(?:literature|lit|book|article|film|peer|critical|paper) reviews?"
     r"|(?:discussion|reading|study|research) (?:boards?|questions?|forums?)"
     r"|(?:program|discussion|activity|task|challenge|case|brief|assign)(?=\.? ?#?\d)"
 )
+HOMEWORK_NOUN = f"{PROBLEM_NOUN}|{WRITING_NOUN}|{QUALIFIED_NOUN}"
 FORM_NOUN = r"surveys?|evaluations?|forms?|agreements?|contracts?|logs?|questionnaires?|training"
-CODE = r"(?-i:[AHP]|[A-Z]A|MP)(?=\d\d?\b(?!\.\d))"
-NOUN = rf"\b(?=[a-z])(?:(?:{EXAM_NOUN}|{QUIZ_NOUN}|{PROJECT_NOUN}|{HOMEWORK_NOUN}|{FORM_NOUN})(?![a-z])|{CODE})"
+CODE = r"(?:[ah]|(?-i:P)|[a-z]a|mp)(?=\d\d?\b(?!\.\d))"
+WORD_NOUN = "|".join((EXAM_NOUN, QUIZ_NOUN, PROJECT_NOUN, HOMEWORK_NOUN, FORM_NOUN))
+NOUN = rf"\b(?=\w)(?:(?:{WORD_NOUN})(?![a-z])|{CODE})"
 # In a schedule, these usually name a topic, a class activity or its material.
 CLASS_ACTIVITY_NOUN = (
     r"\b(?:lab(?!s? ?#?\w* ?(?:report|write))|discussion(?! post| board)|activity|case(?: study)?"
@@ -43,19 +51,26 @@ ITEM_NUMBER = (
 )
 NUMBERED_NOUN = rf"{NOUN}(?: set)?{ITEM_NUMBER}"
 
-NOT_A_DEADLINE = (
-    r"(?! to (?!(?:the |your )?(?:me|instructor|partner|peer|ta|canvas)\b)| process| dilig)"
-)
-DUE_WORD = rf"\b(?:due{NOT_A_DEADLINE}|deadlines?)\b"
+RECIPIENT = r"(?:the |your )?(?:me|instructor|partner|peer|ta|canvas)\b"
+DUE_WORD = rf"\b(?:due(?! to (?!{RECIPIENT})| process| diligence)|deadlines?)\b"
 SUBMIT_VERB = r"\b(?:submit|(?:turn|hand)[- ]in|upload|submission of)\b"
-SUBMITTED = r"\b(?:submitted|(?:turned|handed)[- ]in|uploaded|collected|closes|(?:submission|(?<=\d )in)\W*$)"
-DUE_CUE = rf"(?:{DUE_WORD}|{SUBMIT_VERB}|{SUBMITTED})"
-RELEASE_CUE = (
-    r"\b(?:assigned|released?|(?<!-)out(?![- ]of)|posted|opens|(?<!- )open(?![- ](?:book|note))|available"
-    r"|distributed|announced|issued|introduced|begins|starts|launch(?:es)?|handouts?|returned"
-    r"|solutions?\W*$|grades|given\W*$|receive|results\W*$|(?:handed|given) back|cancell?ed)(?!\w)"
+SUBMITTED = (
+    r"\b(?:submitted|(?:turned|handed)[- ]in|uploaded|collected|closes"
+    r"|(?:submission|(?<=\d )in)\W*$)"
 )
-FINITE_VERB = r"\b(?:will|must|should|shall|can|may|have|has|you|we|is|are|was|were)\b"
+DUE_CUE = rf"(?:{DUE_WORD}|{SUBMIT_VERB}|{SUBMITTED})"
+HANDED_OUT = (
+    r"assigned|released?|(?<!-)out(?![- ]of)|posted|distributed|announced|issued|introduced"
+    r"|handouts?|receive|given\W*$"
+)
+OPENED = r"opens|(?<!- )open(?![- ](?:book|note))|available|begins|starts|launch(?:es)?"
+HANDED_BACK = r"returned|(?:handed|given) back|grades|(?:solutions?|results)\W*$|cancell?ed"
+RELEASE_CUE = rf"\b(?:{HANDED_OUT}|{OPENED}|{HANDED_BACK})(?!\w)"
+TIME_ZONE = r"[ecmp][sd]?t"
+FINITE_VERB = (
+    r"\b(?:will|must|should|shall|can|may|have|has|you|we|is|are|was|were"
+    r"|students(?= (?:submit|write|take)))\b"
+)
 
 NOUN_PATTERN = re.compile(NOUN, re.IGNORECASE)
 NUMBERED_NOUN_PATTERN = re.compile(NUMBERED_NOUN, re.IGNORECASE)

@@ -11,7 +11,8 @@ from sundue.extraction.vocabulary import FINITE_VERB_PATTERN, NOUN_PATTERN, NUMB
 MAX_HEADING_WORD_COUNT = 8
 
 SECTION_NAME_PATTERN = re.compile(
-    r"\b(?:polic(?:y|ies)|grading|schedule|requirements|course outline|^(?:evaluation|assessment)$)\b",
+    r"\b(?:polic(?:y|ies)|grading|schedule|requirements|course outline)\b"
+    r"|^(?:evaluation|assessment)$",
     re.IGNORECASE,
 )
 INTRODUCTION_PATTERN = re.compile(rf"\b(?:an?|\d|{NUMBER_WORD}) (?:\S+ ){{0,2}}$", re.IGNORECASE)

@@ -21,9 +21,11 @@ MAX_TITLE_WORD_COUNT = 7
 
 DAY_MARK = f"[{DATE_MARK}{WEEKDAY_MARK}]"
 NOT_AN_ABBREVIATION = r"(?<!\b[A-HJ-Za-z]\.)(?<!\b(?i:ch|pp|dr|vs|no|wk|st)\.)(?<!\b(?i:chs|sec)\.)"
-SENTENCE_END = rf"[.!?](?<!\.\.){NOT_AN_ABBREVIATION}[\"\u201d)]? +(?=[A-Z\u201c*]|(?<!{DAY_MARK}. ){DATE_MARK})"
+SENTENCE_START = rf"[A-Z\u201c*]|(?<!{DAY_MARK}. ){DATE_MARK}"
+SENTENCE_END = rf"[.!?](?<!\.\.){NOT_AN_ABBREVIATION}[\"\u201d)]? +(?={SENTENCE_START})"
 DAY_LABEL_START = rf"(?<=[\w),]) (?={DAY_MARK}+ ?: ?[A-Za-z])"
 DUE_LABEL_START = rf"(?<=[\w).]) (?=(?i:due: ?{NUMBERED_NOUN}))"
+# The first alternative consumes parentheses, within which no clause ends.
 CLAUSE_END_PATTERN = re.compile(
     rf"\([^()]*\)|(?P<end>{SENTENCE_END}|[;\t|\u2022\u25cf]+| // | \*+(?=\w)"
     rf"|{DAY_LABEL_START}|{DUE_LABEL_START})"
@@ -73,9 +75,8 @@ def _may_state_timing(segment: Segment) -> bool:
 
 def _is_prose(text: MaskedText) -> bool:
     outer_text = PARENTHESES_PATTERN.sub("", text.masked)
-    return outer_text.count(" ") >= MAX_TERSE_WORD_COUNT or bool(
-        PROSE_VERB_PATTERN.search(outer_text)
-    )
+    is_long = outer_text.count(" ") >= MAX_TERSE_WORD_COUNT
+    return is_long or PROSE_VERB_PATTERN.search(outer_text) is not None
 
 
 def _find_ends(pattern: re.Pattern[str], text: MaskedText) -> list[int]:
@@ -111,15 +112,12 @@ def _join_details(parts: list[MaskedText]) -> list[MaskedText]:
 
 
 def _are_one_item(first: MaskedText, second: MaskedText) -> bool:
-    if (
-        _is_prose(first)
-        or _is_prose(second)
-        or (first.masked.rstrip().endswith(".") and first.masked.count(" ") > MAX_TITLE_WORD_COUNT)
-    ):
+    if _is_prose(first) or _is_prose(second):
         return False
     if not select_title_phrase(first):
         return True
-    is_sentence = first.masked.rstrip().endswith(".") and not NOUN_PATTERN.search(first.masked)
+    is_title = first.masked.count(" ") <= MAX_TITLE_WORD_COUNT and NOUN_PATTERN.search(first.masked)
+    is_sentence = first.masked.rstrip().endswith(".") and not is_title
     return not is_sentence and not select_title_phrase(second)
 
 

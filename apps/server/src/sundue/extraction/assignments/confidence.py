@@ -27,7 +27,7 @@ DOUBTFUL_CONFIDENCE = 0.5
 TERM_MARGIN = timedelta(days=28)
 
 TENTATIVE_PATTERN = re.compile(
-    r"\b(?:optional|possible|possibly|tentative(?:ly)?|likely|extra credit|bonus|either|approx\w*)\b",
+    r"\b(?:optional|possibl[ey]|tentative(?:ly)?|likely|extra credit|bonus|either|approx\w*)\b",
     re.IGNORECASE,
 )
 

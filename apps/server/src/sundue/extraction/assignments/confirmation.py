@@ -13,8 +13,8 @@ MIN_SERIES_LENGTH = 3
 MIN_DUE_WORD_COUNT = 3
 MAX_UNKNOWN_NAME_COUNT = 5
 CATEGORY_WORDS = frozenset(
-    {"assignment", "homework", "online", "weekly", "reading", "chapter", "discussion", "lecture"}
-    | {"participation", "attendance", "activity", "activitie"}
+    {"assignment", "homework", "online", "weekly", "reading", "chapter", "lecture"}
+    | {"participation", "attendance", "activity", "board", "forum", "post"}
 )
 
 SERIES_NAME_PATTERN = re.compile(

@@ -24,11 +24,10 @@ from sundue.extraction.vocabulary import UNDECIDED_PATTERN
 MAX_WINDOW_LENGTH = timedelta(days=14)
 MIN_EXAM_PERIOD_LENGTH = timedelta(days=4)
 
-DUE_LATER_PATTERN = re.compile(
-    r"\bdue (?:the |by |in |at |during )*"
-    rf"(?:(?:next|following|\w+) weeks?(?<!this week)|next (?:class|day|time)|end of (?:the )?(?:sem|term)|{WEEK_MARK})",
-    re.IGNORECASE,
-)
+OTHER_WEEK = rf"\w+ weeks?(?<!this week)|{WEEK_MARK}"
+LATER = rf"{OTHER_WEEK}|next (?:class|day|time)|end of (?:the )?(?:semester|term)"
+
+DUE_LATER_PATTERN = re.compile(rf"\bdue (?:the |by |in |at |during )*(?:{LATER})", re.IGNORECASE)
 NEXT_WEEKDAY_PATTERN = re.compile(rf"\b(?:next|following) {WEEKDAY_MARK}", re.IGNORECASE)
 DAY_OF_MONTH_PATTERN = re.compile(
     r"\b(?:on|by|due) the (?P<day>\d\d?)(?:st|nd|rd|th)\b(?! \w{3})", re.IGNORECASE

@@ -3,10 +3,11 @@
 import re
 
 from sundue.extraction import vocabulary
+from sundue.extraction.assignments import activities
 from sundue.extraction.assignments.candidate import Evidence
 from sundue.extraction.assignments.clause_dates import select_due_mentions
 from sundue.extraction.assignments.clauses import Clause
-from sundue.extraction.assignments.non_deadlines import is_activity, is_citation, is_event_activity
+from sundue.extraction.assignments.non_deadlines import is_citation
 from sundue.extraction.schedule.roles import is_mixed_label
 from sundue.extraction.schedule.segment import Role
 
@@ -43,8 +44,7 @@ def weigh_evidence(title: str, event_title: str | None, clause: Clause) -> Evide
         return None if _is_description(title, clause) else Evidence.DUE_COLUMN
     if SUBMISSION_PATTERN.search(text.masked):
         return Evidence.SUBMIT_VERB
-    is_class_time = is_event_activity(title, event_title) if event_title else is_activity(title)
-    if is_class_time or _is_released(event_title, clause):
+    if _is_activity(title, event_title, clause) or _is_released(event_title, clause):
         return None
     if event_title:
         return Evidence.DUE_COLUMN if segment.role is Role.DUE else Evidence.EVENT
@@ -55,6 +55,14 @@ def weigh_evidence(title: str, event_title: str | None, clause: Clause) -> Evide
     if segment.role in (Role.DUE, Role.COURSEWORK):
         return _weigh_listed_title(title, clause)
     return _weigh_name(title, clause)
+
+
+def _is_activity(title: str, event_title: str | None, clause: Clause) -> bool:
+    if event_title:
+        return activities.is_event_activity(title, event_title)
+    if clause.segment.role in (Role.DUE, Role.COURSEWORK):
+        return activities.is_listed_activity(title)
+    return activities.is_activity(title)
 
 
 def _is_released(event_title: str | None, clause: Clause) -> bool:

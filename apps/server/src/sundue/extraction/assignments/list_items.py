@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterator
+from dataclasses import replace
 
 from sundue.extraction.assignments.candidate import TitleMention
 from sundue.extraction.assignments.clause_dates import select_due_mentions
@@ -30,10 +31,8 @@ def find_list_items(clause: Clause) -> Iterator[TitleMention]:
             continue
         event_title = find_event_title(title, date_count=len(own_dates))
         if evidence := weigh_evidence(title, event_title, clause):
-            for own_date in own_dates or [None]:
-                yield TitleMention(
-                    event_title or title, evidence, clause.text, clause.segment, own_date
-                )
+            mention = TitleMention(event_title or title, evidence, clause.text, clause.segment)
+            yield from [replace(mention, own_date=own_date) for own_date in own_dates] or [mention]
 
 
 def _may_name_coursework(clause: Clause) -> bool:

@@ -26,6 +26,11 @@ WHEN = f"[{TIME_MARK}{WEEKDAY_MARK}]"
 HAND_IN_VERB = r"\b(?:completed?|e-?mailed|received|sent|close|be in|(?<!will be )posted by)\b"
 OBLIGATION = r"\b(?:must|should|needs?|required|expected|please|you|students)\b|^(?:e-?mail|post)\b"
 TEST_VERB = r"held|given|taken?|administered|starts? at|(?:are|will be)(?= (?:on|in|at|from)\b)"
+OTHER_SUBJECT = (
+    r"late|extensions?|requests?|corrections|regrade\w*|office|e-?mails|access|help|sessions"
+)
+INSTRUCTOR_ACTION = r"I will (?:post|assign|send|return)|solutions?\b.*\b(?:posted|available)"
+MEETING = r"(?:class|lecture|seminar|meeting)"
 
 TIMING_HINT_PATTERN = re.compile(rf"{WHEN}|class|lecture|seminar|week", re.IGNORECASE)
 DUE_WORD_PATTERN = re.compile(r"\bdue\b(?! dates?| to|\W?$)", re.IGNORECASE)
@@ -40,13 +45,13 @@ TEST_CUE_PATTERN = re.compile(
     re.IGNORECASE,
 )
 PREDICATE_END_PATTERN = re.compile(
-    rf"\b(?:but|unless|late|except|either|that (?:are|covers))\b|(?!posted by|starts at){RELEASE_CUE}",
+    r"\b(?:but|unless|late|except|either|that (?:are|covers))\b"
+    rf"|(?!posted by|starts at){RELEASE_CUE}",
     re.IGNORECASE,
 )
+# A word before a colon is only a heading: "Late work: Assignments are due at 5 pm".
 OTHER_POLICY_PATTERN = re.compile(
-    r"\b(?:late|extensions?|requests?|corrections|regrade\w*|office|e-?mails|access|help|sessions"
-    r"|solutions?\b.*\b(?:posted|available)|I will (?:post|assign|send|return)|if\b(?!.*,))\b[^:]*$",
-    re.IGNORECASE,
+    rf"\b(?:{OTHER_SUBJECT}|{INSTRUCTOR_ACTION}|if\b(?!.*,))\b[^:]*$", re.IGNORECASE
 )
 ALL_WORK_PATTERN = re.compile(
     r"\b(?:(?:all|written|graded|course) ?(?:work|items|activities)|everything|deadlines"
@@ -66,9 +71,9 @@ CLASS_OFFSET_PATTERNS = {
     for offset, pattern in (
         (
             ClassOffset.DAY_BEFORE,
-            r"(?:day|night|evening|24 hours) (?:before|prior to) (?:\w+ )?(?:class|lecture|seminar)",
+            rf"(?:day|night|evening|24 hours) (?:before|prior).{{0,9}} {MEETING}",
         ),
-        (ClassOffset.NEXT_CLASS, r"(?:next|following) (?:class|lecture|meeting)"),
+        (ClassOffset.NEXT_CLASS, rf"(?:next|following) {MEETING}"),
         (ClassOffset.NEXT_WEEK, r"(?:one|a|1) week (?:later|after|from)|(?:following|next) week"),
     )
 }

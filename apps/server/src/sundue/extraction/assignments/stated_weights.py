@@ -17,10 +17,10 @@ from sundue.kinds import AssignmentKind
 
 MAX_LABEL_WORD_COUNT = 8
 
-EACH_BEFORE_PATTERN = re.compile(
-    r"(?<!^ )\beach\b(?! (?:class|week|lecture|day))(?:(?! and )[^,;])*$|\d ?[x\u00d7*@] ?$|\b\d+ \D*(?:@|\bat) ?$",
-    re.IGNORECASE,
-)
+EACH_ITEM = r"(?<!^ )\beach\b(?! (?:class|week|lecture|day))(?:(?! and )[^,;])*"
+MULTIPLIER = r"\d ?[x\u00d7*@] ?|\b\d+ \D*(?:@|\bat) ?"
+
+EACH_BEFORE_PATTERN = re.compile(f"(?:{EACH_ITEM}|{MULTIPLIER})$", re.IGNORECASE)
 EACH_AFTER_PATTERN = re.compile(
     r"(?: of [\w ]{0,20}grade)? ?\(?(?:for |/)?(?:each\b|apiece|per\b|ea\b|[x\u00d7] ?\d)",
     re.IGNORECASE,
@@ -40,7 +40,8 @@ VERB_PATTERN = re.compile(
     re.IGNORECASE,
 )
 LABEL_END_PATTERN = re.compile(
-    r"\t|\.{2,}|\u2026|[(\[=@]|, |\b(?:due|each|total)\b|[:\u2013\u2014-] (?=\d)|\d+ ?(?:points|pts)",
+    r"\t|\.{2,}|\u2026|[(\[=@]|, |\b(?:due|each|total)\b|[:\u2013\u2014-] (?=\d)"
+    r"|\d+ ?(?:points|pts)",
     re.IGNORECASE,
 )
 SENTENCE_END_PATTERN = re.compile(r"(?<=[a-z)]{2})\. (?=[A-Z])")
@@ -102,14 +103,10 @@ def _parse_weights(text: str) -> Iterator[StatedWeight]:
         label = own_label or (label if is_per_item else "")
         weight_pct = float(match["before"] or match["after"])
         if label and weight_pct and not PENALTY_PATTERN.search(before):
-            key, kind = build_title_key(label), classify_kind(label)
-            yield StatedWeight(
-                key,
-                kind,
-                weight_pct,
-                is_per_item or (is_label_after and len(key.numbers) > 2),
-                is_plural(label),
-            )
+            key = build_title_key(label)
+            # "6% for assignments 2-8" is the weight of each.
+            is_per_item |= is_label_after and len(key.numbers) > 2
+            yield StatedWeight(key, classify_kind(label), weight_pct, is_per_item, is_plural(label))
 
 
 def _find_label(text: str) -> str:

@@ -3,7 +3,12 @@
 import re
 from dataclasses import dataclass, field
 
-from sundue.extraction.vocabulary import NUMBER_WORD, ORDINAL_WORD, ROMAN_NUMERAL
+from sundue.extraction.vocabulary import (
+    NUMBER_WORD,
+    ORDINAL_WORD,
+    ROMAN_NUMERAL,
+    convert_to_singular,
+)
 
 MIN_SHARED_WORD_SHARE = 0.6
 
@@ -20,13 +25,10 @@ SPELLINGS = {
     "ps": "problem set",
     "pset": "problem set",
     "examination": "exam",
-    "quizze": "quiz",
+    "hws": "homework",
     "assign": "assignment",
     "proj": "project",
     "prj": "project",
-    "entrie": "entry",
-    "studie": "study",
-    "summarie": "summary",
 } | {
     word: str(number)
     for words in (NUMBER_WORD, ORDINAL_WORD, ROMAN_NUMERAL)
@@ -71,12 +73,12 @@ class TitleKey:
 
 
 def build_title_key(title: str) -> TitleKey:
-    tokens = set()
+    tokens: set[str] = set()
     text = NUMBER_RANGE_PATTERN.sub(
         _expand_number_range, MIDTERM_PATTERN.sub("midterm", title.lower())
     )
     for token in TOKEN_PATTERN.findall(text):
-        singular = token if token in SPELLINGS or token in STOP_WORDS else token.removesuffix("s")
+        singular = convert_to_singular(token)
         tokens.update(SPELLINGS.get(singular, singular).split())
     numbers = {token for token in tokens if token[0].isdigit()}
     words = tokens - numbers - STOP_WORDS

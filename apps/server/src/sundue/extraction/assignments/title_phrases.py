@@ -28,7 +28,8 @@ CHANNEL = (
     r"(?:on|in|to|via|by|through) (?:canvas|blackboard|moodle|gradescope|brightspace|d2l|e-?mail)"
     r"|online(?=\W*$)"
 )
-FILLER = rf"(?<![\w-])(?:{CHANNEL}|{TIMING_WORD}|{FUNCTION_WORD}|reminder|note|please|weight|worth)(?![\w-])"
+LABEL_WORD = r"reminder|note|please|weight|worth"
+FILLER = rf"(?<![\w-])(?:{CHANNEL}|{TIMING_WORD}|{FUNCTION_WORD}|{LABEL_WORD})(?![\w-])"
 LEADING_VERB = r"(?:complete|finish|take(?![- ]home)|prepare and|last day to)\b"
 LENGTH = r"\d+(?:-\d+)?[ -](?:page|word)s?\b"
 LIST_NUMBER = r"(?:\d\d?|[a-h])[.)]\s"
@@ -50,7 +51,8 @@ PHRASE_BREAK_PATTERN = re.compile(rf"{ANY_MARK}+|\t|{DUE_CUE}", re.IGNORECASE)
 SUBMIT_VERB_PATTERN = re.compile(SUBMIT_VERB, re.IGNORECASE)
 GENERIC_LABEL_PATTERN = re.compile(
     r"^\W*(?:assignment|assessment|evaluation|deliverable|task|item|work|what'?)"
-    r"(?:(?:s|\(s\))?(?: due)? ?(?::|\t(?=\w))|s?$|s due$)|^homework:?$|^homework: (?=read|watch|work|st)",
+    r"(?:(?:s|\(s\))?(?: due)? ?(?::|\t(?=\w))|s?$|s due$)"
+    r"|^homework(?::?$|: (?=read|watch|work|study|start|revise))",
     re.IGNORECASE,
 )
 

@@ -2,8 +2,8 @@
 
 import re
 
+from sundue.extraction.assignments.activities import is_activity
 from sundue.extraction.assignments.events import EVENT_PATTERN
-from sundue.extraction.assignments.non_deadlines import is_activity
 from sundue.extraction.assignments.title_phrases import strip_filler
 from sundue.extraction.dates.patterns import DIGIT_PATTERN
 from sundue.extraction.vocabulary import NOUN, NOUN_PATTERN, NUMBERED_NOUN, NUMBERED_NOUN_PATTERN

@@ -22,7 +22,8 @@ WEEKDAY_AFTER_PATTERN = re.compile(
     re.IGNORECASE,
 )
 DAY_AFTER_PATTERN = re.compile(
-    rf"(?!, {HOURS_RANGE})\.?{SEPARATOR}{BARE_DAY}{NOT_A_TIME_RANGE}(?![a-z])(?:,? {patterns.LONG_YEAR})?",
+    rf"(?!, {HOURS_RANGE})\.?{SEPARATOR}{BARE_DAY}{NOT_A_TIME_RANGE}(?![a-z])"
+    rf"(?:,? {patterns.LONG_YEAR})?",
     re.IGNORECASE,
 )
 DAY_BEFORE_PATTERN = re.compile(

@@ -82,7 +82,7 @@ def find_term(document: Document, upload_date: date) -> Term | None:
 
 
 def _is_plausible(term: Term, vote_count: int, upload_date: date) -> bool:
-    """Journal issues in a reading list are also named by season, and course codes look like years."""
+    """Cited journal issues are also named by season, and course numbers look like years."""
     is_recent = term.years[-1] >= upload_date.year
     is_not_distant = term.years[0] <= upload_date.year + 1
     return is_not_distant and (is_recent or vote_count >= MIN_VOTE_COUNT_FOR_OLD_TERM)

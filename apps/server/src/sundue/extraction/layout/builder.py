@@ -98,5 +98,14 @@ def _build_page_blocks(
 
 def _group_lines(items: Sequence[Line | Grid]) -> Iterator[list[Line] | Grid]:
     """Yield each grid, and each run of lines between grids."""
-    for grid, run in groupby(items, key=lambda item: item if isinstance(item, Grid) else None):
-        yield grid or [item for item in run if isinstance(item, Line)]
+    lines: list[Line] = []
+    for item in items:
+        if isinstance(item, Line):
+            lines.append(item)
+            continue
+        if lines:
+            yield lines
+        yield item
+        lines = []
+    if lines:
+        yield lines

@@ -11,6 +11,7 @@ from sundue.extraction.ocr.scans import is_scanned_page, read_scanned_pages
 from sundue.extraction.reading.page import Page, ProgressCallback
 from sundue.extraction.reading.pdf_geometry import build_upright_matrix, detect_text_rotation
 from sundue.extraction.reading.pdf_links import read_links
+from sundue.extraction.reading.pdf_objects import distinguish_stroked_text, list_page_objects
 from sundue.extraction.reading.pdf_ruling_lines import read_ruling_lines
 from sundue.extraction.reading.pdf_words import read_words
 
@@ -56,6 +57,8 @@ def _iterate_pages(pdf: pdfium.PdfDocument) -> Iterator[Page]:
 
 
 def _read_text_layer(pdf_page: pdfium.PdfPage, page_number: int) -> Page:
+    objects = list_page_objects(pdf_page)
+    distinguish_stroked_text(objects)
     text_page = pdf_page.get_textpage()
     rotation = detect_text_rotation(text_page)
     if text_page.count_chars() and rotation != pdf_page.get_rotation():
@@ -68,6 +71,6 @@ def _read_text_layer(pdf_page: pdfium.PdfPage, page_number: int) -> Page:
         width=pdf_page.get_width(),
         height=pdf_page.get_height(),
         words=tuple(read_words(text_page, upright_matrix)),
-        ruling_lines=tuple(read_ruling_lines(pdf_page, upright_matrix)),
+        ruling_lines=tuple(read_ruling_lines(objects, upright_matrix)),
         links=tuple(read_links(pdf_page, upright_matrix)),
     )

@@ -1,13 +1,14 @@
 """The horizontal and vertical lines that a PDF page draws: strokes, and thin filled shapes."""
 
 import ctypes
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from itertools import pairwise
 
 import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_c
 
 from sundue.extraction.reading.page import RulingLine
+from sundue.extraction.reading.pdf_objects import PageObject, read_object_matrix
 
 MAX_THICKNESS = 3.0
 MIN_LENGTH = 4.0
@@ -17,23 +18,13 @@ MAX_PATH_SEGMENT_COUNT = 2000
 Point = tuple[float, float]
 
 
-def read_ruling_lines(page: pdfium.PdfPage, upright_matrix: pdfium.PdfMatrix) -> list[RulingLine]:
-    object_count = pdfium_c.FPDFPage_CountObjects(page)
-    handles = [pdfium_c.FPDFPage_GetObject(page.raw, index) for index in range(object_count)]
-    return list(_read_objects(handles, upright_matrix))
-
-
-def _read_objects(
-    handles: list[pdfium_c.FPDF_PAGEOBJECT], matrix: pdfium.PdfMatrix
+def read_ruling_lines(
+    objects: Sequence[PageObject], upright_matrix: pdfium.PdfMatrix
 ) -> Iterator[RulingLine]:
-    for handle in handles:
-        object_type = pdfium_c.FPDFPageObj_GetType(handle)
+    for handle, object_type, form_matrix in objects:
         if object_type == pdfium_c.FPDF_PAGEOBJ_PATH:
-            yield from filter(None, map(_fit_ruling_line, _read_shapes(handle, matrix)))
-        elif object_type == pdfium_c.FPDF_PAGEOBJ_FORM:
-            child_count = pdfium_c.FPDFFormObj_CountObjects(handle)
-            children = [pdfium_c.FPDFFormObj_GetObject(handle, i) for i in range(child_count)]
-            yield from _read_objects(children, _read_matrix(handle).multiply(matrix))
+            shapes = _read_shapes(handle, form_matrix.multiply(upright_matrix))
+            yield from filter(None, map(_fit_ruling_line, shapes))
 
 
 def _read_shapes(path: pdfium_c.FPDF_PAGEOBJECT, matrix: pdfium.PdfMatrix) -> list[list[Point]]:
@@ -44,7 +35,7 @@ def _read_shapes(path: pdfium_c.FPDF_PAGEOBJECT, matrix: pdfium.PdfMatrix) -> li
     (x0, y0), (x1, y1) = corners
     if min(abs(x1 - x0), abs(y1 - y0)) <= MAX_THICKNESS:
         return [corners]
-    subpaths = _read_subpaths(path, _read_matrix(path).multiply(matrix))
+    subpaths = _read_subpaths(path, read_object_matrix(path).multiply(matrix))
     is_stroked = ctypes.c_int()
     pdfium_c.FPDFPath_GetDrawMode(path, ctypes.c_int(), is_stroked)
     if not is_stroked.value:
@@ -66,12 +57,6 @@ def _read_subpaths(path: pdfium_c.FPDF_PAGEOBJECT, matrix: pdfium.PdfMatrix) -> 
             subpaths.append([])
         subpaths[-1].append(matrix.on_point(x.value, y.value))
     return subpaths
-
-
-def _read_matrix(handle: pdfium_c.FPDF_PAGEOBJECT) -> pdfium.PdfMatrix:
-    raw_matrix = pdfium_c.FS_MATRIX()
-    pdfium_c.FPDFPageObj_GetMatrix(handle, raw_matrix)
-    return pdfium.PdfMatrix.from_raw(raw_matrix)
 
 
 def _fit_ruling_line(points: list[Point]) -> RulingLine | None:

@@ -12,13 +12,13 @@ from sundue.extraction.schedule.masking import (
 from sundue.extraction.schedule.roles import LIST_LABEL_PATTERN
 from sundue.extraction.schedule.segment import Segment
 from sundue.extraction.schedule.subjects import DETAIL_LABEL_PATTERN
-from sundue.extraction.vocabulary import NOUN, NOUN_PATTERN
+from sundue.extraction.vocabulary import NOUN, NOUN_PATTERN, TIME_ZONE
 
 MAX_TITLE_LINE_LENGTH = 100
 
 DETAIL_WORD = (
     r"due|dates?|deadline|time|when|weight|opens?|closes?|available|until|both|all|by|on|at|in|to"
-    r"|class|before|no later than|night|online|[ecmp][sd]?t|(?:(?<=on )|(?<=in )|(?<=to )|via )\w+"
+    rf"|class|before|no later than|night|online|{TIME_ZONE}|(?:(?<=on )|(?<=in )|(?<=to )|via )\w+"
 )
 DETAILS_ONLY_PATTERN = re.compile(
     rf"(?=.{{0,30}}?(?:{ANY_MARK}|due\W*$))(?:\b(?:{DETAIL_WORD})\b|[^\w{WEEK_MARK}])++",

@@ -10,9 +10,15 @@ COURSEWORK = (
     r"|quiz(?:zes)?|exams?|tests?|projects?|milestones?|tasks?|to[- ]dos?|requirements?"
     r"|(?:course)?work|components?|essays?|writing|graded|(?:important|key) dates"
 )
-RELEASED = r"assign(?:ed)?|released?|(?:handed |given )?out|posted|issued|opens?|available|starts?|for next \w+"
+RELEASED = (
+    r"assign(?:ed)?|released?|(?:handed |given )?out|posted|issued|opens?|available|starts?"
+    r"|for next \w+"
+)
 READING = r"readings?|read|chapters?|text(?:book)?s?|watch|videos?|resources?|materials?"
-TOPIC = r"topics?|themes?|lectures?|subjects?|contents?|agenda|schedule|calendar|in[- ]class|class activit(?:y|ies)"
+TOPIC = (
+    r"topics?|themes?|lectures?|subjects?|contents?|agenda|schedule|calendar|in[- ]class"
+    r"|class activit(?:y|ies)"
+)
 LABEL_MODIFIER = r"required|recommended|optional|suggested|weekly|assigned|what(?:'s| is)|items?"
 LABEL_WORD = rf"(?:{DUE}|{COURSEWORK}|{RELEASED}|{READING}|{TOPIC}|{LABEL_MODIFIER})\b"
 

@@ -16,7 +16,8 @@ RUN_IN_HEADING_PATTERN = re.compile(
 SENTENCE_PATTERN = re.compile(rf"{FINITE_VERB}|^(?:\S+ ){{5}}.*\.$", re.IGNORECASE)
 DETAIL_LABEL_PATTERN = re.compile(
     r"\W*(?:due|deadline|date|time|when|where|location|weight(?:ing)?|value|worth|length|word"
-    r"|format|description|details|instructions|submission|type|purpose|note)\b[\w ]{0,10}(?::|\t|$)",
+    r"|format|description|details|instructions|submission|type|purpose|note)\b"
+    r"[\w ]{0,10}(?::|\t|$)",
     re.IGNORECASE,
 )
 

@@ -66,7 +66,7 @@ class Column:
 
 
 def classify_columns(table: Table, calendar: CourseCalendar) -> list[Column]:
-    columns = []
+    columns: list[Column] = []
     body_rows = [row for row in table.rows if len(row.cells) > 1]
     for index, header in enumerate(table.headers):
         cells = {cell for row in body_rows for cell in row.cells if cell.column_index == index}
