@@ -1,4 +1,4 @@
-"""Prepares the dev database, then runs the API, the worker and beat until one of them stops."""
+"""Prepares the dev database, then runs the API, the workers and beat until one of them stops."""
 
 import argparse
 import shutil
@@ -12,13 +12,14 @@ import psycopg
 from kombu.exceptions import OperationalError as BrokerError
 from sqlalchemy import make_url
 
-from dev.broker import create_dev_broker, declare_default_queue
+from dev.broker import create_dev_broker, declare_queues
 from dev.databases import create_database_if_missing, drop_database, migrate_database
 from dev.processes import build_api_command, build_beat_command, build_worker_command, run_module
 from dev.sample_syllabus.document import write_sample_syllabus
 from dev.seed.accounts import seed_missing_logins
 from dev.settings import DevSettings
 from sundue.database import Database
+from sundue.task_queue import DEFAULT_QUEUE, EXTRACTION_QUEUE
 
 POLL_INTERVAL_SECONDS = 0.2
 
@@ -38,7 +39,8 @@ def main() -> None:
     run_until_stopped(
         {
             "API": build_api_command(settings),
-            "worker": build_worker_command(),
+            "default worker": build_worker_command([DEFAULT_QUEUE]),
+            "extraction worker": build_worker_command([EXTRACTION_QUEUE]),
             "beat": build_beat_command(settings),
         }
     )
@@ -70,7 +72,7 @@ def prepare_database(database_url: str, *, reset: bool) -> None:
 
 def prepare_broker(settings: DevSettings) -> None:
     try:
-        declare_default_queue(create_dev_broker(settings))
+        declare_queues(create_dev_broker(settings))
     except BrokerError:
         sys.exit(
             "The broker at CELERY_BROKER_URL is not available. Start it or unset the variable."

@@ -8,6 +8,7 @@ from contextlib import contextmanager, suppress
 from typing import IO
 
 from dev.settings import SERVER_DIRECTORY, DevSettings
+from sundue.task_queue import QUEUE_NAMES
 
 SHUTDOWN_TIMEOUT_SECONDS = 5
 API_DRAIN_SECONDS = 2
@@ -26,13 +27,15 @@ def build_api_command(settings: DevSettings) -> list[str]:
     ]
 
 
-def build_worker_command() -> list[str]:
+def build_worker_command(queue_names: Sequence[str] = QUEUE_NAMES) -> list[str]:
     return [
         "celery",
         "--app=dev.worker",
         "--quiet",
         "worker",
         f"--concurrency={WORKER_CONCURRENCY}",
+        f"--queues={','.join(queue_names)}",
+        f"--hostname={'-'.join(queue_names)}@%h",
     ]
 
 

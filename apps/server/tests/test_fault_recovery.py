@@ -12,7 +12,7 @@ import httpx2
 import pytest
 from pypdfium2 import PdfDocument
 
-from dev.broker import build_database_broker_url, create_dev_broker, declare_default_queue
+from dev.broker import build_database_broker_url, create_dev_broker, declare_queues
 from dev.databases import create_temporary_database, migrate_database
 from dev.live_api import build_environment, find_free_port, run_api, wait_until
 from dev.processes import build_worker_command, run_module
@@ -34,7 +34,7 @@ class Deployment:
         database_url = stack.enter_context(create_temporary_database("sundue_test"))
         migrate_database(database_url)
         broker_url = build_database_broker_url(database_url)
-        declare_default_queue(create_dev_broker(DevSettings(celery_broker_url=broker_url)))
+        declare_queues(create_dev_broker(DevSettings(celery_broker_url=broker_url)))
         self.proxy = stack.enter_context(run_database_proxy(database_url))
         self.environment = build_environment(self.proxy.database_url, data_directory)
         self.environment["CELERY_BROKER_URL"] = broker_url

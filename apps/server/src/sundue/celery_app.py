@@ -5,7 +5,7 @@ from celery import Celery
 
 import sundue.models  # noqa: F401 (foreign keys resolve only against imported tables)
 from sundue.services import Services, set_worker_services
-from sundue.task_queue import Broker
+from sundue.task_queue import ROUTING_CONFIG, Broker
 
 TASK_MODULES: list[str] = [
     "sundue.accounts.tasks",
@@ -31,6 +31,7 @@ def create_celery_app(services: Services, broker: Broker, *, entry_module: str) 
     set_worker_services(services)
     app = Celery("sundue", broker=broker.url, include=[entry_module, *TASK_MODULES])
     app.conf.update(
+        ROUTING_CONFIG,
         beat_schedule=BEAT_SCHEDULE,
         broker_transport_options=broker.transport_options,
         broker_connection_max_retries=None,

@@ -2,9 +2,20 @@ from dataclasses import dataclass, field
 from typing import Any, Protocol
 
 from celery import Celery
+from kombu import Queue
 from kombu.exceptions import OperationalError
 
 from sundue.errors import ServiceUnavailableError
+
+# An extraction can take two minutes, so it has workers of its own and never delays an email.
+DEFAULT_QUEUE = "default"
+EXTRACTION_QUEUE = "extraction"
+QUEUE_NAMES = (DEFAULT_QUEUE, EXTRACTION_QUEUE)
+ROUTING_CONFIG = {
+    "task_queues": [Queue(name, routing_key=name) for name in QUEUE_NAMES],
+    "task_default_queue": DEFAULT_QUEUE,
+    "task_routes": {"imports.extract": {"queue": EXTRACTION_QUEUE}},
+}
 
 
 @dataclass(frozen=True)
@@ -30,7 +41,9 @@ class TaskQueueUnavailableError(ServiceUnavailableError):
 class CeleryTaskQueue:
     def __init__(self, broker: Broker) -> None:
         self._producer = Celery(broker=broker.url, set_as_current=False)
-        self._producer.conf.broker_transport_options = broker.transport_options
+        self._producer.conf.update(
+            ROUTING_CONFIG, broker_transport_options=broker.transport_options
+        )
 
     def enqueue(self, task: NamedTask, *arguments: str | int) -> None:
         try:

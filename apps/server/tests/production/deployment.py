@@ -10,7 +10,7 @@ from moto.server import ThreadedMotoServer
 from redis import Redis
 from sqlalchemy.orm import close_all_sessions
 
-from dev.broker import create_dev_broker, declare_default_queue
+from dev.broker import create_dev_broker, declare_queues
 from dev.databases import create_temporary_database, migrate_database
 from dev.live_api import LOOPBACK_HOST, find_free_port, is_api_healthy, wait_until
 from dev.oidc_provider import CLIENT_ID, CLIENT_SECRET
@@ -54,7 +54,7 @@ def isolate_broker(database_url):
     settings = DevSettings(database_url=database_url)
     if settings.celery_broker_url is None:
         broker = create_dev_broker(settings)
-        declare_default_queue(broker)
+        declare_queues(broker)
         # Kombu leaves its session open, and the database is dropped before this process exits.
         close_all_sessions()
         yield {"CELERY_BROKER_URL": broker.url}
@@ -93,9 +93,11 @@ def build_service_variables(*, s3_url, smtp_port, chat_url, issuer_url):
 
 def build_commands(api_port, directory):
     celery = ["celery", "--app=sundue.worker", "--quiet"]
+    worker = [*celery, "worker", "--concurrency=1"]
     return [
         ["uvicorn", "sundue.main:app", f"--host={LOOPBACK_HOST}", f"--port={api_port}"],
-        [*celery, "worker", "--concurrency=1"],
+        [*worker, "--queues=default", "--hostname=default@%h"],
+        [*worker, "--queues=extraction", "--hostname=extraction@%h"],
         [*celery, "beat", f"--schedule={directory / 'beat-schedule'}"],
     ]
 

@@ -86,7 +86,7 @@ def test_purge_deletes_the_rows(deployment, lifecycle):
 
 
 def test_every_process_keeps_running(deployment, lifecycle):
-    assert [process.poll() for process in deployment.processes] == [None, None, None]
+    assert [process.poll() for process in deployment.processes] == [None] * 4
 
 
 @pytest.mark.parametrize("path", ["/health", "/me"])
