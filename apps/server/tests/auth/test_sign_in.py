@@ -134,3 +134,19 @@ def test_attempts_on_many_addresses_are_rate_limited(anonymous_client, set_max_c
         fail_sign_ins(anonymous_client, 1, f"classmate{index}@example.edu")
 
     assert describe_error(sign_in(anonymous_client)) == (429, "rate_limited")
+
+
+def test_rate_limited_ip_address_cannot_lock_out_an_owner(
+    app, anonymous_client, user, set_max_count
+):
+    set_max_count("SIGN_INS_PER_IP", 1)
+    set_max_count("SIGN_INS_PER_EMAIL", 2)
+    fail_sign_ins(create_client_at(app, "192.0.2.1"), 3)
+
+    assert sign_in(anonymous_client).status_code == 200
+
+
+def test_150_successful_sign_ins_from_one_ip_address_are_allowed(anonymous_client, user):
+    responses = [sign_in(anonymous_client) for _ in range(150)]
+
+    assert {response.status_code for response in responses} == {200}

@@ -8,7 +8,7 @@ from sundue.database import Database
 from sundue.rate_limits.service import (
     RateLimit,
     RateLimitExceededError,
-    enforce_rate_limit,
+    enforce_rate_limits,
     reset_rate_limit,
 )
 
@@ -17,7 +17,7 @@ LIMIT = RateLimit("requests", max_count=3, window=timedelta(minutes=10))
 
 def is_allowed(services, subject, limit=LIMIT):
     try:
-        enforce_rate_limit(services, limit, subject)
+        enforce_rate_limits(services, {limit: subject})
     except RateLimitExceededError:
         return False
     return True
@@ -25,7 +25,7 @@ def is_allowed(services, subject, limit=LIMIT):
 
 def exhaust_limit(services, subject):
     for _ in range(LIMIT.max_count):
-        enforce_rate_limit(services, LIMIT, subject)
+        enforce_rate_limits(services, {LIMIT: subject})
 
 
 def test_requests_above_max_count_are_refused(services):
@@ -40,7 +40,7 @@ def test_refusal_reports_the_rest_of_the_window(services, time_machine):
     time_machine.shift(timedelta(minutes=4))
 
     with pytest.raises(RateLimitExceededError) as refusal:
-        enforce_rate_limit(services, LIMIT, "robin")
+        enforce_rate_limits(services, {LIMIT: "robin"})
 
     assert refusal.value.headers == {"Retry-After": "360"}
 

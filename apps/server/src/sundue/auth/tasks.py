@@ -10,7 +10,7 @@ from sundue.auth.service import SIGN_IN_IDLE_TIMEOUT
 from sundue.clock import get_current_time
 from sundue.database import DatabaseUnavailableError
 from sundue.integrations.mailer import MailDeliveryError
-from sundue.rate_limits.models import RateLimitCounter
+from sundue.rate_limits.service import delete_expired_counters
 from sundue.services import get_worker_services
 
 
@@ -37,6 +37,7 @@ def send_email_code(code_id: str) -> None:
 def delete_expired_rows() -> None:
     now = get_current_time()
     with get_worker_services().database.begin() as session:
-        for model in (EmailCode, ProviderAuthorization, ProviderGrant, RateLimitCounter):
+        for model in (EmailCode, ProviderAuthorization, ProviderGrant):
             session.execute(delete(model).where(model.expires_at <= now))
         session.execute(delete(SignIn).where(SignIn.last_used_at < now - SIGN_IN_IDLE_TIMEOUT))
+        delete_expired_counters(session)

@@ -1,12 +1,11 @@
 """The rate limits of the routes that need no token.
 
-A campus shares a few IP addresses, so the tight limits are per email address. They are counted
-first: a client that repeats one address is refused before it uses up its IP address's limit.
+A campus shares a few IP addresses, so the tight limits are per email address.
 """
 
 from datetime import timedelta
 
-from sundue.rate_limits.service import RateLimit, enforce_rate_limit, reset_rate_limit
+from sundue.rate_limits.service import RateLimit, enforce_rate_limits, reset_rate_limit
 from sundue.services import Services
 
 SIGN_INS_PER_EMAIL_AND_IP = RateLimit("sign_ins_per_email_and_ip", 10, timedelta(minutes=15))
@@ -18,9 +17,14 @@ CODES_PER_IP = RateLimit("codes_per_ip", 500, timedelta(minutes=10))
 
 
 def count_password_attempt(services: Services, *, email: str, ip_address: str) -> None:
-    enforce_rate_limit(services, SIGN_INS_PER_EMAIL_AND_IP, f"{email} {ip_address}")
-    enforce_rate_limit(services, SIGN_INS_PER_EMAIL, email)
-    enforce_rate_limit(services, SIGN_INS_PER_IP, ip_address)
+    enforce_rate_limits(
+        services,
+        {
+            SIGN_INS_PER_EMAIL_AND_IP: f"{email} {ip_address}",
+            SIGN_INS_PER_EMAIL: email,
+            SIGN_INS_PER_IP: ip_address,
+        },
+    )
 
 
 def reset_password_attempts(services: Services, *, email: str, ip_address: str) -> None:
@@ -29,10 +33,11 @@ def reset_password_attempts(services: Services, *, email: str, ip_address: str) 
 
 
 def count_provider_attempt(services: Services, *, ip_address: str) -> None:
-    enforce_rate_limit(services, SIGN_INS_PER_IP, ip_address)
+    enforce_rate_limits(services, {SIGN_INS_PER_IP: ip_address})
 
 
 def count_code_request(services: Services, *, email: str, ip_address: str) -> None:
-    enforce_rate_limit(services, HOURLY_CODES_PER_EMAIL, email)
-    enforce_rate_limit(services, DAILY_CODES_PER_EMAIL, email)
-    enforce_rate_limit(services, CODES_PER_IP, ip_address)
+    enforce_rate_limits(
+        services,
+        {HOURLY_CODES_PER_EMAIL: email, DAILY_CODES_PER_EMAIL: email, CODES_PER_IP: ip_address},
+    )
