@@ -10,6 +10,10 @@ import { seedCourse } from "./support/seed";
 
 const NEW_PASSWORD = "a brand new password";
 
+function createUniqueEmail() {
+  return `${randomUUID()}@example.com`;
+}
+
 async function fillField(page: Page, name: string, text: string) {
   await page.getByRole("textbox", { name, exact: true }).fill(text);
 }
@@ -30,12 +34,13 @@ async function completeSignUp(page: Page, email: string) {
   await enterEmailedCode(page, email);
 }
 
-async function signInWithProvider(page: Page) {
+async function signInWithProvider(page: Page, email: string) {
   const popupPromise = page.waitForEvent("popup");
   await pressButton(page, "Continue with campus account");
-  const consentButton = (await popupPromise).getByRole("button", { name: "Continue as Casey" });
+  const popup = await popupPromise;
+  await fillField(popup, "Email", email);
   // The app closes the popup during the navigation that this click starts.
-  await consentButton.dispatchEvent("click");
+  await popup.getByRole("button", { name: "Continue" }).dispatchEvent("click");
 }
 
 async function deleteAccount(page: Page) {
@@ -51,7 +56,7 @@ function getFirstCourseButton(page: Page) {
 }
 
 test("a new student creates an account with the emailed code", async ({ page }) => {
-  const email = `${randomUUID()}@example.com`;
+  const email = createUniqueEmail();
   await page.goto("/");
   await fillField(page, "Email", email);
   await pressButton(page, "New here? Create an account");
@@ -99,16 +104,17 @@ test(
   "a deleted provider account is empty at the next sign-in",
   { tag: "@acceptance" },
   async ({ page }) => {
+    const email = createUniqueEmail();
     await page.goto("/");
     const responsePromise = page.waitForResponse(`${API_URL}/auth/provider-sign-in`);
-    await signInWithProvider(page);
+    await signInWithProvider(page, email);
     const { token } = await (await responsePromise).json();
     await expect(getFirstCourseButton(page)).toBeVisible();
     await seedCourse({ client: createAccountClient(token) });
     await expect(getFirstCourseButton(page)).toBeHidden();
     await deleteAccount(page);
 
-    await signInWithProvider(page);
+    await signInWithProvider(page, email);
 
     await expect(getFirstCourseButton(page)).toBeVisible();
   },

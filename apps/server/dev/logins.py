@@ -12,7 +12,7 @@ STUDENT_EMAIL = "student@example.com"
 EMPTY_EMAIL = "empty@example.com"
 # 60 courses and 3,000 assignments.
 LARGE_EMAIL = "large@example.com"
-# The user behind "Continue with campus account". It has no password and is not seeded.
+# The default user of "Continue with campus account". It has no password and is not seeded.
 PROVIDER_EMAIL = "campus@example.com"
 
 

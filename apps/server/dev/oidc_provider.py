@@ -1,9 +1,8 @@
-"""A minimal OpenID Connect provider with one test user, for development and tests.
+"""A minimal OpenID Connect provider that signs in any address, for development and tests.
 
 It keeps its state in memory, so it runs in one process.
 """
 
-import html
 import secrets
 import time
 from dataclasses import dataclass, field
@@ -25,20 +24,16 @@ CLIENT_ID = "sundue-dev"
 CLIENT_SECRET = "sundue-dev-client-secret"
 SIGNING_ALGORITHM = "ES256"
 ID_TOKEN_LIFETIME_SECONDS = 300
-TEST_USER_CLAIMS = {
-    "sub": "test-user",
-    "name": "Casey",
-    "email": PROVIDER_EMAIL,
-    "email_verified": True,
-}
-CONSENT_PAGE = """<!doctype html>
+USER_NAME = "Casey"
+CONSENT_PAGE = f"""<!doctype html>
 <meta name="viewport" content="width=device-width">
 <title>Example University</title>
 <body style="font: 16px system-ui; padding: 24px">
 <h1>Example University</h1>
-<p>This local provider signs in one test user.</p>
+<p>This local provider signs in any address without a password.</p>
 <form method="post">
-  <button name="decision" value="allow">Continue as {name}</button>
+  <p><label>Email <input name="email" value="{PROVIDER_EMAIL}"></label></p>
+  <button name="decision" value="allow">Continue</button>
   <button name="decision" value="deny">Cancel</button>
 </form>"""
 
@@ -59,13 +54,19 @@ class TokenForm(BaseModel):
     redirect_uri: str
 
 
+@dataclass(frozen=True)
+class Consent:
+    email: str
+    query: AuthorizationQuery
+
+
 @dataclass
 class OidcProvider:
     issuer_url: str
-    # These override the ID token's standard claims, so a test can make it invalid.
-    claims: dict[str, Any] = field(default_factory=TEST_USER_CLAIMS.copy)
+    # These override the ID token's claims, so a test can make it invalid.
+    claims: dict[str, Any] = field(default_factory=dict)
     signing_key: ECKey = field(default_factory=lambda: ECKey.generate_key(auto_kid=True))
-    authorizations_by_code: dict[str, AuthorizationQuery] = field(default_factory=dict)
+    consents_by_code: dict[str, Consent] = field(default_factory=dict)
 
 
 def get_provider(request: Request) -> OidcProvider:
@@ -103,8 +104,8 @@ def get_keys(provider: ProviderDep) -> dict[str, Any]:
 
 
 @router.get("/authorize")
-def show_consent_page(provider: ProviderDep) -> HTMLResponse:
-    return HTMLResponse(CONSENT_PAGE.format(name=html.escape(provider.claims["name"])))
+def show_consent_page() -> HTMLResponse:
+    return HTMLResponse(CONSENT_PAGE)
 
 
 @router.post("/authorize")
@@ -112,11 +113,12 @@ def record_decision(
     query: Annotated[AuthorizationQuery, Query()],
     decision: Annotated[Literal["allow", "deny"], Form()],
     provider: ProviderDep,
+    email: Annotated[str, Form()] = PROVIDER_EMAIL,
 ) -> RedirectResponse:
     result = {"error": "access_denied"}
     if decision == "allow":
         result = {"code": secrets.token_urlsafe()}
-        provider.authorizations_by_code[result["code"]] = query
+        provider.consents_by_code[result["code"]] = Consent(email, query)
     url = f"{query.redirect_uri}?{urlencode({**result, 'state': query.state})}"
     return RedirectResponse(url, HTTPStatus.SEE_OTHER)
 
@@ -129,30 +131,34 @@ def issue_tokens(
 ) -> JSONResponse:
     if (client.username, client.password) != (CLIENT_ID, CLIENT_SECRET):
         return JSONResponse({"error": "invalid_client"}, HTTPStatus.UNAUTHORIZED)
-    authorization = provider.authorizations_by_code.pop(form.code, None)
+    consent = provider.consents_by_code.pop(form.code, None)
     if (
-        authorization is None
-        or authorization.redirect_uri != form.redirect_uri
-        or authorization.code_challenge != create_s256_code_challenge(form.code_verifier)
+        consent is None
+        or consent.query.redirect_uri != form.redirect_uri
+        or consent.query.code_challenge != create_s256_code_challenge(form.code_verifier)
     ):
         return JSONResponse({"error": "invalid_grant"}, HTTPStatus.BAD_REQUEST)
     return JSONResponse(
         {
             "token_type": "Bearer",
             "access_token": secrets.token_urlsafe(),
-            "id_token": _encode_id_token(provider, authorization.nonce),
+            "id_token": _encode_id_token(provider, consent),
         }
     )
 
 
-def _encode_id_token(provider: OidcProvider, nonce: str) -> str:
+def _encode_id_token(provider: OidcProvider, consent: Consent) -> str:
     issued_at = int(time.time())
     claims = {
         "iss": provider.issuer_url,
         "aud": CLIENT_ID,
         "iat": issued_at,
         "exp": issued_at + ID_TOKEN_LIFETIME_SECONDS,
-        "nonce": nonce,
+        "nonce": consent.query.nonce,
+        "sub": consent.email,
+        "email": consent.email,
+        "email_verified": True,
+        "name": USER_NAME,
         **provider.claims,
     }
     header = {"alg": SIGNING_ALGORITHM, "kid": provider.signing_key.kid}

@@ -3,7 +3,6 @@
 import pytest
 
 from dev.mailer import EMAIL_CODE
-from dev.oidc_provider import TEST_USER_CLAIMS
 from tests.auth.builders import EMAIL, request_code
 from tests.local_servers import run_oidc_provider
 
@@ -17,7 +16,7 @@ def shared_oidc_provider():
 @pytest.fixture
 def oidc_provider(shared_oidc_provider):
     """A loopback issuer whose user has EMAIL, verified."""
-    shared_oidc_provider.claims = {**TEST_USER_CLAIMS, "email": EMAIL}
+    shared_oidc_provider.claims = {"email": EMAIL}
     return shared_oidc_provider
 
 
