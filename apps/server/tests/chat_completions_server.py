@@ -28,6 +28,7 @@ class RecordedRequest:
 class ScriptedResponse:
     status_code: int = 200
     events: list = field(default_factory=list)
+    headers: dict = field(default_factory=dict)
 
 
 class ChatCompletionsServer(ThreadingHTTPServer):
@@ -64,6 +65,8 @@ class RequestHandler(BaseHTTPRequestHandler):
         response = self.server.pop_response()
         self.send_response(response.status_code)
         self.send_header("Content-Type", "text/event-stream")
+        for name, value in response.headers.items():
+            self.send_header(name, value)
         self.end_headers()
         with suppress(ConnectionError):
             for event in response.events:

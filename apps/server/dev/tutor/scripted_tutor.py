@@ -52,6 +52,9 @@ class ScriptedTutor:
             await asyncio.sleep(self._chunk_interval_seconds * delay_factor)
             yield chunk
 
+    async def aclose(self) -> None:
+        """There are no connections to close."""
+
     def _exhaust_quota(self, question: str) -> None:
         # A ChatModel is not told who is asking, so the sender is found by the message.
         sender_ids = select(Message.user_id).where(

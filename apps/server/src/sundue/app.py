@@ -1,6 +1,6 @@
 import gc
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import aclosing, asynccontextmanager
 from typing import Any
 
 from fastapi import FastAPI
@@ -98,6 +98,9 @@ async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     # A large pull triggers a full garbage collection. Without the freeze, traversing the objects
     # of every imported module takes as long as reading the rows.
     gc.freeze()
-    async with app.state.notification_listener.run_in_background():
+    async with (
+        app.state.notification_listener.run_in_background(),
+        aclosing(app.state.services.chat_model),
+    ):
         yield
     gc.unfreeze()

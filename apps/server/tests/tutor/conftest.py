@@ -1,16 +1,26 @@
 """These tests use the real adapter, against a loopback chat-completions server."""
 
-import socket
-from threading import Thread
+from contextlib import aclosing
 
 import httpx2
 import pytest
-import uvicorn
 
-from dev.live_api import wait_until
 from sundue.integrations.chat_model import OpenAiChatModel
 from tests.chat_completions_server import run_chat_completions_server
+from tests.local_servers import serve_app
 from tests.tutor.builders import create_conversation
+
+
+class PerReplyAdapter:
+    """Creates an adapter for each reply, because TestClient gives each request a new event loop."""
+
+    def __init__(self, **settings):
+        self.settings = settings
+
+    async def stream_reply(self, messages):
+        async with aclosing(OpenAiChatModel(**self.settings)) as adapter:
+            async for chunk in adapter.stream_reply(messages):
+                yield chunk
 
 
 @pytest.fixture
@@ -26,7 +36,7 @@ def idle_timeout_seconds():
 
 @pytest.fixture
 def chat_model(model_server, idle_timeout_seconds):
-    return OpenAiChatModel(
+    return PerReplyAdapter(
         base_url=model_server.base_url,
         model_name="test-model",
         api_key="test-key",
@@ -42,15 +52,8 @@ def conversation(client):
 @pytest.fixture
 def socket_client(app, client):
     """The signed-in client over a socket. TestClient buffers a response and cannot disconnect."""
-    server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None))
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        base_url = f"http://127.0.0.1:{listener.getsockname()[1]}"
-        thread = Thread(target=server.run, args=([listener],))
-        thread.start()
-        wait_until(lambda: server.started)
-        with httpx2.Client(
-            base_url=base_url, headers=client.headers, timeout=60, trust_env=False
-        ) as http_client:
-            yield http_client
-        server.should_exit = True
-        thread.join()
+    with (
+        serve_app(app) as url,
+        httpx2.Client(base_url=url, headers=client.headers, timeout=60, trust_env=False) as session,
+    ):
+        yield session

@@ -1,12 +1,12 @@
 from base64 import b64encode
 from collections.abc import AsyncGenerator, Sequence
 from dataclasses import dataclass, field
-from json import JSONDecodeError
 from typing import Literal, Protocol
 
-from openai import APIStatusError, AsyncOpenAI, AsyncStream, OpenAIError
+from aiohttp import ClientError
+from openai import APIStatusError, AsyncOpenAI, AsyncStream, DefaultAioHttpClient, OpenAIError
 from openai.types.chat import ChatCompletionContentPartParam, ChatCompletionMessageParam
-from pydantic import AliasPath, BaseModel, Field, ValidationError
+from pydantic import AliasPath, BaseModel, Field
 
 DEFAULT_IDLE_TIMEOUT_SECONDS = 30.0
 
@@ -25,6 +25,9 @@ class ChatModelError(Exception):
 class ChatModel(Protocol):
     def stream_reply(self, messages: Sequence[ChatMessage]) -> AsyncGenerator[str]:
         """Yield the reply to `messages` in non-empty chunks. Raises ChatModelError."""
+
+    async def aclose(self) -> None:
+        """Close the connections. They belong to the event loop that first streamed a reply."""
 
 
 class _Choice(BaseModel):
@@ -49,7 +52,12 @@ class OpenAiChatModel:
     ) -> None:
         # The student is waiting and has a Retry button, so a failure is reported at once.
         self._client = AsyncOpenAI(
-            base_url=base_url, api_key=api_key, timeout=idle_timeout_seconds, max_retries=0
+            base_url=base_url,
+            api_key=api_key,
+            timeout=idle_timeout_seconds,
+            max_retries=0,
+            # It reads a chunk with about half the CPU time of the default transport.
+            http_client=DefaultAioHttpClient(),
         )
         self._model_name = model_name
 
@@ -73,10 +81,14 @@ class OpenAiChatModel:
         except APIStatusError as error:
             # The response body can quote the prompt, so the cause is dropped.
             raise ChatModelError(f"endpoint returned status_code={error.status_code}") from None
-        except (OpenAIError, JSONDecodeError, UnicodeDecodeError, ValidationError) as error:
+        except (OpenAIError, ClientError, ValueError) as error:
+            # Invalid HTTP raises ClientError, and a chunk that does not parse raises ValueError.
             raise ChatModelError(f"request raised {type(error).__name__}") from None
         if not is_finished:
             raise ChatModelError("stream ended without a finish_reason")
+
+    async def aclose(self) -> None:
+        await self._client.close()
 
 
 def _encode_message(message: ChatMessage) -> ChatCompletionMessageParam:

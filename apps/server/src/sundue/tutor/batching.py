@@ -2,8 +2,8 @@ import asyncio
 from collections.abc import AsyncGenerator
 from contextlib import aclosing
 
-# An event for every token would cost the server and the phone several times the CPU.
-BATCH_INTERVAL_SECONDS = 0.1
+# Sending an event costs more CPU time than reading a token. The app smooths the batches.
+BATCH_INTERVAL_SECONDS = 0.2
 
 
 async def batch_chunks(

@@ -7,7 +7,7 @@ from fastapi import APIRouter, Depends, Query, Response
 from fastapi.sse import EventSourceResponse
 
 from sundue.auth.dependencies import SignInDep
-from sundue.errors import declare_errors
+from sundue.errors import NotFoundError, declare_errors
 from sundue.field_types import Instant
 from sundue.path_parameters import RowId
 from sundue.services import ServicesDep
@@ -107,8 +107,8 @@ async def send_message(
 def get_message_photo(row_id: RowId, scope: UserScopeDep, services: ServicesDep) -> Response:
     with scope.begin() as session:
         image_key = service.get_image_key(session, row_id, user_id=scope.user_id)
-    return Response(
-        services.file_storage.read_file(image_key),
-        media_type="image/jpeg",
-        headers={"Cache-Control": "no-store"},
-    )
+    try:
+        content = services.file_storage.read_file(image_key)
+    except FileNotFoundError as error:
+        raise NotFoundError("photo of Message", row_id) from error
+    return Response(content, media_type="image/jpeg", headers={"Cache-Control": "no-store"})
