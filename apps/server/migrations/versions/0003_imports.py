@@ -36,6 +36,8 @@ def upgrade() -> None:
         sa.Column("status", IMPORT_STATUS, nullable=False),
         sa.Column("status_changed_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("attempt_id", sa.Uuid),
+        sa.Column("heartbeat_at", sa.DateTime(timezone=True)),
+        sa.Column("recovery_count", sa.Integer, nullable=False),
         sa.Column("page_count", sa.Integer),
         sa.Column("completed_page_count", sa.Integer, nullable=False),
         sa.Column("error", IMPORT_FAILURE),

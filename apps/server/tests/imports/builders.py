@@ -12,7 +12,6 @@ from tests.builders import DEFAULT_FIELDS
 SAMPLE_PDF = build_sample_syllabus(datetime.now(UTC).date())
 PDF_HEADER = b"%PDF-1.7\n"
 JPEG_HEADER = b"\xff\xd8\xff\xe0"
-HANGING_PDF = PDF_HEADER + b"% hang"
 
 
 def build_text_pdf(text, **canvas_options):
@@ -51,5 +50,7 @@ def save_import(client, syllabus_import, body):
 def backdate_imports(database, age):
     timestamp = datetime.now(UTC) - age
     with database.begin() as session:
-        session.execute(update(SyllabusImport).values(status_changed_at=timestamp))
+        session.execute(
+            update(SyllabusImport).values(status_changed_at=timestamp, heartbeat_at=timestamp)
+        )
         session.execute(update(ImportUpload).values(created_at=timestamp))

@@ -1,18 +1,18 @@
-"""The dev worker with a short timeout and an extractor that hangs on HANGING_PDF."""
+"""The dev worker with a short timeout. An empty `hanging.pid` makes the next extraction hang."""
 
 import os
 import signal
 
 from dev.worker import app, settings
 from sundue.extraction import pipeline
-from tests.imports.builders import HANGING_PDF
 
 extract_syllabus = pipeline.extract_syllabus
 
 
 def extract_or_hang(files, **options):
-    if files == [HANGING_PDF]:
-        (settings.data_directory / "hanging.pid").write_text(str(os.getpid()))
+    pid_path = settings.data_directory / "hanging.pid"
+    if pid_path.exists() and not pid_path.read_text():
+        pid_path.write_text(str(os.getpid()))
         signal.pause()
     return extract_syllabus(files, **options)
 

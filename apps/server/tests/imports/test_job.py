@@ -5,8 +5,12 @@ from uuid import uuid4
 
 import psycopg
 import pytest
+from sqlalchemy import select
 
+from dev.live_api import wait_until
 from sundue.imports import job_state
+from sundue.imports.heartbeat import send_heartbeats
+from sundue.imports.models import SyllabusImport
 from sundue.integrations.file_storage import FileStorageUnavailableError
 from sundue.revisions.notifications import NOTIFICATION_CHANNEL
 from tests.imports.builders import (
@@ -39,6 +43,19 @@ def test_job_records_page_progress(client, queued_import, run_pending_tasks):
 
     result = fetch_import(client, queued_import)
     assert (result["completedPageCount"], result["pageCount"]) == (3, 3)
+
+
+def test_running_job_renews_its_heartbeat(database, claimed_attempt, monkeypatch):
+    monkeypatch.setattr("sundue.imports.heartbeat.HEARTBEAT_INTERVAL_SECONDS", 0.01)
+
+    def read_heartbeat_time():
+        with database.begin() as session:
+            return session.scalar(select(SyllabusImport.heartbeat_at))
+
+    claim_time = read_heartbeat_time()
+
+    with send_heartbeats(database, claimed_attempt):
+        assert wait_until(lambda: read_heartbeat_time() > claim_time)
 
 
 def test_job_uses_the_profile_time_zone(queued_import, extractor, run_pending_tasks):

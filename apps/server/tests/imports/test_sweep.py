@@ -1,3 +1,4 @@
+from dataclasses import replace
 from datetime import timedelta
 from unittest.mock import patch
 from uuid import uuid4
@@ -5,6 +6,7 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import select
 
+from sundue.imports import job_state
 from sundue.imports.files import store_files
 from sundue.imports.models import SyllabusImport
 from sundue.imports.tasks import sweep_imports
@@ -23,10 +25,34 @@ def sweep_after(database, task_queue, run_pending_tasks):
     return run_sweep
 
 
+@pytest.fixture
+def second_attempt(database, claimed_attempt):
+    """Claims the job again after the death of its first worker."""
+    backdate_imports(database, timedelta(seconds=20))
+    with database.begin() as session:
+        job_state.requeue_abandoned_jobs(session)
+        job_state.claim_job(session, replace(claimed_attempt, id=uuid4()))
+
+
+@pytest.mark.parametrize(("age_seconds", "expected_status"), [(5, "extracting"), (20, "ready")])
+def test_job_runs_again_after_the_heartbeat_timeout(
+    client, queued_import, claimed_attempt, sweep_after, age_seconds, expected_status
+):
+    sweep_after(seconds=age_seconds)
+
+    assert fetch_import(client, queued_import)["status"] == expected_status
+
+
+def test_job_is_recovered_only_once(client, queued_import, second_attempt, sweep_after):
+    sweep_after(seconds=20)
+
+    assert fetch_import(client, queued_import)["status"] == "extracting"
+
+
 @pytest.mark.parametrize(
     ("age_seconds", "expected_error"), [(100, None), (130, "timeout after 120 s")]
 )
-def test_claimed_job_expires(database, claimed_attempt, sweep_after, age_seconds, expected_error):
+def test_claimed_job_expires(database, second_attempt, sweep_after, age_seconds, expected_error):
     sweep_after(seconds=age_seconds)
 
     with database.begin() as session:

@@ -15,6 +15,7 @@ from sundue.errors import ServiceUnavailableError
 from sundue.extraction.errors import NoCourseContentError, UnreadableCause, UnreadableFileError
 from sundue.extraction.schemas import ExtractedSyllabus
 from sundue.imports import job_state
+from sundue.imports.heartbeat import send_heartbeats
 from sundue.imports.job_state import Attempt
 from sundue.imports.models import ImportFailure, SyllabusImport
 from sundue.services import Services
@@ -33,7 +34,8 @@ def run_attempt(services: Services, attempt: Attempt) -> None:
             return
         time_zone = session.get_one(User, syllabus_import.user_id).time_zone
     try:
-        syllabus = _extract_files(services, attempt, syllabus_import, time_zone)
+        with send_heartbeats(services.database, attempt):
+            syllabus = _extract_files(services, attempt, syllabus_import, time_zone)
         with services.database.begin() as session:
             job_state.complete_job(session, attempt, syllabus)
     except ServiceUnavailableError:

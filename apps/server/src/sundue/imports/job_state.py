@@ -36,8 +36,15 @@ def claim_job(session: Session, attempt: Attempt) -> SyllabusImport | None:
             (is_queued, get_current_time()), else_=SyllabusImport.status_changed_at
         ),
         attempt_id=attempt.id,
+        heartbeat_at=get_current_time(),
+        completed_page_count=0,
     )
     return claimed_imports[0] if claimed_imports else None
+
+
+def record_heartbeat(session: Session, attempt: Attempt) -> None:
+    statement = update(SyllabusImport).where(_build_claim_condition(attempt))
+    session.execute(statement.values(heartbeat_at=get_current_time()))
 
 
 def record_progress(
@@ -67,12 +74,27 @@ def fail_job(
     _fail_imports(session, _build_claim_condition(attempt), error, cause)
 
 
+def requeue_abandoned_jobs(session: Session) -> list[UUID]:
+    """Queue the jobs whose worker has stopped sending heartbeats, and return their ids."""
+    now = get_current_time()
+    requeued_imports = _update_imports(
+        session,
+        (SyllabusImport.status == ImportStatus.EXTRACTING)
+        & (SyllabusImport.heartbeat_at < now - limits.HEARTBEAT_TIMEOUT)
+        & (SyllabusImport.recovery_count < limits.MAX_RECOVERY_COUNT),
+        status=ImportStatus.QUEUED,
+        status_changed_at=now,
+        recovery_count=SyllabusImport.recovery_count + 1,
+    )
+    return [syllabus_import.id for syllabus_import in requeued_imports]
+
+
 def fail_expired_jobs(session: Session, *, user_id: UUID | None = None) -> None:
-    """Fail the jobs whose worker died or that none claimed: the user's, or by default all."""
+    """Fail the jobs that have run or waited too long: the user's, or by default all."""
     hard_timeout = timedelta(seconds=limits.HARD_TIMEOUT_SECONDS)
-    is_abandoned = _build_age_condition(ImportStatus.EXTRACTING, hard_timeout)
+    is_timed_out = _build_age_condition(ImportStatus.EXTRACTING, hard_timeout)
     is_unclaimed = _build_age_condition(ImportStatus.QUEUED, limits.QUEUE_TIMEOUT)
-    condition = is_abandoned | is_unclaimed
+    condition = is_timed_out | is_unclaimed
     if user_id is not None:
         condition &= SyllabusImport.user_id == user_id
     _fail_imports(session, condition, ImportFailure.TIMEOUT)

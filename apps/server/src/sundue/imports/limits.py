@@ -14,6 +14,10 @@ MAX_SAVED_ITEM_COUNT = 2000
 EXTRACTION_TIMEOUT_SECONDS = 120
 # Native code cannot be interrupted by the timeout's signal, so its process is killed.
 HARD_TIMEOUT_SECONDS = EXTRACTION_TIMEOUT_SECONDS + 5
+HEARTBEAT_INTERVAL_SECONDS = 2
+HEARTBEAT_TIMEOUT = timedelta(seconds=15)
+# A file that crashes every worker is not queued again indefinitely.
+MAX_RECOVERY_COUNT = 1
 QUEUE_TIMEOUT = timedelta(minutes=5)
 REPUBLISH_DELAY = timedelta(seconds=20)
 UPLOAD_GRACE_PERIOD = timedelta(minutes=10)

@@ -47,6 +47,8 @@ class SyllabusImport(Base):
     status_changed_at: Mapped[datetime] = mapped_column(default=get_current_time)
     # Only the attempt that claimed the job last may write its progress and result.
     attempt_id: Mapped[UUID | None]
+    heartbeat_at: Mapped[datetime | None]
+    recovery_count: Mapped[int] = mapped_column(default=0)
     page_count: Mapped[int | None]
     completed_page_count: Mapped[int] = mapped_column(default=0)
     error: Mapped[ImportFailure | None]

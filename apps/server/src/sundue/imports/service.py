@@ -77,7 +77,7 @@ def requeue_import(session: Session, *, user_id: UUID, import_id: UUID) -> Sylla
         syllabus_import.status_changed_at = get_current_time()
         syllabus_import.error = None
         syllabus_import.unreadable_cause = None
-        syllabus_import.completed_page_count = 0
+        syllabus_import.recovery_count = 0
         publish_import_change(session, syllabus_import)
     return syllabus_import
 

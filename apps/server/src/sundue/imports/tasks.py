@@ -39,7 +39,8 @@ def sweep_imports() -> None:
         job_state.fail_expired_jobs(session)
         job_state.delete_imports_past_retention(session)
         stalled_import_ids = job_state.list_stalled_import_ids(session)
-    for import_id in stalled_import_ids:
+        requeued_import_ids = job_state.requeue_abandoned_jobs(session)
+    for import_id in [*requeued_import_ids, *stalled_import_ids]:
         enqueue_extraction(services.task_queue, import_id)
     delete_orphaned_files(services)
 
