@@ -113,6 +113,39 @@ test("the system's Back returns from the code to the filled form", async () => {
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("Robin");
 });
 
+describe("leaving the form", () => {
+  test("does not ask when only the address was carried over", async () => {
+    const { getPathname } = await renderApp({ isSignedIn: false });
+    await fillField("Email", EMAIL);
+    await pressButton("Forgot password?");
+
+    await pressButton("Back");
+
+    expect(getPathname()).toBe("/sign-in");
+  });
+
+  test.each([
+    ["Keep editing", "/sign-up"],
+    ["Discard", "/sign-in"],
+  ])("asks when it is filled, and %s ends on %s", async (answer, expectedPathname) => {
+    const { getPathname } = await fillSignUpForm();
+    await pressButton("Back");
+
+    await pressButton(answer);
+
+    expect(getPathname()).toBe(expectedPathname);
+  });
+
+  test("asks after returning from the code", async () => {
+    await openCodeStep();
+    await pressButton("Back");
+
+    await pressButton("Back");
+
+    expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
+  });
+});
+
 describe("resending", () => {
   test("is disabled during the countdown", async () => {
     await openCodeStep();

@@ -1,8 +1,10 @@
 import { useState } from "react";
 import type { ZodType } from "zod";
+import { shallow } from "zustand/shallow";
 
 import { toSubmitFailure } from "@/api/errorMessages";
 import { type EmailCodePurpose, requestEmailCode } from "@/api/generated";
+import { useDiscardGuard } from "@/components/form/useDiscardGuard";
 import { type Form, useForm } from "@/components/form/useForm";
 import { useApiClient } from "@/session/hooks";
 
@@ -36,6 +38,8 @@ export function useEmailCodeForm<Values extends { email: string }>({
         toSubmitFailure,
       ),
   });
+  // `form.isDirty` resets when the code is sent, but nothing is saved until the code is entered.
+  useDiscardGuard(submittedValues === null && !shallow(form.values, initialValues));
 
   return { form, submittedValues, returnToForm: () => setSubmittedValues(null) };
 }
