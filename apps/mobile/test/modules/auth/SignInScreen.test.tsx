@@ -58,6 +58,16 @@ test.each([
   expect(screen.getByLabelText("Password")).toHaveDisplayValue(PASSWORD);
 });
 
+test("an address that the server rejects is marked on its field", async () => {
+  const { api } = await renderApp({ isSignedIn: false });
+  const fieldErrors = [{ field: "email", code: "value_error", message: "reserved domain" }];
+  api.failNextRequest(SIGN_IN_ROUTE, new HttpError(422, "validation_failed", { fieldErrors }));
+
+  await submitCredentials("sam@campus.local");
+
+  expect(screen.getByText(/^This wasn't accepted/)).toBeOnTheScreen();
+});
+
 test("a second press during a request sends nothing", async () => {
   const { api, user } = await renderApp({ isSignedIn: false });
   api.delayNextRequest(SIGN_IN_ROUTE, 5000);

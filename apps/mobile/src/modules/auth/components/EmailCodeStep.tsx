@@ -1,8 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { type ReactElement, useState } from "react";
+import { AccessibilityInfo } from "react-native";
 
 import { ApiError } from "@/api/ApiError";
+import { getErrorMessage } from "@/api/errorMessages";
 import type { EmailCodeRequest, SignInResponse } from "@/api/generated";
 import { Button } from "@/components/Button";
 import { Text } from "@/components/Text";
@@ -34,6 +36,7 @@ export function EmailCodeStep({
     mutationFn: submitCode,
     onSuccess: ({ data }) => startSession(data),
     onError: (cause) => {
+      AccessibilityInfo.announceForAccessibility(getErrorMessage(cause));
       if (isWrongCodeError(cause)) {
         setCode("");
       }

@@ -2,10 +2,11 @@ import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { signIn } from "@/api/generated";
+import { toSubmitFailure } from "@/api/errorMessages";
+import { signIn, type SignInRequest } from "@/api/generated";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
-import { useForm } from "@/components/form/useForm";
+import { type SubmitFailure, useForm } from "@/components/form/useForm";
 import { Screen } from "@/components/layout/Screen";
 import { SunMark } from "@/components/SunMark";
 import { Text } from "@/components/Text";
@@ -36,12 +37,21 @@ export function SignInScreen(): ReactElement {
   const form = useForm({
     initialValues: { email: "", password: "" },
     schema: signInSchema,
-    onSubmit: (body) => {
-      setError(null);
-      return signIn({ client, body }).then(({ data }) => startSession(data), setError);
-    },
+    onSubmit: submitCredentials,
   });
   const email = form.values.email.trim();
+
+  async function submitCredentials(body: SignInRequest): Promise<SubmitFailure | undefined> {
+    setError(null);
+    try {
+      const { data } = await signIn({ client, body });
+      startSession(data);
+      return undefined;
+    } catch (cause) {
+      setError(cause);
+      return toSubmitFailure(cause);
+    }
+  }
 
   return (
     <Screen>
