@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { Screen } from "@/components/layout/Screen";
@@ -39,7 +40,7 @@ export function PrivacyScreen(): ReactElement {
           <ListRow
             icon="document-text"
             title="Syllabi"
-            subtitle="Read on Sundue's own server, then deleted when you save or discard the import."
+            subtitle="Read on Sundue's own server, then deleted when you save or discard the import, or after 30 days."
           />
           <ListRow
             icon="sparkles"
@@ -53,7 +54,8 @@ export function PrivacyScreen(): ReactElement {
           <ListRow
             icon="trash"
             title="Delete your account at any time"
-            subtitle="Access ends at once, and all of your data and files are erased within 30 days. You'll find this at the bottom of Profile."
+            subtitle="Access ends at once, and all of your data and files are erased within 30 days."
+            onPress={() => router.navigate("/settings/delete-account")}
           />
         </RowGroup>
       </ScreenScrollView>
