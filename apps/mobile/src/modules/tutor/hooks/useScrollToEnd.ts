@@ -18,13 +18,13 @@ interface ScrollToEnd<Item> {
  */
 export function useScrollToEnd<Item>(lastItemKey: string | undefined): ScrollToEnd<Item> {
   const list = useRef<FlashListRef<Item>>(null);
-  const previousOffset = useRef(0);
+  const previousScroll = useRef({ offset: 0, contentHeight: 0 });
   const [scrolledUpAtKey, setScrolledUpAtKey] = useState<string | undefined | null>(null);
   const isAtEnd = scrolledUpAtKey !== lastItemKey;
 
   useEffect(() => {
     if (isAtEnd) {
-      list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+      list.current?.scrollToEnd({ animated: false });
     }
   }, [isAtEnd, lastItemKey]);
 
@@ -33,14 +33,16 @@ export function useScrollToEnd<Item>(lastItemKey: string | undefined): ScrollToE
     contentSize,
     layoutMeasurement,
   }: NativeScrollEvent): void {
-    // Growing content also increases the distance, so only a decreasing offset counts as leaving.
+    const { offset, contentHeight } = previousScroll.current;
+    previousScroll.current = { offset: contentOffset.y, contentHeight: contentSize.height };
+    // Measuring rows also moves the offset, but it changes the content's height too.
+    const isScrollingUp = contentOffset.y < offset && contentSize.height === contentHeight;
     const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
     if (distanceToEnd <= END_TOLERANCE) {
       setScrolledUpAtKey(null);
-    } else if (contentOffset.y < previousOffset.current) {
+    } else if (isScrollingUp) {
       setScrolledUpAtKey(lastItemKey);
     }
-    previousOffset.current = contentOffset.y;
   }
 
   function handleResize(): void {

@@ -4,6 +4,8 @@ import { View } from "react-native";
 import { Text } from "@/components/Text";
 import { fontFamily, makeStyles, radius, space } from "@/theme";
 
+import { useRevealedText } from "../../hooks/useRevealedText";
+import type { ExchangeStatus } from "../../model/exchanges";
 import { Markdown } from "../markdown/Markdown";
 import { ExchangeFooter, type ExchangeFooterProps } from "./ExchangeFooter";
 import { MessagePhoto } from "./MessagePhoto";
@@ -25,16 +27,22 @@ export const ExchangeView = memo(function ExchangeView(props: ExchangeFooterProp
         )}
       </View>
       <View style={styles.answer}>
-        {replyText !== "" && (
-          <View role="article" aria-label="Tutor's reply" style={styles.reply}>
-            <Markdown text={replyText} isPartial={status !== "answered"} />
-          </View>
-        )}
+        {replyText !== "" && <Reply text={replyText} status={status} />}
         <ExchangeFooter {...props} />
       </View>
     </View>
   );
 });
+
+function Reply({ text, status }: { text: string; status: ExchangeStatus }): ReactElement {
+  const styles = useStyles();
+  const revealedText = useRevealedText(text, status === "streaming");
+  return (
+    <View role="article" aria-label="Tutor's reply" style={styles.reply}>
+      <Markdown text={revealedText} isPartial={status !== "answered"} />
+    </View>
+  );
+}
 
 const useStyles = makeStyles(({ colors }) => ({
   exchange: { gap: 14, paddingHorizontal: space.lg, paddingVertical: space.sm },
