@@ -3,6 +3,8 @@ import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 
 import { ScreenNoticeContext } from "@/components/layout/Screen";
+import { SheetUnderlay } from "@/components/overlays/sheetStack";
+import { DoubleTapGuardProvider } from "@/lib/DoubleTapGuardProvider";
 import { ReminderEffects } from "@/modules/reminders/components/ReminderEffects";
 import { BonusCelebration } from "@/modules/rewards/components/BonusCelebration";
 import { RisingAmountProvider } from "@/modules/rewards/components/RisingAmountProvider";
@@ -23,11 +25,15 @@ export function SignedInLayout(): ReactElement | null {
     <SessionProvider session={session}>
       <RisingAmountProvider>
         <TutorProvider session={session}>
-          <BottomSheetModalProvider>
-            <ScreenNoticeContext value={<SyncNotice />}>
-              <Stack screenOptions={{ headerShown: false }} />
-            </ScreenNoticeContext>
-          </BottomSheetModalProvider>
+          <DoubleTapGuardProvider>
+            <BottomSheetModalProvider>
+              <ScreenNoticeContext value={<SyncNotice />}>
+                <SheetUnderlay>
+                  <Stack screenOptions={{ headerShown: false }} />
+                </SheetUnderlay>
+              </ScreenNoticeContext>
+            </BottomSheetModalProvider>
+          </DoubleTapGuardProvider>
         </TutorProvider>
       </RisingAmountProvider>
       <BonusCelebration />

@@ -10,6 +10,7 @@ jest.mock("@react-native-community/netinfo", () =>
 jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
   ...require("@gorhom/bottom-sheet/mock"),
+  ...require("./bottomSheetMock"),
 }));
 
 // Jest computes no layout. A tall viewport makes FlashList render about a hundred rows.

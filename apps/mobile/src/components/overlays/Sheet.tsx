@@ -1,25 +1,28 @@
 import {
-  BottomSheetModal,
   type BottomSheetBackdropProps,
+  BottomSheetModal,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
 import {
   type PropsWithChildren,
   type ReactElement,
+  useCallback,
   useEffect,
   useEffectEvent,
+  useId,
   useRef,
 } from "react";
-import { BackHandler, Keyboard, Pressable, StyleSheet, View } from "react-native";
-import Animated, { interpolate, useAnimatedStyle } from "react-native-reanimated";
+import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { makeStyles, radius, space } from "@/theme";
+import { space } from "@/theme";
 
 import { IconButton } from "../IconButton";
 import { useBottomMargin } from "../layout/bottomInsets";
 import { Text } from "../Text";
 import { IsInSheetContext } from "./IsInSheetContext";
+import { SheetBackdrop, SheetBackground, SheetHandle } from "./sheetParts";
+import { pushSheet, removeSheet, requestSheetClose, useTopSheetId } from "./sheetStack";
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -41,33 +44,41 @@ export function Sheet({
   canSwipeToClose = true,
   children,
 }: SheetProps): ReactElement {
-  const styles = useStyles();
+  const id = useId();
   const insets = useSafeAreaInsets();
-  const paddingBottom = useBottomMargin();
-  const modal = useRef<BottomSheetModal>(null);
-  const requestClose = useEffectEvent(onClose);
+  const modalRef = useRef<BottomSheetModal>(null);
+  const notifyParent = useEffectEvent(onClose);
 
   useEffect(() => {
-    Keyboard.dismiss();
-    modal.current?.present();
+    const modal = modalRef.current;
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      requestClose();
+      requestSheetClose(id);
       return true;
     });
-    return () => subscription.remove();
-  }, []);
+    pushSheet({ id, requestClose: () => notifyParent() });
+    Keyboard.dismiss();
+    modal?.present();
 
-  function handleDismiss(): void {
-    // The library also reports the closing animation that follows unmounting.
-    const isMounted = modal.current !== null;
-    if (isMounted) {
-      onClose();
-    }
-  }
+    return () => {
+      subscription.remove();
+      removeSheet(id);
+      Keyboard.dismiss();
+      // Without this, the library leaves a sheet on screen that unmounts before its first layout.
+      modal?.dismiss();
+    };
+  }, [id]);
+
+  // A new function would remount the backdrop.
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <SheetBackdrop {...props} onPress={() => requestSheetClose(id)} />
+    ),
+    [id],
+  );
 
   return (
     <BottomSheetModal
-      ref={modal}
+      ref={modalRef}
       // An accessible container hides its children from VoiceOver.
       accessible={false}
       accessibilityRole="none"
@@ -76,59 +87,52 @@ export function Sheet({
       topInset={insets.top + space.lg}
       keyboardBlurBehavior="restore"
       enablePanDownToClose={canSwipeToClose}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
-      backdropComponent={(props) => <Backdrop {...props} onPress={onClose} />}
-      onDismiss={handleDismiss}
+      backdropComponent={renderBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onDismiss={() => requestSheetClose(id)}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom }]}
-        >
-          <View style={styles.header}>
-            <Text role="heading" variant="subtitle" numberOfLines={3} style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon="close" label="Close" onPress={onClose} />
-          </View>
-          <IsInSheetContext value>{children}</IsInSheetContext>
-        </View>
+        <SheetContent id={id} title={title}>
+          {children}
+        </SheetContent>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
 }
 
-// The library's backdrop closes the sheet itself, which would bypass a confirmation in onClose.
-function Backdrop({
-  animatedIndex,
-  onPress,
-}: BottomSheetBackdropProps & { onPress: () => void }): ReactElement {
-  const styles = useStyles();
-  const fade = useAnimatedStyle(() => ({
-    opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 1]),
-  }));
+function SheetContent({
+  id,
+  title,
+  children,
+}: PropsWithChildren<{ id: string; title: string }>): ReactElement {
+  const paddingBottom = useBottomMargin();
+  // False during the closing animation too, when a second tap on Save would submit again.
+  const isTopSheet = useTopSheetId() === id;
 
   return (
-    <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop, fade]}>
-      <Pressable style={StyleSheet.absoluteFill} onPress={() => onPress()} />
-    </Animated.View>
+    <View
+      role="dialog"
+      aria-label={title}
+      aria-hidden={!isTopSheet}
+      collapsable={false}
+      onAccessibilityEscape={() => requestSheetClose(id)}
+      style={[styles.content, { paddingBottom }, !isTopSheet && styles.inert]}
+    >
+      <View style={styles.header}>
+        <Text role="heading" variant="subtitle" numberOfLines={3} style={styles.title}>
+          {title}
+        </Text>
+        <IconButton icon="close" label="Close" onPress={() => requestSheetClose(id)} />
+      </View>
+      <IsInSheetContext value>{children}</IsInSheetContext>
+    </View>
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  backdrop: { backgroundColor: colors.scrim },
-  background: {
-    borderRadius: radius.sheet,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.background,
-  },
-  handle: { width: 36, backgroundColor: colors.controlOff },
+const styles = StyleSheet.create({
   content: { gap: space.lg, paddingHorizontal: space.lg },
+  inert: { pointerEvents: "none" },
   header: { flexDirection: "row", alignItems: "center", gap: space.md },
   title: { flex: 1, paddingLeft: space.xs },
-}));
+});
