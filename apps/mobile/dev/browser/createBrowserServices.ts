@@ -1,4 +1,4 @@
-import { BackHandler, TextInput } from "react-native";
+import { Appearance, BackHandler, TextInput } from "react-native";
 import { createMMKV } from "react-native-mmkv";
 
 import { createFileService } from "@/services/device/createFileService";
@@ -14,6 +14,8 @@ import { createPopupAuthBrowser } from "./createPopupAuthBrowser";
 export function createBrowserServices(apiUrl: string): Services {
   // BottomSheetTextInput calls this method, which react-native-web does not implement.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+  // A page cannot override the browser's colour scheme, and has no native dialogs that need it.
+  Appearance.setColorScheme = () => undefined;
   // A browser has no hardware Back button, and react-native-web logs an error for each listener.
   BackHandler.addEventListener = () => ({ remove: () => undefined });
   // The page would scroll to reveal a focused control in a sheet that is still sliding in.

@@ -3,10 +3,11 @@ import {
   type PropsWithChildren,
   type ReactElement,
   useContext,
+  useEffect,
   useMemo,
   useState,
 } from "react";
-import { useColorScheme } from "react-native";
+import { Appearance as NativeAppearance, useColorScheme } from "react-native";
 
 import { useRequiredContext } from "@/lib/useRequiredContext";
 import { useServices } from "@/services/Services";
@@ -31,6 +32,11 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   const [appearance, setAppearance] = useState(() =>
     parseAppearance(storage.getString(APPEARANCE_KEY)),
   );
+
+  // Native dialogs, menus, scroll indicators and the keyboard read the platform's scheme.
+  useEffect(() => {
+    NativeAppearance.setColorScheme(appearance === "system" ? "unspecified" : appearance);
+  }, [appearance]);
 
   const setting = useMemo<AppearanceSetting>(
     () => ({

@@ -19,14 +19,13 @@ const SheetTextInput = BottomSheetTextInput as ComponentType<TextInputProps>;
 /** A themed text input without a label or a box. */
 export function TextInput({ style, ...props }: TextInputProps): ReactElement {
   const styles = useStyles();
-  const { colors, scheme } = useTheme();
+  const { colors } = useTheme();
   const Input = useContext(IsInSheetContext) ? SheetTextInput : NativeTextInput;
 
   return (
     <Input
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
-      keyboardAppearance={scheme}
       style={[styles.input, style]}
       {...props}
     />
