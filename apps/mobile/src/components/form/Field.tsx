@@ -24,7 +24,7 @@ export function Field({
       </Text>
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" color="danger" style={styles.text}>
+        <Text role="alert" variant="caption" color="danger" style={styles.text}>
           {error}
         </Text>
       ) : null}

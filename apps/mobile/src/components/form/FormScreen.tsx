@@ -1,11 +1,12 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { type PropsWithChildren, type ReactElement, useState } from "react";
+import { type PropsWithChildren, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
 import { space } from "@/theme";
 
+import { useFooterHeight } from "../layout/footerHeight";
 import { Screen } from "../layout/Screen";
 import { ScreenFooter } from "../layout/ScreenFooter";
 import { ScreenHeader } from "../layout/ScreenHeader";
@@ -18,7 +19,6 @@ interface FormScreenProps<Values> extends PropsWithChildren {
   title: string;
   form: Form<Values>;
   submitLabel?: string;
-  submitVariant?: "primary" | "danger";
 }
 
 /** A form as a stacked screen. Leaving it with changes asks first. */
@@ -26,11 +26,10 @@ export function FormScreen<Values>({
   title,
   form,
   submitLabel = "Save",
-  submitVariant,
   children,
 }: FormScreenProps<Values>): ReactElement {
   const navigation = useNavigation();
-  const [footerHeight, setFooterHeight] = useState(0);
+  const footerHeight = useFooterHeight();
 
   usePreventRemove(form.isDirty && !form.isSubmitting, async ({ data }) => {
     if (await confirmDiscard()) {
@@ -48,13 +47,13 @@ export function FormScreen<Values>({
       >
         {children}
       </KeyboardAwareScrollView>
-      <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+      <ScreenFooter>
         {form.hasFieldErrors && (
           <Text variant="caption" color="danger" align="center">
             Check the fields marked above.
           </Text>
         )}
-        <SubmitButton form={form} label={submitLabel} variant={submitVariant} />
+        <SubmitButton form={form} label={submitLabel} />
       </ScreenFooter>
     </Screen>
   );

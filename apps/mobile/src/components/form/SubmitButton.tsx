@@ -7,17 +7,16 @@ import type { Form } from "./useForm";
 interface SubmitButtonProps {
   form: Pick<Form<unknown>, "submit" | "isSubmitting" | "failureMessage">;
   label: string;
-  variant?: "primary" | "danger";
 }
 
 /** A form's submit button, below the reason why its last submission failed. */
-export function SubmitButton({ form, label, variant }: SubmitButtonProps): ReactElement {
+export function SubmitButton({ form, label }: SubmitButtonProps): ReactElement {
   return (
     <>
       {form.failureMessage ? (
         <Banner tone="danger" icon="alert-circle" title={form.failureMessage} />
       ) : null}
-      <Button label={label} variant={variant} isLoading={form.isSubmitting} onPress={form.submit} />
+      <Button label={label} isLoading={form.isSubmitting} onPress={form.submit} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { type FormikErrors, type FormikValues, useFormik } from "formik";
 import { useState } from "react";
+import { AccessibilityInfo } from "react-native";
 import type { ZodType } from "zod";
 
 /** Why a submission failed, in the student's words. */
@@ -54,6 +55,7 @@ export function useForm<Values extends FormikValues, Output>({
       if (failure) {
         setFailureMessage(failure.message);
         setErrors((failure.fieldErrors ?? {}) as FormikErrors<Values>);
+        announceFailure(failure);
       } else {
         resetForm({ values });
       }
@@ -76,9 +78,18 @@ export function useForm<Values extends FormikValues, Output>({
     submit: () => {
       if (!formik.isSubmitting) {
         void formik.submitForm();
+        announceFailure({ fieldErrors: findFieldErrors(schema, formik.values) });
       }
     },
   };
+}
+
+// VoiceOver does not read an error that appears away from the focused control.
+function announceFailure({ message, fieldErrors = {} }: SubmitFailure): void {
+  const announcement = message ?? Object.values(fieldErrors)[0];
+  if (announcement) {
+    AccessibilityInfo.announceForAccessibility(announcement);
+  }
 }
 
 /** Returns the first message of each invalid field. */

@@ -1,11 +1,13 @@
 import type { ReactElement } from "react";
 import { AccessibilityInfo, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 
 import { makeStyles, radius, size, space, useTheme } from "@/theme";
 
 import { Icon } from "../Icon";
 import { useBottomMargin } from "../layout/bottomInsets";
+import { useFooterHeight } from "../layout/footerHeight";
 import { Text } from "../Text";
 import { TextButton } from "../TextButton";
 
@@ -28,15 +30,24 @@ export function showToast(content: ToastContent): void {
   AccessibilityInfo.announceForAccessibility(content.message);
 }
 
-/** Renders the toast of `showToast` above the tab bar. Mounted once, at the root. */
+/** Renders the toast of `showToast`. Mounted once, at the root. */
 export function ToastOutlet(): ReactElement {
-  const bottomOffset = useBottomMargin() + size.tabBar + space.md;
-  return <Toast config={RENDERERS} position="bottom" bottomOffset={bottomOffset} />;
+  // The library's offset is constant while a toast shows, and avoids only the iOS keyboard.
+  return <Toast config={RENDERERS} position="bottom" bottomOffset={0} avoidKeyboard={false} />;
+}
+
+/** Returns the distance that clears the tab bar, the screen's footer and the keyboard. */
+function useToastMargin(): number {
+  const tabBarHeight = useBottomMargin() + size.tabBar;
+  const footerHeight = useFooterHeight();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  return Math.max(tabBarHeight, footerHeight + keyboardHeight) + space.sm;
 }
 
 function ToastView({ message, isError = false, action }: ToastContent): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const marginBottom = useToastMargin();
 
   function runAction(): void {
     Toast.hide();
@@ -44,7 +55,7 @@ function ToastView({ message, isError = false, action }: ToastContent): ReactEle
   }
 
   return (
-    <View style={[styles.toast, isError && styles.error]}>
+    <View style={[styles.toast, isError && styles.error, { marginBottom }]}>
       <Icon name={isError ? "alert-circle" : "checkmark-circle"} color={colors.background} />
       <Text variant="rowTitle" color="background" numberOfLines={3} style={styles.message}>
         {message}
