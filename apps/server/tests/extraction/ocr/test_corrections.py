@@ -12,6 +12,10 @@ from sundue.extraction.ocr.corrections import correct_word
         ("HWS", "HW5"),
         ("Il:", "II:"),
         ('12"', "12"),
+        ("/3;", "13;"),
+        ("Paper#l", "Paper#1"),
+        ("6-0ct", "6-Oct"),
+        ("_Essay", "Essay"),
         ("Hello", "Hello"),
     ],
 )
@@ -24,5 +28,6 @@ def test_bar_on_the_baseline_is_a_capital_i(is_on_baseline, expected):
     assert correct_word("|", starts_phrase=False, is_on_baseline=is_on_baseline) == expected
 
 
-def test_lone_letter_that_starts_a_line_is_a_bullet():
-    assert correct_word("e", starts_phrase=True, is_on_baseline=True) == "\u2022"
+@pytest.mark.parametrize("text", ["e", "+"])
+def test_lone_symbol_that_starts_a_line_is_a_bullet(text):
+    assert correct_word(text, starts_phrase=True, is_on_baseline=True) == "\u2022"

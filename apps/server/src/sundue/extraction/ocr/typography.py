@@ -25,6 +25,7 @@ BODY_SIZE_TOLERANCE = 0.14
 MIN_MEASURABLE_CHARACTER_COUNT = 4
 MIN_PHRASE_CONFIDENCE = 70
 MIN_BOLD_STROKE_RATIO = 1.22
+RULE_FRAGMENT_CHARACTERS = "_~"
 
 SUBSTANTIAL_WORD_PATTERN = re.compile(r"\d|\w{5}")
 ASCENDER_PATTERN = re.compile(r"[^acegmnopqrsuvwxyz.,:;-]")
@@ -35,6 +36,7 @@ def build_words(
     recognized: list[RecognizedWord], image: MatLike, pixels_per_point: float
 ) -> Iterator[Word]:
     """Yield the words in points. Those of a phrase share their font size and baseline."""
+    recognized = [word for word in recognized if word.text.strip(RULE_FRAGMENT_CHARACTERS)]
     if not recognized:
         return
     body_size = median(map(_estimate_font_size, recognized))
