@@ -132,6 +132,24 @@ test("going back with photos asks first", async () => {
   expect(screen.getByText("Discard these photos?")).toBeOnTheScreen();
 });
 
+test("going back during the upload of photos asks first", async () => {
+  const { api } = await choosePhotos(1);
+  api.delayNextRequest("POST /imports", 5000);
+  await pressButton("Upload 1 photo");
+
+  await pressButton("Back");
+
+  expect(screen.getByText("Discard these photos?")).toBeOnTheScreen();
+});
+
+test("uploaded photos open their import without a confirmation", async () => {
+  const { getPathname } = await choosePhotos(1);
+
+  await pressButton("Upload 1 photo");
+
+  expect(getPathname()).toMatch(/^\/import\//);
+});
+
 test("a denied camera links to the system settings", async () => {
   const { device } = await renderApp({ url: "/add-course" });
   device.files.takePhoto.mockRejectedValueOnce(new CameraPermissionError());

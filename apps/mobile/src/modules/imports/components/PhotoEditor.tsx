@@ -11,7 +11,6 @@ import { formatCount } from "@/lib/text";
 import { useIsOnline } from "@/sync/hooks";
 import { space } from "@/theme";
 
-import { useDiscardPhotosGuard } from "../hooks/useDiscardPhotosGuard";
 import type { SyllabusPicker } from "../hooks/useSyllabusPicker";
 import type { SyllabusUpload } from "../hooks/useSyllabusUpload";
 import { findPhotosError, MAX_PHOTO_COUNT } from "../model/uploadLimits";
@@ -29,7 +28,6 @@ export function PhotoEditor({ picker, upload }: PhotoEditorProps): ReactElement 
   const isOnline = useIsOnline();
   const limitError = findPhotosError(photos);
   const canAdd = photos.length < MAX_PHOTO_COUNT && !activeSource;
-  useDiscardPhotosGuard(() => setPhotos([]));
 
   return (
     <>

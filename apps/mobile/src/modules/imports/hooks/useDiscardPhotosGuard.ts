@@ -1,10 +1,16 @@
+import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 
 import { confirmAction } from "@/components/overlays/confirmation";
 
-/** Makes Back ask before it calls `onDiscard`, since a camera photo exists nowhere else. */
-export function useDiscardPhotosGuard(onDiscard: () => void): void {
-  usePreventRemove(true, async () => {
+import type { SyllabusPicker } from "./useSyllabusPicker";
+import type { SyllabusUpload } from "./useSyllabusUpload";
+
+/** Makes Back ask first until the photos are uploaded, since a camera photo exists nowhere else. */
+export function useDiscardPhotosGuard(picker: SyllabusPicker, upload: SyllabusUpload): void {
+  const navigation = useNavigation();
+
+  async function confirmDiscard(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: "Discard these photos?",
       message: "They haven't been uploaded yet.",
@@ -13,7 +19,17 @@ export function useDiscardPhotosGuard(onDiscard: () => void): void {
       isDestructive: true,
     });
     if (isConfirmed) {
-      onDiscard();
+      upload.cancelUpload();
+      picker.setPhotos([]);
+    }
+  }
+
+  usePreventRemove(picker.photos.length > 0, ({ data: { action } }) => {
+    // A finished upload replaces this screen with its import.
+    if (action.type === "REPLACE") {
+      navigation.dispatch(action);
+    } else {
+      void confirmDiscard();
     }
   });
 }

@@ -9,6 +9,7 @@ import { useRow } from "@/sync/hooks";
 import { UploadProgress } from "../components/ImportProgress";
 import { PhotoEditor } from "../components/PhotoEditor";
 import { SourceChoices } from "../components/SourceChoices";
+import { useDiscardPhotosGuard } from "../hooks/useDiscardPhotosGuard";
 import { useSyllabusPicker } from "../hooks/useSyllabusPicker";
 import { useSyllabusUpload } from "../hooks/useSyllabusUpload";
 import { getFlowTitle } from "../model/importStatus";
@@ -18,6 +19,7 @@ export function AddCourseScreen(): ReactElement {
   const course = useRow("courses", courseId);
   const upload = useSyllabusUpload(courseId);
   const picker = useSyllabusPicker(upload);
+  useDiscardPhotosGuard(picker, upload);
 
   if (courseId && !course) {
     return <MissingRowScreen itemName="course" />;
