@@ -22,8 +22,8 @@ test.beforeEach(async ({ page, account }) => {
   await pressButton(page, "Add your first course");
 });
 
-async function openSampleReview(page: Page) {
-  await uploadPdf(page, await fetchSampleSyllabus(page));
+async function openReview(page: Page, content: Buffer) {
+  await uploadPdf(page, content);
   await page
     .getByRole("heading", { name: "Check what we found" })
     .waitFor({ timeout: EXTRACTION_TIMEOUT_MS });
@@ -43,7 +43,7 @@ test(
   "an import creates exactly the checked items",
   { tag: "@acceptance" },
   async ({ page, account: { client } }) => {
-    await openSampleReview(page);
+    await openReview(page, await fetchSampleSyllabus(page));
     await expect(page.getByRole("radio", { name: "Assignments 14" })).toBeVisible();
     await clearSection(page, "Classes");
     await page.getByRole("checkbox", { name: "Include Lecture" }).click();
@@ -74,7 +74,7 @@ test("a 20 MB PDF is refused before upload", { tag: "@acceptance" }, async ({ pa
 test("the sample's deadlines are on Home, also after a reload", async ({ page }) => {
   // On every day of the week, the sample has a quiz that is overdue or due within seven days.
   const quiz = page.getByRole("checkbox", { name: /^Done: Quiz [12]$/ }).first();
-  await openSampleReview(page);
+  await openReview(page, await fetchSampleSyllabus(page));
   await saveReview(page);
 
   await pressButton(page, "Back");
@@ -85,11 +85,12 @@ test("the sample's deadlines are on Home, also after a reload", async ({ page })
 });
 
 test("importing the same syllabus again leaves nothing to save", async ({ page }) => {
-  await openSampleReview(page);
+  const sample = await fetchSampleSyllabus(page);
+  await openReview(page, sample);
   await saveReview(page);
 
   await page.goto("/add-course");
-  await openSampleReview(page);
+  await openReview(page, sample);
 
   await expect(page.getByRole("button", { name: "Nothing to save" })).toBeDisabled();
 });
