@@ -67,6 +67,28 @@ describe("duplicates", () => {
 
     expect(entries.map((entry) => entry.isChecked)).toEqual([false, false, false]);
   });
+
+  test("the same class time in a later date range is not a duplicate", () => {
+    const { entries } = createReview(
+      { sessions: [buildExtractedSession({ startDate: "2027-01-11", endDate: "2027-04-30" })] },
+      { storedRows: { sessions: [buildClassSession({ endDate: "2026-12-11" })] } },
+    );
+
+    expect(entries[0]?.isDuplicate).toBe(false);
+  });
+
+  test.each([
+    ["Hall 204", true],
+    ["HALL 110", false],
+    [null, false],
+  ])("a duplicate class time in %s has hasNewLocation=%s", (location, hasNewLocation) => {
+    const { entries } = createReview(
+      { sessions: [buildExtractedSession({ location })] },
+      { storedRows: { sessions: [buildClassSession({ location: "Hall 110" })] } },
+    );
+
+    expect(entries[0]).toMatchObject({ isDuplicate: true, hasNewLocation });
+  });
 });
 
 describe("moved deadlines", () => {

@@ -56,6 +56,46 @@ test("a moved deadline names both dates", async () => {
   expect(screen.getByText("Moved from Oct 9 to Oct 16")).toBeOnTheScreen();
 });
 
+test("the New or moved filter hides duplicates", async () => {
+  await renderReview(
+    { assignments: [homework, buildExtractedAssignment({ title: "Heaps" })] },
+    { courses: [course], assignments: [{ ...storedHomework, dueAt: homework.dueAt }] },
+  );
+
+  await pressControl("radio", "New or moved 1");
+
+  expect(screen.getByRole("checkbox", { name: "Include Heaps" })).toBeOnTheScreen();
+  expect(screen.queryByRole("checkbox", { name: "Include Linked lists" })).toBeNull();
+});
+
+test("choosing a target unchecks its duplicates, also those checked by hand", async () => {
+  await renderReview(
+    { course: buildExtractedCourse({ name: "Algorithms", code: null }), assignments: [homework] },
+    { courses: [course], assignments: [{ ...storedHomework, dueAt: homework.dueAt }] },
+  );
+  await pressControl("checkbox", "Include Linked lists");
+  await pressControl("checkbox", "Include Linked lists");
+
+  await pressButton(/^Save to/);
+  await pressControl("radio", "Data Structures");
+
+  expect(screen.getByRole("checkbox", { name: "Include Linked lists" })).not.toBeChecked();
+});
+
+test("an edited detail replaces the existing course's value", async () => {
+  const { api } = await renderReview(
+    { assignments: [homework] },
+    { courses: [{ ...course, instructor: "Prof. Lindqvist" }] },
+  );
+  await pressButton(/^Edit Data Structures/);
+  await fillField("Instructor", "Dr. Amara Okafor");
+  await pressButton("Done");
+
+  await pressSave();
+
+  expect(api.account.planner.courses).toMatchObject([{ instructor: "Dr. Amara Okafor" }]);
+});
+
 test("saving a move updates the stored assignment", async () => {
   const { api } = await renderReview(
     { assignments: [homework] },

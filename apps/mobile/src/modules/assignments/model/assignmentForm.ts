@@ -16,7 +16,7 @@ export interface AssignmentFormValues {
   notes: string;
 }
 
-const DEFAULT_DUE_TIME = "23:59";
+export const DEFAULT_DUE_TIME = "23:59";
 const DECIMAL_NUMBER = String.raw`\d+[.,]?\d*|[.,]\d+`;
 const PERCENTAGE_PATTERN = new RegExp(String.raw`^%?\s*(${DECIMAL_NUMBER})\s*%?$`);
 

@@ -31,10 +31,10 @@ export function useSaveImport(importId: string): UseMutationResult<Course, Error
       await synchronizeOrThrow(engine);
       return course;
     },
-    onSuccess: (course) => {
+    onSuccess: (course, { target }) => {
       removePendingImport(queryClient, importId);
       removeDraft(storage, importId);
-      showToast({ message: `${course.name} is in your planner` });
+      showToast({ message: `${course.name} is ${target ? "updated" : "in your planner"}` });
       if (navigation.isFocused()) {
         router.dismissTo(`/course/${course.id}?tab=assignments`);
       }

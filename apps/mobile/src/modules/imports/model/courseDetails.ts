@@ -1,7 +1,8 @@
 import type { Course } from "@/api/generated";
 import { formatDate, type TimeSettings } from "@/lib/time";
+import type { CourseInput } from "@/modules/courses/model/courseForm";
 
-import type { CourseDetailName, ReviewDraft } from "./draft";
+import { type CourseDetailName, type ReviewDraft, selectDetails } from "./draft";
 
 export interface CourseDetail {
   name: CourseDetailName;
@@ -29,6 +30,13 @@ export function listCourseDetails(draft: ReviewDraft, target: Course | undefined
     const isChecked = draft.detailSelections[name] ?? storedValue === null;
     return value === null ? [] : [{ name, label, value, storedValue, isChecked }];
   });
+}
+
+/** Checks each edited detail, which would otherwise not replace the target's stored value. */
+export function applyCourseEdit(draft: ReviewDraft, course: CourseInput): ReviewDraft {
+  const names = DETAIL_FIELDS.map(({ name }) => name);
+  const editedNames = names.filter((name) => course[name] !== draft.course[name]);
+  return { ...selectDetails(draft, editedNames, true), course, isCourseConfirmed: true };
 }
 
 export function formatDetailValue(

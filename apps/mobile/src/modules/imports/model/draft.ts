@@ -49,6 +49,10 @@ export interface ReviewDraft {
 
 export type UpdateDraft = (update: (draft: ReviewDraft) => ReviewDraft) => void;
 
+export function isOptionalSession(item: DraftItem): boolean {
+  return item.type === "sessions" && Boolean(item.extracted?.optionalReason);
+}
+
 /** Replaces the item that has the same id, or appends `item`. */
 export function upsertItem(draft: ReviewDraft, item: DraftItem): ReviewDraft {
   const items = draft.items.some(({ id }) => id === item.id)
@@ -74,6 +78,14 @@ export function selectDetails(
 ): ReviewDraft {
   const selections = Object.fromEntries(names.map((name) => [name, isChecked]));
   return { ...draft, detailSelections: { ...draft.detailSelections, ...selections } };
+}
+
+/** Lets the review rules uncheck again whatever the new target already has. */
+export function changeTarget(draft: ReviewDraft, targetCourseId: string | null): ReviewDraft {
+  const selectedIds = draft.items
+    .filter((item) => item.selection && !isOptionalSession(item))
+    .map((item) => item.id);
+  return { ...selectItems(draft, selectedIds, null), targetCourseId, detailSelections: {} };
 }
 
 export function applyPastItemChoice(

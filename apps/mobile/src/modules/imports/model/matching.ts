@@ -12,6 +12,8 @@ export interface ItemMatch {
   isDuplicate: boolean;
   /** The stored assignment to which the item gives a new date. */
   movedAssignment?: Assignment;
+  /** A duplicate class time whose location differs from the stored one. */
+  hasNewLocation?: boolean;
 }
 
 const WHITESPACE_PATTERN = /\s+/g;
@@ -36,7 +38,6 @@ export function createItemMatcher(
   rows: CourseRows,
   timeZone: string,
 ): (item: DraftItem) => ItemMatch {
-  const sessionKeys = new Set(rows.sessions.map(getSessionKey));
   const moduleKeys = new Set(rows.modules.map(getTitleKey));
   const resourceKeys = new Set(rows.resources.map(getResourceKey));
   const storedByTitle = groupByTitle(rows.assignments);
@@ -57,7 +58,7 @@ export function createItemMatcher(
   return (item) => {
     switch (item.type) {
       case "sessions":
-        return { isDuplicate: sessionKeys.has(getSessionKey(item.fields)) };
+        return matchSession(item.fields, rows.sessions);
       case "assignments":
         return matchAssignment(item);
       case "modules":
@@ -66,6 +67,19 @@ export function createItemMatcher(
         return { isDuplicate: resourceKeys.has(getResourceKey(item.fields)) };
     }
   };
+}
+
+function matchSession(session: ItemFields["sessions"], rows: CourseRows["sessions"]): ItemMatch {
+  const stored = rows
+    .filter((row) => row.startDate <= session.endDate && session.startDate <= row.endDate)
+    .find((row) => getSessionKey(row) === getSessionKey(session));
+  if (!stored) {
+    return { isDuplicate: false };
+  }
+  const hasNewLocation =
+    session.location !== null &&
+    normalizeText(session.location) !== normalizeText(stored.location ?? "");
+  return { isDuplicate: true, hasNewLocation };
 }
 
 /** A date or a time that the syllabus does not state never replaces a stored one. */

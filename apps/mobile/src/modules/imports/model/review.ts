@@ -1,10 +1,11 @@
 import type { Course, FlagReason } from "@/api/generated";
 import { type ClockTime, toLocalDateTime } from "@/lib/time";
+import { DEFAULT_DUE_TIME } from "@/modules/assignments/model/assignmentForm";
 import { getDueMs } from "@/modules/assignments/model/deadlines";
 import { expandSessionOccurrences } from "@/modules/courses/model/sessionOccurrences";
 
 import { type CourseDetail, listCourseDetails } from "./courseDetails";
-import type { DraftItem, ItemFields, ReviewDraft } from "./draft";
+import { type DraftItem, isOptionalSession, type ItemFields, type ReviewDraft } from "./draft";
 import { type CourseRows, createItemMatcher, type ItemMatch } from "./matching";
 
 export interface ReviewContext {
@@ -33,8 +34,6 @@ export interface Review extends Pick<ReviewContext, "target" | "targetRows"> {
   details: CourseDetail[];
   entries: ReviewEntry[];
 }
-
-const DEFAULT_DUE_TIME = "23:59";
 
 export function buildReview(draft: ReviewDraft, context: ReviewContext): Review {
   const { target, targetRows, nowMs, timeZone } = context;
@@ -82,8 +81,7 @@ function buildEntry(
 }
 
 function isCheckedByDefault(item: DraftItem, match: ItemMatch): boolean {
-  const isOptional = item.type === "sessions" && Boolean(item.extracted?.optionalReason);
-  return !match.isDuplicate && !isOptional && !overridesManualDate(match);
+  return !match.isDuplicate && !isOptionalSession(item) && !overridesManualDate(match);
 }
 
 export function overridesManualDate({ movedAssignment }: ItemMatch): boolean {

@@ -29,6 +29,7 @@ export interface EntryTag {
 }
 
 export const DUPLICATE_TAG: EntryTag = { label: "Already added", tone: "neutral" };
+const NEW_LOCATION_TAG: EntryTag = { label: "Location differs from yours", tone: "warning" };
 
 export const ITEM_NOUNS: Record<ItemType, string> = {
   sessions: "class time",
@@ -49,9 +50,9 @@ export const FLAG_REASON_LABELS: Record<FlagReason, string> = {
   weak_evidence: "We're not sure about this one",
 };
 
-const OPTIONAL_SESSION_LABELS: Record<OptionalSessionReason, string> = {
-  alternative_section: "One of several sections",
-  assistant_hours: "Teaching assistant",
+const OPTIONAL_SESSION_TAGS: Record<OptionalSessionReason, EntryTag> = {
+  alternative_section: { label: "Is this your section?", tone: "warning" },
+  assistant_hours: { label: "Teaching assistant", tone: "neutral" },
 };
 
 export function getItemTitle(item: DraftItem): string {
@@ -99,10 +100,10 @@ export function describeCourse({ target, details }: Review): string {
 export function listEntryTags(entry: ReviewEntry, settings: TimeSettings): EntryTag[] {
   const { item, isDuplicate, isDone, movedAssignment } = entry;
   if (isDuplicate) {
-    return [DUPLICATE_TAG];
+    return entry.hasNewLocation ? [DUPLICATE_TAG, NEW_LOCATION_TAG] : [DUPLICATE_TAG];
   }
   if (item.type === "sessions" && item.extracted?.optionalReason) {
-    return [{ label: OPTIONAL_SESSION_LABELS[item.extracted.optionalReason], tone: "neutral" }];
+    return [OPTIONAL_SESSION_TAGS[item.extracted.optionalReason]];
   }
   if (item.type !== "assignments") {
     return [];

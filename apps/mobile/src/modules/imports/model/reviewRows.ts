@@ -2,7 +2,7 @@ import type { CourseDetail } from "./courseDetails";
 import type { ItemType } from "./draft";
 import type { Review, ReviewEntry } from "./review";
 
-export type ReviewFilter = "all" | "flagged" | ItemType;
+export type ReviewFilter = "all" | "flagged" | "changed" | ItemType;
 
 export interface FilterOption {
   filter: ReviewFilter;
@@ -32,9 +32,13 @@ const SECTIONS: { type: ItemType; title: string }[] = [
 
 /** Lists the filters that match at least one item. "All" also counts the course. */
 export function listFilterOptions({ entries }: Review): FilterOption[] {
+  // Without duplicates every item is new, so that filter would repeat "All".
+  const hasDuplicates = entries.some((entry) => entry.isDuplicate);
+  const changedCount = hasDuplicates ? filterEntries(entries, "changed").length : 0;
   const options: FilterOption[] = [
     { filter: "all", label: "All", count: entries.length + 1 },
     { filter: "flagged", label: "Check", count: filterEntries(entries, "flagged").length },
+    { filter: "changed", label: "New or moved", count: changedCount },
     ...SECTIONS.map(({ type, title }) => ({
       filter: type,
       label: title,
@@ -62,6 +66,8 @@ function filterEntries(entries: ReviewEntry[], filter: ReviewFilter): ReviewEntr
       return entries;
     case "flagged":
       return entries.filter((entry) => entry.flagReason !== null);
+    case "changed":
+      return entries.filter((entry) => !entry.isDuplicate);
     default:
       return entries.filter((entry) => entry.item.type === filter);
   }

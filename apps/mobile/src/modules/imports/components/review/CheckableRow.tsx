@@ -59,7 +59,7 @@ export function CheckableRow({
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="caption" color="textSecondary" numberOfLines={3}>
+              <Text variant="caption" color="textSecondary" numberOfLines={5}>
                 {subtitle}
               </Text>
             ) : null}

@@ -8,6 +8,7 @@ import { buildUpdate } from "@/sync/mutationBuilders";
 import { useMutations } from "@/sync/useMutations";
 
 import { useCourseValidation } from "../../hooks/useCourseValidation";
+import { applyCourseEdit } from "../../model/courseDetails";
 import type { UpdateDraft } from "../../model/draft";
 import type { Review } from "../../model/review";
 import { SourceQuote } from "./SourceQuote";
@@ -30,7 +31,7 @@ export function CourseSheet({ review, updateDraft, onClose }: CourseSheetProps):
       mutate(buildUpdate("courses", target, { name, color }));
     }
     const course = target ? { ...draft.course, ...details } : { name, color, ...details };
-    updateDraft((current) => ({ ...current, course, isCourseConfirmed: true }));
+    updateDraft((current) => applyCourseEdit(current, course));
   }
 
   return (

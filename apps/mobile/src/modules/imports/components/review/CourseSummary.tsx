@@ -6,7 +6,7 @@ import { RowGroup } from "@/components/RowGroup";
 import { useCoursesByStatus } from "@/modules/courses/hooks/useCoursesByStatus";
 
 import { useCourseValidation } from "../../hooks/useCourseValidation";
-import { selectDetails, type UpdateDraft } from "../../model/draft";
+import { changeTarget, selectDetails, type UpdateDraft } from "../../model/draft";
 import type { Review } from "../../model/review";
 import { describeCourse } from "../../model/reviewLabels";
 import { CheckableRow } from "./CheckableRow";
@@ -62,7 +62,7 @@ export function CourseSummary({ review, updateDraft, onEdit }: CourseSummaryProp
             ...courses.map(({ id, name }) => ({ value: id, label: name })),
           ]}
           value={target?.id ?? null}
-          onChange={(targetCourseId) => updateDraft((current) => ({ ...current, targetCourseId }))}
+          onChange={(courseId) => updateDraft((current) => changeTarget(current, courseId))}
           onClose={() => setIsChoosingTarget(false)}
         />
       )}
