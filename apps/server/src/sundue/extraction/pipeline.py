@@ -17,6 +17,9 @@ from sundue.extraction.schedule.builder import build_segments
 from sundue.extraction.schemas import ExtractedSyllabus
 from sundue.extraction.sessions.finder import find_class_sessions
 from sundue.extraction.sessions.no_class_days import find_no_class_days
+from sundue.extraction.vocabulary import NOUN_PATTERN
+
+MIN_COURSE_SIGN_COUNT = 2
 
 
 def extract_syllabus(
@@ -59,4 +62,7 @@ def _has_course_content(syllabus: ExtractedSyllabus) -> bool:
     """Any document has a title and links, so a name or resources alone do not count."""
     course = syllabus.course
     field_count = sum(field is not None for field in (course.code, course.instructor, course.term))
-    return bool(syllabus.assignments) or field_count + bool(syllabus.sessions) >= 2
+    if any(NOUN_PATTERN.search(assignment.title) for assignment in syllabus.assignments):
+        return True
+    sign_count = field_count + bool(syllabus.sessions) + bool(syllabus.assignments)
+    return sign_count >= MIN_COURSE_SIGN_COUNT

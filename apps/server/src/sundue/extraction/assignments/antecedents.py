@@ -36,9 +36,9 @@ def find_antecedent(clause: Clause) -> str | None:
 def find_subject_title(segment: Segment) -> str | None:
     """Return the coursework that the heading or introduction above `segment` names."""
     subject = segment.subject
-    if FINITE_VERB_PATTERN.search(subject.masked):
-        return next((phrase.text for phrase in find_noun_phrases(subject.masked)), None)
     title = select_title_phrase(subject)
+    if not title or FINITE_VERB_PATTERN.search(subject.masked):
+        return next((phrase.text for phrase in find_noun_phrases(subject.masked)), None)
     if len(title.split()) > MAX_HEADING_WORD_COUNT or SECTION_NAME_PATTERN.search(title):
         return None
-    return title if title and (subject.weights or NOUN_PATTERN.search(title)) else None
+    return title if subject.weights or NOUN_PATTERN.search(title) else None

@@ -6,8 +6,8 @@ from datetime import time
 from enum import Enum, auto
 
 from sundue.extraction.dates.mention import DateMention
-from sundue.extraction.schedule.masking import MaskedText
-from sundue.extraction.vocabulary import DUE_CUE, RELEASE_CUE
+from sundue.extraction.schedule.masking import TIME_MARK, MaskedText
+from sundue.extraction.vocabulary import DUE_CUE, RELEASE_CUE, RELEASE_CUE_PATTERN
 
 MAX_CUE_DISTANCE = 45
 MAX_WINDOW_WORD_COUNT = 4
@@ -65,10 +65,13 @@ def select_due_mentions(text: MaskedText) -> list[DateMention]:
 
 
 def select_due_time(text: MaskedText) -> time | None:
-    """Return the first time in `text`, or the last if `text` begins with an opening date."""
-    groups = group_dates(text)
-    has_opening = len(groups) > 1 and groups[0].purpose is DatePurpose.OTHER
-    return (text.times[-1] if has_opening else text.times[0]) if text.times else None
+    """Return the first time in `text`, or the last if the work opens before it closes."""
+    if not text.times:
+        return None
+    opening = RELEASE_CUE_PATTERN.search(text.masked)
+    opens_first = opening is not None and opening.start() < text.masked.index(TIME_MARK)
+    has_window = any(group.purpose is DatePurpose.OTHER for group in group_dates(text)[:-1])
+    return text.times[-1] if opens_first or has_window else text.times[0]
 
 
 def _find_purpose(text_before: str, mention: DateMention) -> DatePurpose:

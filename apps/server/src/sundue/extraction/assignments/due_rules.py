@@ -80,6 +80,8 @@ class DueRule:
             "weekly",
             "assignment",
         }
+        if subject_words == {"project"}:
+            return mention.kind is AssignmentKind.PROJECT and not mention.is_event
         is_essay = bool(mention.key.words & {"paper", "essay"})
         if subject_words in ({"paper"}, {"essay"}):
             return is_essay

@@ -2,6 +2,7 @@
 
 from collections.abc import Collection, Iterator, Sequence
 from dataclasses import replace
+from datetime import time
 
 from sundue.extraction.assignments import clause_dates
 from sundue.extraction.assignments.candidate import Candidate, Evidence, TitleMention
@@ -9,6 +10,7 @@ from sundue.extraction.assignments.clauses import Clause
 from sundue.extraction.assignments.due_dates import resolve_due_date
 from sundue.extraction.assignments.due_rules import DueRule
 from sundue.extraction.assignments.list_items import find_list_items
+from sundue.extraction.assignments.noun_phrases import find_noun_phrases
 from sundue.extraction.assignments.sentences import find_sentence_items
 from sundue.extraction.assignments.title_phrases import select_title_phrase
 from sundue.extraction.schedule.segment import Role
@@ -62,10 +64,19 @@ def _build_candidate(
         mention=mention,
         title=mention.title,
         due_date=resolve_due_date(mention, rules, class_weekdays),
-        due_time=clause_dates.select_due_time(details) or clause_dates.select_due_time(label),
+        due_time=_find_own_time(mention),
         is_in_class=IN_CLASS_PATTERN.search(f"{details.masked} {label.masked}") is not None,
         weight_pct=details.weights[0] if is_one_item and len(details.weights) == 1 else None,
     )
+
+
+def _find_own_time(mention: TitleMention) -> time | None:
+    """Look in the clause, then in a paragraph about this item alone, then in the header."""
+    paragraph = mention.segment.text
+    texts = [mention.details, mention.segment.label]
+    if len(paragraph.dates) <= 1 and len(find_noun_phrases(paragraph.masked)) == 1:
+        texts.insert(1, paragraph)
+    return next(filter(None, map(clause_dates.select_due_time, texts)), None)
 
 
 def _needs_date(candidate: Candidate) -> bool:
@@ -76,7 +87,8 @@ def _needs_date(candidate: Candidate) -> bool:
         return False
     if mention.evidence is Evidence.SENTENCE:
         return candidate.key.is_unique
-    if is_exam and (candidate.weight_pct or mention.segment.role is Role.TOPIC):
+    has_details = candidate.weight_pct or (candidate.due_time and candidate.key.is_unique)
+    if is_exam and (has_details or mention.segment.role is Role.TOPIC):
         return True
     is_undecided = UNDECIDED_PATTERN.search(mention.details.masked)
     return bool(mention.segment.anchor or mention.own_date or is_undecided)

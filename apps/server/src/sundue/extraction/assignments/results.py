@@ -8,12 +8,16 @@ from sundue.extraction.assignments.candidate import Candidate
 from sundue.extraction.assignments.class_days import find_class_start
 from sundue.extraction.assignments.confidence import assess_confidence
 from sundue.extraction.assignments.due_rules import DueRule, select_rules
+from sundue.extraction.casing import normalize_capitals
 from sundue.extraction.dates.course_calendar import CourseCalendar
+from sundue.extraction.dates.mention import DateMention
 from sundue.extraction.schemas import ExtractedAssignment, ExtractedClassSession
 from sundue.extraction.text import build_quote, collapse_whitespace, truncate_text
 from sundue.limits import MAX_TITLE_LENGTH
 
 DEFAULT_DUE_TIME = time(23, 59)
+CELL_SEPARATOR = " \u00b7 "
+EDGE_CHARACTERS = " \t:;,-\u2013\u2014"
 
 
 def build_assignment(
@@ -30,7 +34,7 @@ def build_assignment(
     confidence, flag_reason = assess_confidence(candidate, calendar)
     quote, date_text = _build_source(candidate)
     return ExtractedAssignment(
-        title=truncate_text(candidate.title[0].upper() + candidate.title[1:], MAX_TITLE_LENGTH),
+        title=_format_title(candidate.title),
         kind=candidate.kind,
         due_at=due_at.astimezone(UTC) if due_at else None,
         is_time_stated=due_time is not None,
@@ -42,6 +46,11 @@ def build_assignment(
         source_date_text=date_text,
         conflicting_date=candidate.conflicting_date,
     )
+
+
+def _format_title(title: str) -> str:
+    title = normalize_capitals(title)
+    return truncate_text(title[0].upper() + title[1:], MAX_TITLE_LENGTH)
 
 
 def _find_due_time(
@@ -64,13 +73,20 @@ def _find_due_time(
 
 
 def _build_source(candidate: Candidate) -> tuple[str, str | None]:
-    """Return the quote, led by the date if that stands in another cell, and the date's text."""
-    quote = build_quote(candidate.mention.clause.original.strip(" \t:;,-\u2013\u2014"))
+    """Return the quote, with the cells that complete it, and the date's text within the quote."""
+    mention = candidate.mention
+    parts = [mention.clause.original.strip(EDGE_CHARACTERS), mention.segment.row_details.original]
+    quote = build_quote(CELL_SEPARATOR.join(part for part in parts if part.strip()))
+    source = _find_date_source(candidate)
+    date_text = collapse_whitespace(source.text) if source else None
+    if date_text and date_text not in quote:
+        return build_quote(date_text + CELL_SEPARATOR + quote), date_text
+    return quote, date_text
+
+
+def _find_date_source(candidate: Candidate) -> DateMention | None:
+    """An undated item quotes its week, which helps the student to choose the day."""
+    if candidate.due_date:
+        return candidate.due_date.source
     anchor = candidate.mention.segment.anchor
-    source = candidate.due_date.source if candidate.due_date else candidate.mention.own_date
-    if not candidate.due_date and anchor and anchor.mentions:
-        source = source or anchor.mentions[0]
-    if source is None:
-        return quote, None
-    date_text = collapse_whitespace(source.text)
-    return quote if date_text in quote else build_quote(f"{date_text} \u00b7 {quote}"), date_text
+    return candidate.mention.own_date or next(iter(anchor.mentions if anchor else ()), None)

@@ -27,7 +27,8 @@ HAND_IN_VERB = r"\b(?:completed?|e-?mailed|received|sent|close|be in|(?<!will be
 OBLIGATION = r"\b(?:must|should|needs?|required|expected|please|you|students)\b|^(?:e-?mail|post)\b"
 TEST_VERB = r"held|given|taken?|administered|starts? at|(?:are|will be)(?= (?:on|in|at|from)\b)"
 OTHER_SUBJECT = (
-    r"late|extensions?|requests?|corrections|regrade\w*|office|e-?mails|access|help|sessions"
+    r"late(?! if| penalt)|extensions?|requests?|corrections|regrade\w*|office|e-?mails|access"
+    r"|(?:for|can) help|sessions"
 )
 INSTRUCTOR_ACTION = r"I will (?:post|assign|send|return)|solutions?\b.*\b(?:posted|available)"
 MEETING = r"(?:class|lecture|seminar|meeting)"
@@ -51,7 +52,7 @@ PREDICATE_END_PATTERN = re.compile(
 )
 # A word before a colon is only a heading: "Late work: Assignments are due at 5 pm".
 OTHER_POLICY_PATTERN = re.compile(
-    rf"\b(?:{OTHER_SUBJECT}|{INSTRUCTOR_ACTION}|if\b(?!.*,))\b[^:]*$", re.IGNORECASE
+    rf"\b(?:{OTHER_SUBJECT}|{INSTRUCTOR_ACTION}|if\b(?!.*(?:,| not )))\b[^:]*$", re.IGNORECASE
 )
 ALL_WORK_PATTERN = re.compile(
     r"\b(?:(?:all|written|graded|course) ?(?:work|items|activities)|everything|deadlines"

@@ -22,6 +22,7 @@ NOT_A_QUANTITY = (
 NOT_A_FRACTION = (
     r"(?!/?\d|(?:rd|th)s?\b| (?:of|hours?|letter|grade|credits?|page|inch(?:es)?)\b|\")"
 )
+NOT_AN_ENTRY_NUMBER = r"(?<![a-z])(?<!week )(?<!module )(?<!chapter )"
 NOT_A_MODAL_VERB = r"(?!may (?:be|not|have|also|include|only)\b)"
 # In "Week 3 Sep 8" the month belongs to the number after it.
 NOT_BEFORE_A_DAY = rf"(?!\.? {DAY}{NOT_A_QUANTITY}(?! ?{DASH} ?\d+(?::| ?[ap]m)| {MONTH}))"
@@ -31,7 +32,8 @@ MONTH_FIRST = (
     rf"(?P<day_a>{DAY}){NOT_A_QUANTITY}{ORDINAL_SUFFIX}(?: ?,? ?(?P<year_a>{LONG_YEAR}))?"
 )
 DAY_FIRST = (
-    rf"{NUMBER_START}(?<![a-z])(?P<day_b>{DAY}){ORDINAL_SUFFIX}(?: of |\.? |{DASH} ?|/)?"
+    rf"{NUMBER_START}{NOT_AN_ENTRY_NUMBER}(?P<day_b>{DAY}){ORDINAL_SUFFIX}"
+    rf"(?: of |\.? |{DASH} ?|/)?"
     rf"{NOT_A_MODAL_VERB}(?P<month_b>{MONTH}){NOT_BEFORE_A_DAY}"
     rf"(?:(?:[-/]|\.?,? (?={LONG_YEAR}))(?P<year_b>{YEAR})(?![- ]?{MONTH}))?"
 )

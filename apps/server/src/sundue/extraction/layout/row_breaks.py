@@ -63,7 +63,7 @@ def _find_ruled_starts(lines: Sequence[Line], pages: Sequence[Page]) -> set[int]
 
 
 def _find_widest_gaps(lines: Sequence[Line], candidates: range) -> list[int]:
-    """Return the candidates with the most space above them, or the anchor if there is no padding."""
+    """Return the candidates with the most space above, or the anchor if rows have no padding."""
     pitches = {index: abs(lines[index].box.top - lines[index - 1].box.top) for index in candidates}
     anchor = candidates[-1]
     if pitches[anchor] > lines[anchor].font_size * MIN_BLANK_LINE_PITCH_RATIO:

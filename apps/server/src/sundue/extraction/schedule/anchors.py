@@ -8,6 +8,7 @@ from datetime import date, timedelta
 
 from sundue.extraction.dates.arithmetic import find_monday, find_next_weekday
 from sundue.extraction.dates.mention import DateMention
+from sundue.extraction.dates.patterns import DASH
 from sundue.extraction.schedule.masking import (
     DATE_MARK,
     TIME_MARK,
@@ -16,7 +17,7 @@ from sundue.extraction.schedule.masking import (
     MaskedText,
 )
 from sundue.extraction.schedule.segment import Anchor
-from sundue.extraction.vocabulary import NOUN, NUMBER_WORD
+from sundue.extraction.vocabulary import CLASS_ACTIVITY_NOUN, NOUN, NUMBER_WORD
 
 MAX_TOPIC_LENGTH = 70
 
@@ -38,12 +39,13 @@ INNER_DATES_PATTERN = re.compile(rf"(?={DATE_MARK}){DATE_LIST}", re.IGNORECASE)
 ENTRY_LABEL_PATTERN = re.compile(rf"{PUNCTUATION}(?!\d){ENTRY_LABEL}", re.IGNORECASE)
 WEEK_TITLE_PATTERN = re.compile(rf"{WEEK_MARK}+ \w")
 PLAIN_HEADING_PATTERN = re.compile(
-    rf"[^\"\u201c]{{3,{MAX_TOPIC_LENGTH}}}(?: \({DATE_LIST}\)$|\t{DATE_LIST}(?:\t|$))"
+    rf"[^\"\u201c]{{3,{MAX_TOPIC_LENGTH}}}"
+    rf"(?: \({DATE_LIST}\)$| {DASH} {DATE_LIST}$|\t{DATE_LIST}(?:\t|$))"
 )
-COURSEWORK_PATTERN = re.compile(rf"(?!analys){NOUN}|\bfinal\b", re.IGNORECASE)
-CITATION_END_PATTERN = re.compile(r"\b20\d\d\)")
+DATE_FIELD_PATTERN = re.compile(rf"dates?:\s{DATE_LIST}", re.IGNORECASE)
+NOT_A_HEADING_PATTERN = re.compile(r"\b(?:due|deadline|by)\b|^dates?:", re.IGNORECASE)
+COURSEWORK_PATTERN = re.compile(rf"(?!{CLASS_ACTIVITY_NOUN}){NOUN}|\bfinal\b", re.IGNORECASE)
 WORD_PATTERN = re.compile(r"\w")
-DUE_WORD_PATTERN = re.compile(r"\b(?:due|deadline|by)\b", re.IGNORECASE)
 WEEK_START_PATTERN = re.compile(
     r"\b(?:week|wk)\.? (?:of|beginning|starting|commencing|begins|start)\b|\bw/[bc]\b",
     re.IGNORECASE,
@@ -57,14 +59,18 @@ def split_anchor(
     if not text.marks or _is_named_after_week(text, current):
         return None, text
     leading = LEADING_ANCHOR_PATTERN.match(text.masked)
-    if not (leading and DATE_MARK in leading[0]) and (
-        dates := _find_heading_dates(text, is_heading)
-    ):
+    dates = None if leading and DATE_MARK in leading[0] else _find_heading_dates(text, is_heading)
+    if dates and _is_dated_title(text, dates):
+        # Within a schedule, "Risk assessment (Sep 14)" is an entry, whatever else it may be.
+        return (build_anchor(text, current) if current else None), text
+    if dates:
         rest = text.get_slice(0, dates.start()).append_text(text.get_slice(dates.end()))
         return build_anchor(text.get_slice(0, dates.end()), current), rest
     if leading and (anchor := build_anchor(text.get_slice(0, leading.end()), current)):
         return anchor, text.get_slice(len(leading[0].rstrip(TIME_MARK)))
-    return None, text
+    return (
+        build_anchor(text, current) if DATE_FIELD_PATTERN.fullmatch(text.masked) else None
+    ), text
 
 
 def _is_named_after_week(text: MaskedText, current: Anchor | None) -> bool:
@@ -76,16 +82,17 @@ def _is_named_after_week(text: MaskedText, current: Anchor | None) -> bool:
 def _find_heading_dates(text: MaskedText, is_heading: bool) -> re.Match[str] | None:
     """Find the dates after the topic in "Class 5: Deltas (Sep 14)"."""
     dates = INNER_DATES_PATTERN.search(text.masked)
-    if dates is None or DUE_WORD_PATTERN.search(text.masked, 0, dates.start()):
+    if dates is None or NOT_A_HEADING_PATTERN.search(text.masked, 0, dates.start()):
         return None
-    names_coursework = COURSEWORK_PATTERN.search(text.masked, 0, dates.start())
     if ENTRY_LABEL_PATTERN.match(text.masked):
         is_last = not WORD_PATTERN.search(text.masked, dates.end())
         return dates if is_last or dates.start() <= MAX_TOPIC_LENGTH else None
-    is_set_apart = PLAIN_HEADING_PATTERN.match(text.masked) and not CITATION_END_PATTERN.search(
-        text.original
-    )
-    return dates if (is_heading or is_set_apart) and not names_coursework else None
+    return dates if is_heading or PLAIN_HEADING_PATTERN.match(text.masked) else None
+
+
+def _is_dated_title(text: MaskedText, dates: re.Match[str]) -> bool:
+    names_coursework = COURSEWORK_PATTERN.search(text.masked, 0, dates.start())
+    return names_coursework is not None and not ENTRY_LABEL_PATTERN.match(text.masked)
 
 
 def build_anchor(text: MaskedText, current: Anchor | None) -> Anchor | None:

@@ -19,7 +19,8 @@ MIN_WEEKLY_ENTRY_SHARE = 0.75
 
 OTHER_SECTION_PATTERN = re.compile(
     r"(?:\w+\.?\s)?(?:grading|grades|course description|prerequisites"
-    r"|attendance|(?:\w+ )?polic(?:y|ies)|academic (?:integrity|honesty))\b(?: \w+){0,2}(?::|$)",
+    r"|attendance|(?:\w+ )?polic(?:y|ies)(?! (?:brief|memo|paper))"
+    r"|academic (?:integrity|honesty))\b(?: \w+){0,2}(?::|$)",
     re.IGNORECASE,
 )
 

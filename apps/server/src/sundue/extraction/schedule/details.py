@@ -2,6 +2,7 @@
 
 import re
 
+from sundue.extraction.schedule.anchors import COURSEWORK_PATTERN
 from sundue.extraction.schedule.masking import (
     ANY_MARK,
     DATE_MARK,
@@ -10,7 +11,7 @@ from sundue.extraction.schedule.masking import (
     MaskedText,
 )
 from sundue.extraction.schedule.roles import LIST_LABEL_PATTERN
-from sundue.extraction.schedule.segment import Segment
+from sundue.extraction.schedule.segment import Role, Segment
 from sundue.extraction.schedule.subjects import DETAIL_LABEL_PATTERN
 from sundue.extraction.vocabulary import NOUN, NOUN_PATTERN, TIME_ZONE
 
@@ -33,7 +34,8 @@ AWAITS_DATE_PATTERN = re.compile(
     re.IGNORECASE,
 )
 OPENING_PATTERN = re.compile(r"\b(?:opens?|available|assigned|out|released)\b", re.IGNORECASE)
-WORD_PATTERN = re.compile(r"[(\w]")
+DEADLINE_PATTERN = re.compile(r"\b(?:due|deadline|opens?|closes?|available|^by)\b", re.IGNORECASE)
+TITLE_PATTERN = re.compile(rf"{COURSEWORK_PATTERN.pattern}|\bdue\b", re.IGNORECASE)
 SCHEDULE_HEADING_PATTERN = re.compile(r"\b(?:schedule|calendar|outline)\b", re.IGNORECASE)
 
 
@@ -53,13 +55,20 @@ def completes_segment(text: MaskedText, previous: Segment, *, is_last: bool) -> 
         return False
     if AWAITS_DATE_PATTERN.search(title.masked):
         return True
-    is_worded = WORD_PATTERN.search(text.masked) is not None
+    is_entry_heading = previous.anchor and previous.heading is title
+    is_remark = (
+        text.masked.startswith("(")
+        and not is_entry_heading
+        and (previous.role is Role.DUE or TITLE_PATTERN.search(title.masked))
+    )
+    could_be_anchor = (text.dates or text.weekdays) and not (
+        is_remark or DEADLINE_PATTERN.search(text.masked)
+    )
     if title.dates and text.dates:
-        return is_worded and OPENING_PATTERN.search(title.masked) is not None
-    if not _is_title_line(previous):
-        return False
-    could_be_anchor = (text.dates or text.weekdays) and not (is_worded or text.times or is_last)
-    return not could_be_anchor or _is_undated_title(previous)
+        return not could_be_anchor and OPENING_PATTERN.search(title.masked) is not None
+    return _is_title_line(previous) and (
+        not could_be_anchor or is_last or _is_undated_title(previous)
+    )
 
 
 def is_shared_due_date(text: MaskedText, previous: Segment) -> bool:

@@ -44,11 +44,10 @@ class OutlineReader:
             self._date_reader.note_month(paragraph.text)
             text = self._date_reader.mask_paragraph(paragraph.text)
             previous = self._segments[-1] if self._segments else None
-            if is_due_label(text, previous):
+            is_last = paragraph is paragraphs[-1]
+            if not is_last and is_due_label(text, previous):
                 self._start_due_list(text)
-            elif previous and completes_segment(
-                text, previous, is_last=paragraph is paragraphs[-1]
-            ):
+            elif previous and completes_segment(text, previous, is_last=is_last):
                 self._complete_titles(text)
             else:
                 self._add_segment(text, paragraph)
@@ -93,7 +92,8 @@ class OutlineReader:
     def _update_anchor(self, anchor: Anchor | None, text: MaskedText, paragraph: Paragraph) -> None:
         # A week number within a table cell does not replace the row's date.
         if anchor and (anchor.mentions or not self._context.anchor):
-            self._state = replace(self._state, anchor=anchor)
+            subject = self._context.subject if self._state.anchor else self._state.subject
+            self._state = replace(self._state, anchor=anchor, subject=subject)
             label = ENTRY_NAME_PATTERN.match(paragraph.text)
             self._entry_name = label["name"] if label else None
             self._inline_anchor_left = paragraph.left if text.masked.strip(" :") else None

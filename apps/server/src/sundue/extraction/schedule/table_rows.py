@@ -9,7 +9,7 @@ from itertools import groupby
 from sundue.extraction.dates.course_calendar import CourseCalendar
 from sundue.extraction.layout.document import Cell, Row, Table
 from sundue.extraction.schedule.column_pairs import find_entry_date_column, pair_due_columns
-from sundue.extraction.schedule.masking import TIME_MARK, MaskedText, mask_text
+from sundue.extraction.schedule.masking import DATE_MARK, TIME_MARK, MaskedText, mask_text
 from sundue.extraction.schedule.outline import OutlineReader
 from sundue.extraction.schedule.roles import DUE_LATER_PATTERN
 from sundue.extraction.schedule.row_anchors import RowAnchors
@@ -60,7 +60,7 @@ class TableReader:
             f"{text}%" if NUMBER_PATTERN.fullmatch(text) else text
             for text in list_cell_texts(row, self._columns, ColumnKind.WEIGHT)
         ]
-        return mask_text(" ".join(times + weights), self._calendar)
+        return mask_text(" ".join(dict.fromkeys(times + weights)), self._calendar)
 
     def _read_cell(self, cell: Cell, row: Row, details: MaskedText) -> Iterator[Segment]:
         column = self._columns[cell.column_index]
@@ -69,6 +69,7 @@ class TableReader:
         is_banner = cell.column_span >= max(2, len(self._columns) - 1)
         if column.kind is ColumnKind.TEXT and not is_banner:
             context = replace(context, role=column.role, label=column.header, row_details=details)
+            context = replace(context, subject=self._read_row_subject(row, cell))
             due_contexts = {
                 due_column: self._apply_due_cell(context, due_cell, due_column)
                 for due_column, title_column in self._title_columns.items()
@@ -79,6 +80,13 @@ class TableReader:
         if not due_contexts:
             date_column = find_entry_date_column(self._columns, column)
             yield from self._read_paragraphs(cell, row, date_column, context)
+
+    def _read_row_subject(self, row: Row, cell: Cell) -> MaskedText:
+        """In a list of assignments, the first cell names what the other cells describe."""
+        first_cell, first_column = row.cells[0], self._columns[row.cells[0].column_index]
+        if cell is first_cell or first_column.index > 0 or first_column.kind is not ColumnKind.TEXT:
+            return self._context.subject
+        return mask_text(first_cell.single_line_text, self._calendar)
 
     def _apply_due_cell(self, context: Segment, due_cell: Cell, due_column: Column) -> Segment:
         header = due_column.header
@@ -108,7 +116,8 @@ class TableReader:
 
 
 def _is_time_cell(text: MaskedText) -> bool:
-    words_before = text.masked.partition(TIME_MARK)[0]
-    return bool(text.times) and not (
-        CONTENT_WORD_PATTERN.search(words_before) or NOUN_PATTERN.search(text.masked)
+    if not text.times or NOUN_PATTERN.search(text.masked):
+        return False
+    return text.masked.startswith(DATE_MARK) or not CONTENT_WORD_PATTERN.search(
+        text.masked.partition(TIME_MARK)[0]
     )
