@@ -33,3 +33,14 @@ test(
     await expect(page.getByText("Quiz 2")).toHaveCSS("color", DANGER_RED);
   },
 );
+
+test("a double tap on a checkbox completes one task", async ({ page, account }) => {
+  const course = await seedCourse(account);
+  await seedAssignment(account, course, { title: "Essay", dueAt: getInstantInDays(1) });
+  await seedAssignment(account, course, { title: "Quiz", dueAt: getInstantInDays(2) });
+  await signIn(page, account);
+
+  await page.getByRole("checkbox", { name: "Done: Essay" }).dblclick();
+
+  await expect(page.getByRole("checkbox")).toHaveAccessibleName("Done: Quiz");
+});

@@ -50,6 +50,15 @@ describe("the detail", () => {
     expect(api.account.planner.assignments).toMatchObject([{ status: expectedStatus }]);
   });
 
+  test("a double tap on Mark done does not reopen the assignment", async () => {
+    const { api } = await renderDetail();
+    await pressButton("Mark done");
+
+    await pressButton("Reopen");
+
+    expect(api.account.planner.assignments).toMatchObject([{ status: "done" }]);
+  });
+
   test("gives an undated assignment a date, due at 23:59", async () => {
     const { api } = await renderDetail({ dueAt: null });
     await pressButton("Add a date");
@@ -97,6 +106,13 @@ describe("the detail", () => {
 });
 
 describe("the editor", () => {
+  const DEADLINES = [
+    ["in winter", "2025-02-25T04:59:00Z"],
+    ["with seconds", "2025-02-25T04:59:59Z"],
+    ["in the first pass of a repeated hour", "2025-11-02T05:30:00Z"],
+    ["in the second pass of a repeated hour", "2025-11-02T06:30:00Z"],
+  ];
+
   async function openEditor(fields: Partial<Assignment> = {}) {
     const app = await renderDetail(fields, SUMMER);
     await pressButton("Edit assignment");
@@ -110,12 +126,7 @@ describe("the editor", () => {
     expect(screen.getByRole("button", { name: "Due time: 11:59 PM" })).toBeOnTheScreen();
   });
 
-  test.each([
-    ["in winter", "2025-02-25T04:59:00Z"],
-    ["with seconds", "2025-02-25T04:59:59Z"],
-    ["in the first pass of a repeated hour", "2025-11-02T05:30:00Z"],
-    ["in the second pass of a repeated hour", "2025-11-02T06:30:00Z"],
-  ])(
+  test.each(DEADLINES)(
     "closes without a request when saved untouched with a deadline %s",
     async (_description, dueAt) => {
       const { api, getPathname } = await openEditor({ dueAt, weightPct: 12.5 });
@@ -124,6 +135,20 @@ describe("the editor", () => {
 
       expect(getPathname()).toBe(`/assignment/${assignment.id}`);
       expect(api.listRequests("PATCH /assignments/{id}")).toEqual([]);
+    },
+  );
+
+  test.each(DEADLINES)(
+    "omits an untouched deadline %s from an edit",
+    async (_description, dueAt) => {
+      const { api } = await openEditor({ dueAt });
+      await fillField("Notes", "Chapter 3");
+
+      await pressButton("Save");
+
+      expect(api.listRequests("PATCH /assignments/{id}").map(({ body }) => body)).toEqual([
+        { notes: "Chapter 3", updatedAt: expect.any(String) },
+      ]);
     },
   );
 

@@ -5,6 +5,8 @@ import { renderApp } from "@test/support/renderApp";
 import { advanceTime, returnToForeground } from "@test/support/timers";
 import { screen } from "@testing-library/react-native";
 
+import { DOUBLE_TAP_INTERVAL_MS } from "@/lib/DoubleTapGuardProvider";
+
 const course = buildCourse();
 const essay = buildAssignment({ courseId: course.id, title: "Essay" });
 const lab = buildAssignment({ courseId: course.id, title: "Lab report" });
@@ -15,6 +17,7 @@ async function completeOffline(...titles: string[]) {
   await app.setOnline(false);
   for (const title of titles) {
     await app.user.press(screen.getByRole("checkbox", { name: `Done: ${title}` }));
+    await advanceTime(DOUBLE_TAP_INTERVAL_MS);
   }
   return app;
 }

@@ -8,6 +8,7 @@ import { Tag } from "@/components/Tag";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { useNowMs, useTimeSettings } from "@/lib/ClockProvider";
+import { useDoubleTapGuard } from "@/lib/DoubleTapGuardProvider";
 import { getCourseLabel } from "@/modules/courses/model/labels";
 import { useAssignmentCompletion } from "@/modules/rewards/hooks/useAssignmentCompletion";
 import { makeStyles, size, space, useTheme } from "@/theme";
@@ -32,6 +33,7 @@ export const AssignmentRow = memo(function AssignmentRow({
   const styles = useStyles();
   const { tones, getCourseTone } = useTheme();
   const { toggleAssignment } = useAssignmentCompletion();
+  const runUnlessDoubleTap = useDoubleTapGuard();
   const isPastDue = isOverdue(assignment, useNowMs());
   const isDone = assignment.status === "done";
   const tone = isPastDue ? tones.danger : getCourseTone(course?.color);
@@ -47,7 +49,7 @@ export const AssignmentRow = memo(function AssignmentRow({
           label={`Done: ${assignment.title}`}
           color={tone.foreground}
           isChecked={isDone}
-          onChange={() => toggleAssignment(assignment)}
+          onChange={() => runUnlessDoubleTap(() => toggleAssignment(assignment))}
         />
         <RowButton
           assignment={assignment}

@@ -15,6 +15,7 @@ import { ScreenTitle } from "@/components/layout/ScreenTitle";
 import { showToast } from "@/components/overlays/toast";
 import { Text } from "@/components/Text";
 import { useNowMs, useTimeSettings } from "@/lib/ClockProvider";
+import { useDoubleTapGuard } from "@/lib/DoubleTapGuardProvider";
 import { goBack } from "@/lib/goBack";
 import { joinDetails } from "@/lib/text";
 import { MissingRowScreen } from "@/modules/courses/components/MissingRowScreen";
@@ -107,6 +108,8 @@ function AssignmentHeading({ assignment, course }: AssignmentHeadingProps): Reac
 
 function AssignmentActions({ assignment }: { assignment: Assignment }): ReactElement {
   const { completeAssignment, reopenAssignment } = useAssignmentCompletion();
+  const runUnlessDoubleTap = useDoubleTapGuard();
+
   return (
     <ScreenFooter>
       <Button
@@ -119,14 +122,14 @@ function AssignmentActions({ assignment }: { assignment: Assignment }): ReactEle
         <Button
           icon="checkmark-circle"
           label="Mark done"
-          onPress={() => completeAssignment(assignment)}
+          onPress={() => runUnlessDoubleTap(() => completeAssignment(assignment))}
         />
       ) : (
         <Button
           variant="outline"
           icon="arrow-undo"
           label="Reopen"
-          onPress={() => reopenAssignment(assignment)}
+          onPress={() => runUnlessDoubleTap(() => reopenAssignment(assignment))}
         />
       )}
     </ScreenFooter>
