@@ -7,9 +7,9 @@ import { ProgressBar } from "@/components/ProgressBar";
 import { Tag } from "@/components/Tag";
 import { Text } from "@/components/Text";
 import { useTimeSettings } from "@/lib/ClockProvider";
+import { useIsNarrowLayout } from "@/lib/useIsNarrowLayout";
 import { space, useTheme } from "@/theme";
 
-import { useIsNarrowLayout } from "../hooks/useIsNarrowLayout";
 import { getCardLabels } from "../model/cardLabels";
 import type { CourseSummary } from "../model/courseSummary";
 import { CourseAvatar } from "./CourseAvatar";

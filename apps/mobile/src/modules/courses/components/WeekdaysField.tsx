@@ -1,13 +1,16 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Field, type FieldProps } from "@/components/form/Field";
 import type { FieldBinding } from "@/components/form/useForm";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { useTimeSettings } from "@/lib/ClockProvider";
-import { formatWeekday, listWeekdays } from "@/lib/time";
+import { DAYS_PER_WEEK, formatWeekday, listWeekdays } from "@/lib/time";
 import { COMPACT_FONT_SCALE, makeStyles, radius, size, space } from "@/theme";
+
+const SINGLE_ROW_WINDOW_WIDTH = DAYS_PER_WEEK * size.touchTarget + 2 * space.lg;
+const TARGET_PADDING = space.xs / 2;
 
 /** Seven toggles. The value holds ISO weekdays in ascending order. */
 export function WeekdaysField({
@@ -17,6 +20,7 @@ export function WeekdaysField({
 }: FieldProps & FieldBinding<number[]>): ReactElement {
   const styles = useStyles();
   const { firstWeekday } = useTimeSettings();
+  const fitsSingleRow = useWindowDimensions().width >= SINGLE_ROW_WINDOW_WIDTH;
 
   function toggleWeekday(weekday: number): void {
     onChange(
@@ -35,17 +39,18 @@ export function WeekdaysField({
             role="checkbox"
             aria-label={formatWeekday(weekday, "dddd")}
             aria-checked={value.includes(weekday)}
-            hitSlop={space.xs / 2}
             onPress={() => toggleWeekday(weekday)}
-            style={[styles.toggle, value.includes(weekday) && styles.selected]}
+            style={[styles.target, fitsSingleRow ? styles.equalWidth : styles.quarterWidth]}
           >
-            <Text
-              variant="captionStrong"
-              color={value.includes(weekday) ? "onPrimary" : "textSecondary"}
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            >
-              {formatWeekday(weekday)}
-            </Text>
+            <View style={[styles.toggle, value.includes(weekday) && styles.selected]}>
+              <Text
+                variant="captionStrong"
+                color={value.includes(weekday) ? "onPrimary" : "textSecondary"}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              >
+                {formatWeekday(weekday)}
+              </Text>
+            </View>
           </Touchable>
         ))}
       </View>
@@ -54,9 +59,11 @@ export function WeekdaysField({
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  toggles: { flexDirection: "row", gap: space.xs },
+  toggles: { flexDirection: "row", flexWrap: "wrap", margin: -TARGET_PADDING },
+  target: { padding: TARGET_PADDING },
+  equalWidth: { flex: 1 },
+  quarterWidth: { width: "25%" },
   toggle: {
-    flex: 1,
     minHeight: size.touchTarget,
     alignItems: "center",
     justifyContent: "center",

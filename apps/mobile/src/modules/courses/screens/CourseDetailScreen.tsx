@@ -6,6 +6,7 @@ import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { showToast } from "@/components/overlays/toast";
 import { SegmentedControl } from "@/components/SegmentedControl";
+import { useIsNarrowLayout } from "@/lib/useIsNarrowLayout";
 import { useRow } from "@/sync/hooks";
 import { buildDelete } from "@/sync/mutationBuilders";
 import { useMutations } from "@/sync/useMutations";
@@ -19,7 +20,6 @@ import { OverviewTab } from "../components/detail/OverviewTab";
 import { ResourcesTab } from "../components/detail/ResourcesTab";
 import { ScheduleTab } from "../components/detail/ScheduleTab";
 import { MissingRowScreen } from "../components/MissingRowScreen";
-import { useIsNarrowLayout } from "../hooks/useIsNarrowLayout";
 
 const TABS = [
   { value: "overview", label: "Overview", Content: OverviewTab },

@@ -6,12 +6,12 @@ import { RowGroup } from "@/components/RowGroup";
 import { SectionHeader } from "@/components/SectionHeader";
 import { TextButton } from "@/components/TextButton";
 import { useTimeSettings } from "@/lib/ClockProvider";
+import { useDoubleTapGuard } from "@/lib/DoubleTapGuardProvider";
 import { joinDetails } from "@/lib/text";
-import { formatDate, formatTime, type LocalDate } from "@/lib/time";
-import { buildUpdate } from "@/sync/mutationBuilders";
-import { useMutations } from "@/sync/useMutations";
+import { formatDate, formatTime } from "@/lib/time";
 import { useTheme } from "@/theme";
 
+import { useOccurrenceSkipping } from "../../hooks/useOccurrenceSkipping";
 import { SESSION_KIND_LABELS } from "../../model/labels";
 import { listSkippedOccurrences } from "../../model/sessionOccurrences";
 
@@ -22,13 +22,9 @@ export function SkippedDatesSection({
 }): ReactElement | null {
   const settings = useTimeSettings();
   const { tones } = useTheme();
-  const { mutate } = useMutations();
+  const { restoreOccurrence } = useOccurrenceSkipping();
+  const runUnlessDoubleTap = useDoubleTapGuard();
   const skippedOccurrences = listSkippedOccurrences(sessions);
-
-  function restoreOccurrence(session: ClassSession, date: LocalDate): void {
-    const skippedDates = session.skippedDates.filter((skippedDate) => skippedDate !== date);
-    mutate(buildUpdate("sessions", session, { skippedDates }));
-  }
 
   if (skippedOccurrences.length === 0) {
     return null;
@@ -52,7 +48,7 @@ export function SkippedDatesSection({
                 <TextButton
                   label="Restore"
                   accessibilityLabel={`Restore ${kindLabel.toLowerCase()} on ${dateLabel}`}
-                  onPress={() => restoreOccurrence(session, date)}
+                  onPress={() => runUnlessDoubleTap(() => restoreOccurrence(session.id, date))}
                 />
               }
             />
