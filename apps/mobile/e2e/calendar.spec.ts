@@ -26,6 +26,18 @@ test("scrolling sideways pages to another week", async ({ page, account }) => {
   await expect(page.getByRole("button", { name: "Today" })).toBeVisible();
 });
 
+test("resizing the window keeps the visible week", async ({ page, account }) => {
+  const wednesday = page.getByRole("button", { name: /^Wednesday, / });
+  await signIn(page, account);
+  await openTab(page, "Calendar");
+  await wednesday.hover();
+
+  await page.setViewportSize({ width: 430, height: 844 });
+
+  await wednesday.hover();
+  await expect(page.getByRole("button", { name: "Today" })).toBeHidden();
+});
+
 test("a large account opens Home and Calendar while every request is pending", async ({ page }) => {
   await signIn(page, await createAccount("large"));
   await page.route(`${API_URL}/**`, () => undefined);

@@ -61,9 +61,10 @@ export function formatHour(time: ClockTime, { uses24HourClock }: ClockSettings):
   return formatTimeAs(time, uses24HourClock ? "HH:mm" : "h A");
 }
 
-/** "10:00 – 11:15 AM", or "11:30 AM – 12:45 PM" across noon. */
+/** "10:00 – 11:15 AM", or "11:30 AM – 12:45 PM" across noon or midnight. */
 export function formatTimeRange(start: ClockTime, end: ClockTime, settings: ClockSettings): string {
-  const formatStart = isMorning(start) === isMorning(end) ? formatShortTime : formatTime;
+  const isSameHalfDay = start <= end && isMorning(start) === isMorning(end);
+  const formatStart = isSameHalfDay ? formatShortTime : formatTime;
   return `${formatStart(start, settings)} – ${formatTime(end, settings)}`;
 }
 

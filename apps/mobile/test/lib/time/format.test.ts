@@ -15,6 +15,7 @@ test.each([
 test.each([
   ["10:00", "11:15", false, "10:00 – 11:15 AM"],
   ["11:30", "12:45", false, "11:30 AM – 12:45 PM"],
+  ["10:00", "00:00", false, "10:00 AM – 12:00 AM"],
   ["09:30", "13:00", true, "09:30 – 13:00"],
 ])("%s to %s with uses24HourClock=%s reads %s", (start, end, uses24HourClock, expected) => {
   expect(formatTimeRange(start, end, { uses24HourClock })).toBe(expected);

@@ -4,23 +4,17 @@ import {
   buildClassSession,
   buildCourse,
 } from "@test/support/builders";
+import { pressButton, pressControl } from "@test/support/interactions";
 import { renderApp, type RenderAppOptions } from "@test/support/renderApp";
-import { advanceTime } from "@test/support/timers";
+import { runAndSettle } from "@test/support/timers";
 import { fireEvent, screen } from "@testing-library/react-native";
-
-import { HOUR_HEIGHT } from "@/modules/calendar/model/timetable";
 
 const course = buildCourse({ name: "Biology" });
 const lecture = buildClassSession({ courseId: course.id });
 const MONDAY_LECTURE = "Biology lecture, Monday, 10:00 – 11:15 AM";
 
-async function renderCalendar(rows: RenderAppOptions["rows"] = {}) {
-  const app = await renderApp({ url: "/calendar", rows: { courses: [course], ...rows } });
-  async function pressButton(name: string | RegExp) {
-    await app.user.press(screen.getByRole("button", { name }));
-    await advanceTime();
-  }
-  return { ...app, pressButton };
+function renderCalendar(rows: RenderAppOptions["rows"] = {}) {
+  return renderApp({ url: "/calendar", rows: { courses: [course], ...rows } });
 }
 
 function setPhoneCalendar(settings: object) {
@@ -47,15 +41,6 @@ test("times follow the phone's 24-hour setting", async () => {
   ).toBeOnTheScreen();
 });
 
-test("Today returns from another week", async () => {
-  const { pressButton } = await renderCalendar();
-  await pressButton("Next week");
-
-  await pressButton("Today");
-
-  expect(screen.getByText("Oct 5 – Oct 11")).toBeOnTheScreen();
-});
-
 test("a day with three deadlines shows the first and +2", async () => {
   await renderCalendar({
     assignments: [1, 2, 3].map(() => buildAssignment({ courseId: course.id })),
@@ -68,15 +53,30 @@ test("a day with three deadlines shows the first and +2", async () => {
 
 test("a due marker opens its assignment", async () => {
   const assignment = buildAssignment({ courseId: course.id });
-  const { pressButton, getPathname } = await renderCalendar({ assignments: [assignment] });
+  const { getPathname } = await renderCalendar({ assignments: [assignment] });
 
   await pressButton(/^Problem set 4/);
 
   expect(getPathname()).toBe(`/assignment/${assignment.id}`);
 });
 
+test("a double tap on a due marker opens its assignment once", async () => {
+  const { getPathname } = await renderCalendar({
+    assignments: [buildAssignment({ courseId: course.id })],
+  });
+  const marker = screen.getByRole("button", { name: /^Problem set 4/ });
+  await runAndSettle(() => {
+    fireEvent.press(marker);
+    fireEvent.press(marker);
+  });
+
+  await pressButton("Back");
+
+  expect(getPathname()).toBe("/calendar");
+});
+
 test("No class this day skips that date only", async () => {
-  const { api, pressButton } = await renderCalendar({ sessions: [lecture] });
+  const { api } = await renderCalendar({ sessions: [lecture] });
   await pressButton(MONDAY_LECTURE);
 
   await pressButton("No class this day");
@@ -85,7 +85,7 @@ test("No class this day skips that date only", async () => {
 });
 
 test("Undo restores a skipped class", async () => {
-  const { pressButton } = await renderCalendar({ sessions: [lecture] });
+  await renderCalendar({ sessions: [lecture] });
   await pressButton(MONDAY_LECTURE);
   await pressButton("No class this day");
 
@@ -94,55 +94,30 @@ test("Undo restores a skipped class", async () => {
   expect(screen.getByRole("button", { name: MONDAY_LECTURE })).toBeOnTheScreen();
 });
 
-test("an empty slot adds an event at that time", async () => {
-  const { api, pressButton } = await renderCalendar();
-  const column = screen.getByRole("button", { name: "Add an event on Thursday, October 8" });
-  fireEvent(column, "pressIn", { nativeEvent: { locationY: 14.5 * HOUR_HEIGHT } });
-  fireEvent.press(column);
-  fireEvent.changeText(screen.getByLabelText("Title"), "Gym");
-  await advanceTime();
+test("Undo keeps a date that another device has skipped since", async () => {
+  const { api } = await renderCalendar({ sessions: [lecture] });
+  await pressButton(MONDAY_LECTURE);
+  await pressButton("No class this day");
+  const sessions = [{ ...lecture, skippedDates: ["2026-10-05", "2026-10-07"] }];
+  await runAndSettle(() => api.account.saveRows({ sessions }));
 
-  await pressButton("Save");
+  await pressButton("Undo");
 
-  expect(api.account.planner.events).toMatchObject([
-    { title: "Gym", startAt: "2026-10-08T18:30:00.000Z" },
-  ]);
+  expect(api.account.planner.sessions[0]?.skippedDates).toEqual(["2026-10-07"]);
 });
 
-test("closing a changed event asks first", async () => {
-  const { user, pressButton } = await renderCalendar();
-  await pressButton("Add event");
-  await user.paste(screen.getByLabelText("Title"), "Gym");
+test("a class's sheet says when another device deleted it", async () => {
+  const { api } = await renderCalendar({ sessions: [lecture] });
+  await pressButton(MONDAY_LECTURE);
 
-  await pressButton("Close");
+  await runAndSettle(() => api.account.deleteRow("sessions", lecture.id));
 
-  expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
-});
-
-test("an event can be renamed", async () => {
-  const { api, user, pressButton } = await renderCalendar({ events: [buildCalendarEvent()] });
-  await pressButton(/^Study group/);
-  await pressButton("Edit event");
-  await user.paste(screen.getByLabelText("Title"), "Exam review");
-
-  await pressButton("Save");
-
-  expect(api.account.planner.events).toMatchObject([{ title: "Exam review" }]);
-});
-
-test("an event is deleted after confirmation", async () => {
-  const { api, pressButton } = await renderCalendar({ events: [buildCalendarEvent()] });
-  await pressButton(/^Study group/);
-  await pressButton("Delete event");
-
-  await pressButton("Delete");
-
-  expect(api.account.planner.events).toEqual([]);
+  expect(screen.getByRole("heading", { name: "This class is gone" })).toBeOnTheScreen();
 });
 
 test("the month lists the selected day's classes", async () => {
-  const { user, pressButton } = await renderCalendar({ sessions: [lecture] });
-  await user.press(screen.getByRole("tab", { name: "Month" }));
+  await renderCalendar({ sessions: [lecture] });
+  await pressControl("tab", "Month");
 
   await pressButton(/^Monday, October 19/);
 

@@ -22,3 +22,9 @@ test("an item reuses a column that has become free", () => {
 test("a five-minute item does not cover the next one when it is drawn taller", () => {
   expect(listColumns([540, 545], [550, 600])).toEqual(["1 of 2", "2 of 2"]);
 });
+
+test("an item at 23:55 is drawn inside its day", () => {
+  const [placement] = layOutDay([{ startMinute: 1435, endMinute: 1440 }]);
+
+  expect(placement).toMatchObject({ startMinute: 1410, endMinute: 1440 });
+});

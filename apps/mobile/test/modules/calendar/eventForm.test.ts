@@ -1,13 +1,14 @@
 import {
   createEventFormValues,
   createEventSchema,
+  getDefaultStartTime,
   moveEventStart,
 } from "@/modules/calendar/model/eventForm";
 
 const TIME_ZONE = "America/New_York";
 const schema = createEventSchema(TIME_ZONE);
 const values = {
-  ...createEventFormValues({ date: "2026-10-26", time: "15:00" }, TIME_ZONE),
+  ...createEventFormValues({ date: "2026-10-26", time: "15:00" }),
   title: "Study group",
 };
 
@@ -31,7 +32,19 @@ test.each([
 });
 
 test("moving the start keeps the duration, across midnight too", () => {
-  const times = moveEventStart(values, { date: "2026-10-26", time: "23:30" }, TIME_ZONE);
+  const times = moveEventStart(values, { date: "2026-10-26", time: "23:30" });
 
   expect(times).toMatchObject({ endDate: "2026-10-27", endTime: "00:30" });
+});
+
+test("a new event at 01:00 ends at 02:00 when that hour repeats", () => {
+  expect(createEventFormValues({ date: "2026-11-01", time: "01:00" }).endTime).toBe("02:00");
+});
+
+test.each([
+  ["2026-10-06", "14:20", "15:00"],
+  ["2026-10-06", "23:20", "23:00"],
+  ["2026-10-07", "14:20", "09:00"],
+])("an event for %s, added on 2026-10-06 at %s, starts at %s", (date, time, expected) => {
+  expect(getDefaultStartTime(date, { date: "2026-10-06", time })).toBe(expected);
 });

@@ -7,7 +7,6 @@ import { AssignmentRow } from "@/modules/assignments/components/AssignmentRow";
 import { useRowsById } from "@/sync/hooks";
 
 import { useCalendarDays } from "../hooks/useCalendarDays";
-import { DEFAULT_EVENT_TIME } from "../model/eventForm";
 import type { CalendarSelection } from "../model/selection";
 import { TimedItemRow } from "./TimedItemRow";
 
@@ -40,7 +39,7 @@ export function DayAgenda({ date, onSelect }: DayAgendaProps): ReactElement {
           icon="add"
           title="Nothing planned"
           subtitle="Add an event on this day"
-          onPress={() => onSelect({ type: "slot", start: { date, time: DEFAULT_EVENT_TIME } })}
+          onPress={() => onSelect({ type: "newEvent", date })}
         />
       )}
     </RowGroup>

@@ -6,21 +6,17 @@ import { SelectField } from "@/components/form/SelectField";
 import { TextField } from "@/components/form/TextField";
 import { TimeField } from "@/components/form/TimeField";
 import type { Form } from "@/components/form/useForm";
-import { useTimeSettings } from "@/lib/ClockProvider";
 import type { LocalDateTime } from "@/lib/time";
-import { useRows } from "@/sync/hooks";
+import { useCourseOptions } from "@/modules/courses/hooks/useCourseOptions";
 
 import { type EventFormValues, moveEventStart } from "../model/eventForm";
 
 export function EventFormFields({ form }: { form: Form<EventFormValues> }): ReactElement {
-  const { timeZone } = useTimeSettings();
   const { startDate, startTime } = form.values;
-  const courseOptions = useRows("courses")
-    .map((course) => ({ value: course.id, label: course.name }))
-    .sort((a, b) => a.label.localeCompare(b.label));
+  const courseOptions = useCourseOptions(form.values.courseId);
 
   function moveStart(start: LocalDateTime): void {
-    form.setValues(moveEventStart(form.values, start, timeZone));
+    form.setValues(moveEventStart(form.values, start));
   }
 
   return (

@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
-import type { ClassSession } from "@/api/generated";
 import { Button } from "@/components/Button";
 import { ListRow } from "@/components/ListRow";
 import { Sheet } from "@/components/overlays/Sheet";
@@ -9,12 +8,12 @@ import { showToast } from "@/components/overlays/toast";
 import { RowGroup } from "@/components/RowGroup";
 import { useTimeSettings } from "@/lib/ClockProvider";
 import { formatDate, formatLongDate, formatTimeRange, type LocalDate } from "@/lib/time";
+import { useOccurrenceSkipping } from "@/modules/courses/hooks/useOccurrenceSkipping";
 import { useRow } from "@/sync/hooks";
-import { buildUpdate } from "@/sync/mutationBuilders";
-import { useMutations } from "@/sync/useMutations";
 import { useTheme } from "@/theme";
 
 import { formatSessionTitle } from "../model/labels";
+import { MissingItemSheet } from "./MissingItemSheet";
 
 interface OccurrenceSheetProps {
   sessionId: string;
@@ -22,39 +21,29 @@ interface OccurrenceSheetProps {
   onClose: () => void;
 }
 
-/** The details of one class on one day. It closes when the class is deleted elsewhere. */
-export function OccurrenceSheet({
-  sessionId,
-  date,
-  onClose,
-}: OccurrenceSheetProps): ReactElement | null {
+/** The details of one class on one day. */
+export function OccurrenceSheet({ sessionId, date, onClose }: OccurrenceSheetProps): ReactElement {
   const settings = useTimeSettings();
-  const { mutate } = useMutations();
+  const { skipOccurrence, restoreOccurrence } = useOccurrenceSkipping();
   const session = useRow("sessions", sessionId);
   const course = useRow("courses", session?.courseId);
   const tone = useTheme().getCourseTone(course?.color);
   if (!session) {
-    return null;
+    return <MissingItemSheet itemName="class" onClose={onClose} />;
   }
 
-  function skipOccurrence(original: ClassSession): void {
-    const skippedDates = [...original.skippedDates, date];
-    const undo = buildUpdate(
-      "sessions",
-      { ...original, skippedDates },
-      { skippedDates: original.skippedDates },
-    );
+  function skipWithUndo(): void {
     onClose();
-    mutate(buildUpdate("sessions", original, { skippedDates }));
+    skipOccurrence(sessionId, date);
     showToast({
       message: `No class on ${formatDate(date, settings)}`,
-      action: { label: "Undo", onPress: () => mutate(undo) },
+      action: { label: "Undo", onPress: () => restoreOccurrence(sessionId, date) },
     });
   }
 
   function openSchedule(courseId: string): void {
     onClose();
-    router.push(`/course/${courseId}?tab=schedule`);
+    router.navigate(`/course/${courseId}?tab=schedule`);
   }
 
   return (
@@ -80,7 +69,7 @@ export function OccurrenceSheet({
         variant="outline"
         icon="close-circle"
         label="No class this day"
-        onPress={() => skipOccurrence(session)}
+        onPress={skipWithUndo}
       />
     </Sheet>
   );

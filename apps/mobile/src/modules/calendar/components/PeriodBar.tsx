@@ -8,7 +8,7 @@ import { useTimeSettings } from "@/lib/ClockProvider";
 import { space, useTheme } from "@/theme";
 
 import { formatPeriod } from "../model/labels";
-import { type CalendarMode, getPeriodStart } from "../model/periods";
+import { type CalendarMode, getPeriodStart, MAX_PERIOD_OFFSET } from "../model/periods";
 
 interface PeriodBarProps {
   mode: CalendarMode;
@@ -36,12 +36,14 @@ export function PeriodBar({ mode, offset, onOffsetChange }: PeriodBarProps): Rea
         variant="plain"
         icon="chevron-back"
         label={`Previous ${mode}`}
+        isDisabled={offset === -MAX_PERIOD_OFFSET}
         onPress={() => onOffsetChange(offset - 1)}
       />
       <IconButton
         variant="plain"
         icon="chevron-forward"
         label={`Next ${mode}`}
+        isDisabled={offset === MAX_PERIOD_OFFSET}
         onPress={() => onOffsetChange(offset + 1)}
       />
     </View>

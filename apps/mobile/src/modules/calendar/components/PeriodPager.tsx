@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef, useState } from "react";
+import { type ReactElement, useLayoutEffect, useRef, useState } from "react";
 import {
   FlatList,
   type NativeScrollEvent,
@@ -25,19 +25,26 @@ interface PeriodPagerProps {
 }
 
 /** Pages through weeks or months by swipe. Only the visible page and its neighbours are mounted. */
-export function PeriodPager({
+export function PeriodPager(props: PeriodPagerProps): ReactElement {
+  const { width } = useWindowDimensions();
+  // At another width, the same scroll position is a different page, so a resize remounts the list.
+  return <PageList key={width} width={width} {...props} />;
+}
+
+function PageList({
   offset,
   onOffsetChange,
   renderPage,
   style,
-}: PeriodPagerProps): ReactElement {
-  const { width } = useWindowDimensions();
+  width,
+}: PeriodPagerProps & { width: number }): ReactElement {
   const [height, setHeight] = useState(0);
   const [initialIndex] = useState(offset + MAX_PERIOD_OFFSET);
   const list = useRef<FlatList<number>>(null);
   const scrolledOffset = useRef(offset);
 
-  useEffect(() => {
+  // A passive effect could run after the next scroll event of a fast swipe, and scroll back.
+  useLayoutEffect(() => {
     if (offset !== scrolledOffset.current) {
       scrolledOffset.current = offset;
       list.current?.scrollToIndex({ index: offset + MAX_PERIOD_OFFSET, animated: false });

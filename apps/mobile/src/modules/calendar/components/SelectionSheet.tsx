@@ -30,8 +30,8 @@ export function SelectionSheet({
       return <OccurrenceSheet sessionId={selection.id} date={selection.date} onClose={onClose} />;
     case "event":
       return <EventSheet eventId={selection.id} onClose={onClose} />;
-    case "slot":
-      return <NewEventSheet start={selection.start} onClose={onClose} />;
+    case "newEvent":
+      return <NewEventSheet date={selection.date} time={selection.time} onClose={onClose} />;
     case "day":
       // Sheets render above the stack, so this one hides while one of its assignments is open.
       return isFocused ? (

@@ -4,12 +4,12 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { useTimeSettings } from "@/lib/ClockProvider";
-import { formatTime, MINUTES_PER_DAY, toClockTime } from "@/lib/time";
+import { formatTime, toClockTime } from "@/lib/time";
 import { useRow } from "@/sync/hooks";
 import { radius, size, space, useTheme } from "@/theme";
 
-import type { TimedItem } from "../model/calendarDays";
-import { describeTimedItem, formatItemTitle } from "../model/labels";
+import { isAllDay, type TimedItem } from "../model/calendarDays";
+import { describeTimedItem, formatItemTitle, getItemDetail } from "../model/labels";
 
 interface TimedItemRowProps {
   item: TimedItem;
@@ -20,8 +20,7 @@ export function TimedItemRow({ item, onPress }: TimedItemRowProps): ReactElement
   const settings = useTimeSettings();
   const course = useRow("courses", item.courseId);
   const { foreground } = useTheme().getCourseTone(course?.color);
-  const detail = item.type === "session" ? item.session.location : item.event.note;
-  const isAllDay = item.endMinute - item.startMinute === MINUTES_PER_DAY;
+  const detail = getItemDetail(item);
 
   return (
     <Touchable
@@ -31,9 +30,9 @@ export function TimedItemRow({ item, onPress }: TimedItemRowProps): ReactElement
     >
       <View style={styles.times}>
         <Text variant="captionStrong">
-          {isAllDay ? "All day" : formatTime(toClockTime(item.startMinute), settings)}
+          {isAllDay(item) ? "All day" : formatTime(toClockTime(item.startMinute), settings)}
         </Text>
-        {!isAllDay && (
+        {!isAllDay(item) && (
           <Text variant="caption" color="textSecondary">
             {formatTime(toClockTime(item.endMinute), settings)}
           </Text>

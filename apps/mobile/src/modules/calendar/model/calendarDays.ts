@@ -2,10 +2,10 @@ import type { Assignment, CalendarEvent, ClassSession } from "@/api/generated";
 import {
   addDays,
   DAY_MS,
-  MINUTE_MS,
   type DayRange,
   listDayRanges,
   type LocalDate,
+  MINUTE_MS,
   MINUTES_PER_DAY,
   toLocalDateTime,
   toMinuteOfDay,
@@ -58,6 +58,10 @@ export function buildCalendarDays(
     assignments: day.assignments.sort((a, b) => getDisplayRank(a) - getDisplayRank(b)),
     timedItems: timedItems.filter((item) => item.date === day.date),
   }));
+}
+
+export function isAllDay({ startMinute, endMinute }: TimedItem): boolean {
+  return endMinute - startMinute === MINUTES_PER_DAY;
 }
 
 function toSessionItem({ session, date }: SessionOccurrence): TimedItem {

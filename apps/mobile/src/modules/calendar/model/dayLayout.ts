@@ -1,3 +1,5 @@
+import { MINUTES_PER_DAY } from "@/lib/time";
+
 /** A shorter item is drawn with this duration, so that its label fits and it can be pressed. */
 const MIN_DRAWN_MINUTES = 30;
 
@@ -14,13 +16,11 @@ export interface Placement<Item> extends MinuteRange {
 
 /** Places overlapping items side by side. `items` must be ordered by `startMinute`. */
 export function layOutDay<Item extends MinuteRange>(items: readonly Item[]): Placement<Item>[] {
-  const placements = items.map((item) => ({
-    item,
-    startMinute: item.startMinute,
-    endMinute: Math.max(item.endMinute, item.startMinute + MIN_DRAWN_MINUTES),
-    columnIndex: 0,
-    columnCount: 1,
-  }));
+  const placements = items.map((item) => {
+    const startMinute = Math.min(item.startMinute, MINUTES_PER_DAY - MIN_DRAWN_MINUTES);
+    const endMinute = Math.max(item.endMinute, startMinute + MIN_DRAWN_MINUTES);
+    return { item, startMinute, endMinute, columnIndex: 0, columnCount: 1 };
+  });
   return groupOverlappingRanges(placements).flatMap(assignColumns);
 }
 

@@ -7,16 +7,19 @@ import {
   addDays,
   type ClockTime,
   countDaysBetween,
-  HOUR_MS,
   type LocalDate,
   type LocalDateTime,
-  toEpochMs,
+  MINUTES_PER_DAY,
+  MINUTES_PER_HOUR,
+  toClockTime,
   toIsoInstant,
   toLocalDateTime,
+  toMinuteOfDay,
 } from "@/lib/time";
 import { findRepeatError, listWeeklyDates } from "@/modules/assignments/model/weeklyRepeats";
 
-export const DEFAULT_EVENT_TIME = "09:00";
+const DEFAULT_START_TIME = "09:00";
+const LAST_HOUR = 23;
 
 export type EventInput = Pick<CalendarEvent, "title" | "courseId" | "startAt" | "endAt" | "note">;
 
@@ -51,7 +54,8 @@ const valuesSchema = z.object({
 export function createEventSchema(timeZone: string): z.ZodType<EventInput[]> {
   return valuesSchema
     .superRefine((values, context) => {
-      if (getDurationMs(values, timeZone) <= 0) {
+      const { startAt, endAt } = resolveEventTimes(values, timeZone);
+      if (endAt <= startAt) {
         const path = [values.endDate < values.startDate ? "endDate" : "endTime"];
         context.addIssue({ code: "custom", path, message: "Must be after the start." });
       }
@@ -60,29 +64,32 @@ export function createEventSchema(timeZone: string): z.ZodType<EventInput[]> {
         context.addIssue({ code: "custom", path: ["repeatUntil"], message: repeatError });
       }
     })
-    .transform(({ startDate, startTime, endDate, endTime, repeatUntil, ...fields }) =>
-      listWeeklyDates(startDate, repeatUntil).map((date) => ({
-        ...fields,
-        startAt: toIsoInstant(date, startTime, timeZone),
-        endAt: toIsoInstant(addDays(date, countDaysBetween(startDate, endDate)), endTime, timeZone),
-      })),
+    .transform(({ title, courseId, note, repeatUntil, ...times }) =>
+      listWeeklyDates(times.startDate, repeatUntil).map((date) => {
+        const weekTimes = moveEventStart(times, { date, time: times.startTime });
+        return { title, courseId, note, ...resolveEventTimes(weekTimes, timeZone) };
+      }),
     );
 }
 
 export function toEventFormValues(event: EventInput, timeZone: string): EventFormValues {
-  const durationMs = Date.parse(event.endAt) - Date.parse(event.startAt);
+  const start = toLocalDateTime(event.startAt, timeZone);
+  const end = toLocalDateTime(event.endAt, timeZone);
   return {
-    ...buildTimes(toLocalDateTime(event.startAt, timeZone), durationMs, timeZone),
     title: event.title,
     courseId: event.courseId,
+    startDate: start.date,
+    startTime: start.time,
+    endDate: end.date,
+    endTime: end.time,
     note: event.note ?? "",
     repeatUntil: null,
   };
 }
 
-export function createEventFormValues(start: LocalDateTime, timeZone: string): EventFormValues {
+export function createEventFormValues(start: LocalDateTime): EventFormValues {
   return {
-    ...buildTimes(start, HOUR_MS, timeZone),
+    ...buildTimes(start, MINUTES_PER_HOUR),
     title: "",
     courseId: null,
     note: "",
@@ -90,27 +97,46 @@ export function createEventFormValues(start: LocalDateTime, timeZone: string): E
   };
 }
 
-/** Moves the event to `start` and keeps its duration. */
-export function moveEventStart(
+/** Returns the next full hour when `date` is today, and 09:00 on any other day. */
+export function getDefaultStartTime(date: LocalDate, now: LocalDateTime): ClockTime {
+  if (date !== now.date) {
+    return DEFAULT_START_TIME;
+  }
+  const nextHour = Math.floor(toMinuteOfDay(now.time) / MINUTES_PER_HOUR) + 1;
+  return toClockTime(Math.min(nextHour, LAST_HOUR) * MINUTES_PER_HOUR);
+}
+
+/** Returns the instants that the wall-clock `times` name in `timeZone`. */
+export function resolveEventTimes(
   times: EventTimes,
-  start: LocalDateTime,
   timeZone: string,
-): EventTimes {
-  const durationMs = getDurationMs(times, timeZone);
+): Pick<CalendarEvent, "startAt" | "endAt"> {
+  return {
+    startAt: toIsoInstant(times.startDate, times.startTime, timeZone),
+    endAt: toIsoInstant(times.endDate, times.endTime, timeZone),
+  };
+}
+
+/** Moves the event to `start` and keeps its wall-clock duration. */
+export function moveEventStart(times: EventTimes, start: LocalDateTime): EventTimes {
+  const durationMinutes = getDurationMinutes(times);
   // An end before the start means that the student chose the end first, so it stays.
-  return durationMs > 0
-    ? buildTimes(start, durationMs, timeZone)
+  return durationMinutes > 0
+    ? buildTimes(start, durationMinutes)
     : { ...times, startDate: start.date, startTime: start.time };
 }
 
-function buildTimes(start: LocalDateTime, durationMs: number, timeZone: string): EventTimes {
-  const end = toLocalDateTime(toEpochMs(start.date, start.time, timeZone) + durationMs, timeZone);
-  return { startDate: start.date, startTime: start.time, endDate: end.date, endTime: end.time };
+function buildTimes(start: LocalDateTime, durationMinutes: number): EventTimes {
+  const endMinute = toMinuteOfDay(start.time) + durationMinutes;
+  return {
+    startDate: start.date,
+    startTime: start.time,
+    endDate: addDays(start.date, Math.floor(endMinute / MINUTES_PER_DAY)),
+    endTime: toClockTime(endMinute),
+  };
 }
 
-function getDurationMs(
-  { startDate, startTime, endDate, endTime }: EventTimes,
-  timeZone: string,
-): number {
-  return toEpochMs(endDate, endTime, timeZone) - toEpochMs(startDate, startTime, timeZone);
+function getDurationMinutes({ startDate, startTime, endDate, endTime }: EventTimes): number {
+  const dayCount = countDaysBetween(startDate, endDate);
+  return dayCount * MINUTES_PER_DAY + toMinuteOfDay(endTime) - toMinuteOfDay(startTime);
 }

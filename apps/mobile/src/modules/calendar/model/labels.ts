@@ -20,7 +20,7 @@ import {
 } from "@/lib/time";
 import { getCourseLabel, SESSION_KIND_LABELS } from "@/modules/courses/model/labels";
 
-import type { TimedItem } from "./calendarDays";
+import { isAllDay, type TimedItem } from "./calendarDays";
 import type { CalendarMode } from "./periods";
 
 const MAX_MARKER_LENGTH = 7;
@@ -60,17 +60,25 @@ export function formatItemTitle(item: TimedItem, course: Course | undefined): st
   return item.type === "session" ? formatSessionTitle(item.session, course) : item.event.title;
 }
 
+/** "10:00 – 11:15 AM" or "All day". */
+export function formatItemTimes(item: TimedItem, settings: TimeSettings): string {
+  return isAllDay(item)
+    ? "All day"
+    : formatTimeRange(toClockTime(item.startMinute), toClockTime(item.endMinute), settings);
+}
+
+/** Returns a class's location or an event's note. */
+export function getItemDetail(item: TimedItem): string | null {
+  return item.type === "session" ? item.session.location : item.event.note;
+}
+
 /** "Biology lecture, Monday, 10:00 – 11:15 AM", for screen readers. */
 export function describeTimedItem(
   item: TimedItem,
   course: Course | undefined,
   settings: TimeSettings,
 ): string {
-  const times = formatTimeRange(
-    toClockTime(item.startMinute),
-    toClockTime(item.endMinute),
-    settings,
-  );
+  const times = formatItemTimes(item, settings);
   return `${formatItemTitle(item, course)}, ${formatDateAs(item.date, "dddd")}, ${times}`;
 }
 

@@ -28,12 +28,10 @@ export function getPeriodOffset(
   date: LocalDate,
   { today, firstWeekday }: PeriodSettings,
 ): number {
-  const offset =
-    mode === "week"
-      ? countDaysBetween(getWeekStart(today, firstWeekday), getWeekStart(date, firstWeekday)) /
+  return mode === "week"
+    ? countDaysBetween(getWeekStart(today, firstWeekday), getWeekStart(date, firstWeekday)) /
         DAYS_PER_WEEK
-      : countMonthsBetween(getMonthStart(today), getMonthStart(date));
-  return Math.min(Math.max(offset, -MAX_PERIOD_OFFSET), MAX_PERIOD_OFFSET);
+    : countMonthsBetween(getMonthStart(today), getMonthStart(date));
 }
 
 /** Returns the first day of the week or month that is `offset` periods after the current one. */
@@ -45,6 +43,18 @@ export function getPeriodStart(
   return mode === "week"
     ? addDays(getWeekStart(today, firstWeekday), offset * DAYS_PER_WEEK)
     : addMonths(getMonthStart(today), offset);
+}
+
+/** Returns `date`, or the start of the first or last period when `date` lies beyond it. */
+export function clampToPeriodRange(
+  mode: CalendarMode,
+  date: LocalDate,
+  settings: PeriodSettings,
+): LocalDate {
+  const offset = getPeriodOffset(mode, date, settings);
+  return Math.abs(offset) <= MAX_PERIOD_OFFSET
+    ? date
+    : getPeriodStart(mode, Math.sign(offset) * MAX_PERIOD_OFFSET, settings);
 }
 
 /** Returns the whole weeks that cover the month. */

@@ -1,4 +1,4 @@
-import type { LocalDate, LocalDateTime } from "@/lib/time";
+import type { ClockTime, LocalDate } from "@/lib/time";
 
 import type { TimedItem } from "./calendarDays";
 
@@ -6,4 +6,4 @@ import type { TimedItem } from "./calendarDays";
 export type CalendarSelection =
   | TimedItem
   | { type: "day"; date: LocalDate }
-  | { type: "slot"; start: LocalDateTime };
+  | { type: "newEvent"; date: LocalDate; time?: ClockTime };

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from "react";
-import { useWindowDimensions } from "react-native";
 
 import { IconButton } from "@/components/IconButton";
 import { Screen } from "@/components/layout/Screen";
@@ -10,6 +9,7 @@ import { SegmentedControl } from "@/components/SegmentedControl";
 import { Skeleton } from "@/components/states/Skeleton";
 import { useTimeSettings } from "@/lib/ClockProvider";
 import { formatDateAs, type LocalDate } from "@/lib/time";
+import { useIsNarrowLayout } from "@/lib/useIsNarrowLayout";
 import { FirstLoadBoundary } from "@/sync/FirstLoadBoundary";
 
 import { MonthView } from "../components/month/MonthView";
@@ -17,12 +17,13 @@ import { PeriodBar } from "../components/PeriodBar";
 import { PeriodPager } from "../components/PeriodPager";
 import { SelectionSheet } from "../components/SelectionSheet";
 import { WeekPage } from "../components/week/WeekPage";
-import { DEFAULT_EVENT_TIME } from "../model/eventForm";
-import { type CalendarMode, getPeriodOffset, getPeriodStart } from "../model/periods";
+import {
+  type CalendarMode,
+  clampToPeriodRange,
+  getPeriodOffset,
+  getPeriodStart,
+} from "../model/periods";
 import type { CalendarSelection } from "../model/selection";
-
-// The narrowest window in which "September" fits beside the header's controls.
-const FULL_MONTH_NAME_MIN_WIDTH = 370;
 
 const MODE_OPTIONS: Option<CalendarMode>[] = [
   { value: "week", label: "Week" },
@@ -31,29 +32,32 @@ const MODE_OPTIONS: Option<CalendarMode>[] = [
 
 export function CalendarScreen(): ReactElement {
   const settings = useTimeSettings();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const [mode, setMode] = useState<CalendarMode>("week");
   const [selection, setSelection] = useState<CalendarSelection | null>(null);
   // While null, the calendar follows today, across midnight too.
   const [chosenDate, setChosenDate] = useState<LocalDate | null>(null);
 
-  const date = chosenDate ?? settings.today;
+  const date = clampToPeriodRange(mode, chosenDate ?? settings.today, settings);
   const offset = getPeriodOffset(mode, date, settings);
-  const monthTemplate = width / fontScale < FULL_MONTH_NAME_MIN_WIDTH ? "MMM" : "MMMM";
 
   function showPeriod(nextOffset: number): void {
     setChosenDate(nextOffset === 0 ? null : getPeriodStart(mode, nextOffset, settings));
   }
 
+  function selectDate(nextDate: LocalDate): void {
+    setChosenDate(nextDate === settings.today ? null : nextDate);
+  }
+
   return (
     <Screen>
-      <TabHeader title={formatDateAs(date, monthTemplate)}>
+      <TabHeader title={formatDateAs(date, isNarrow ? "MMM" : "MMMM")}>
         <SegmentedControl options={MODE_OPTIONS} value={mode} onChange={setMode} />
         <IconButton
           variant="filled"
           icon="add"
           label="Add event"
-          onPress={() => setSelection({ type: "slot", start: { date, time: DEFAULT_EVENT_TIME } })}
+          onPress={() => setSelection({ type: "newEvent", date })}
         />
       </TabHeader>
       <FirstLoadBoundary
@@ -80,7 +84,7 @@ export function CalendarScreen(): ReactElement {
             offset={offset}
             selectedDate={date}
             onOffsetChange={showPeriod}
-            onSelectDate={setChosenDate}
+            onSelectDate={selectDate}
             onSelect={setSelection}
           />
         )}

@@ -2,12 +2,11 @@ import { type ReactElement, useRef } from "react";
 import { type GestureResponderEvent, Pressable, StyleSheet, View } from "react-native";
 
 import { useNowMs, useTimeSettings } from "@/lib/ClockProvider";
-import { formatLongDate } from "@/lib/time";
+import { type ClockTime, formatLongDate } from "@/lib/time";
 import { makeStyles, radius } from "@/theme";
 
 import { type CalendarDay, toLocalMinute } from "../../model/calendarDays";
 import { layOutDay } from "../../model/dayLayout";
-import { DEFAULT_EVENT_TIME } from "../../model/eventForm";
 import type { CalendarSelection } from "../../model/selection";
 import { getSlotTime, toTimetableOffset } from "../../model/timetable";
 import { TimedBlock } from "./TimedBlock";
@@ -20,11 +19,11 @@ interface DayColumnProps {
 export function DayColumn({ day: { date, timedItems }, onSelect }: DayColumnProps): ReactElement {
   const styles = useStyles();
   const settings = useTimeSettings();
-  const pressedTime = useRef(DEFAULT_EVENT_TIME);
+  const pressedTime = useRef<ClockTime>(undefined);
 
   // An activation by screen reader or keyboard has no position.
   function recordPressedTime({ nativeEvent: { locationY } }: GestureResponderEvent): void {
-    pressedTime.current = locationY ? getSlotTime(locationY) : DEFAULT_EVENT_TIME;
+    pressedTime.current = locationY ? getSlotTime(locationY) : undefined;
   }
 
   return (
@@ -33,7 +32,7 @@ export function DayColumn({ day: { date, timedItems }, onSelect }: DayColumnProp
         role="button"
         aria-label={`Add an event on ${formatLongDate(date, settings)}`}
         onPressIn={recordPressedTime}
-        onPress={() => onSelect({ type: "slot", start: { date, time: pressedTime.current } })}
+        onPress={() => onSelect({ type: "newEvent", date, time: pressedTime.current })}
         style={StyleSheet.absoluteFill}
       />
       {layOutDay(timedItems).map((placement) => (

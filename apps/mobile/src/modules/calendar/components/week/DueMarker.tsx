@@ -32,7 +32,7 @@ export function DueMarker({ assignments, onOpenDay }: DueMarkerProps): ReactElem
   return (
     <Touchable
       aria-label={`${titles}, ${isDone ? "done" : "due"}`}
-      onPress={hasOthers ? onOpenDay : () => router.push(`/assignment/${first.id}`)}
+      onPress={hasOthers ? onOpenDay : () => router.navigate(`/assignment/${first.id}`)}
       style={styles.cell}
     >
       <View style={[styles.marker, { backgroundColor: isDone ? fill : foreground }]}>
