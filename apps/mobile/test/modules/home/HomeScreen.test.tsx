@@ -1,9 +1,16 @@
-import { buildAssignment, buildClassSession, buildCourse } from "@test/support/builders";
+import {
+  buildAssignment,
+  buildCalendarEvent,
+  buildClassSession,
+  buildCourse,
+} from "@test/support/builders";
+import { pressButton, pressControl } from "@test/support/interactions";
 import { renderApp } from "@test/support/renderApp";
 import { advanceTime, returnToForeground } from "@test/support/timers";
 import { screen } from "@testing-library/react-native";
 
-import type { Assignment, ClassSession } from "@/api/generated";
+import type { Assignment, CalendarEvent, ClassSession } from "@/api/generated";
+import { DOUBLE_TAP_INTERVAL_MS } from "@/lib/DoubleTapGuardProvider";
 import { MINUTE_MS } from "@/lib/time";
 
 const TUESDAY = 2;
@@ -23,6 +30,10 @@ function renderAssignments(...fields: Partial<Assignment>[]) {
 function renderSession(fields: Partial<ClassSession>) {
   const sessions = [buildClassSession({ courseId: course.id, weekdays: [TUESDAY], ...fields })];
   return renderApp({ rows: { courses: [course], sessions } });
+}
+
+function renderEvent(fields: Partial<CalendarEvent>) {
+  return renderApp({ rows: { courses: [course], events: [buildCalendarEvent(fields)] } });
 }
 
 test("an empty account's prompt opens Add course", async () => {
@@ -63,6 +74,33 @@ test("selecting a day hides the other days' work", async () => {
 
   expect(screen.getByRole("checkbox")).toHaveAccessibleName("Done: Lab report");
 });
+
+test("Add task ignores a selected day that has passed", async () => {
+  await renderAssignments();
+  await pressButton(/^Tuesday, October 6/);
+  jest.setSystemTime(new Date("2026-10-07T14:00:00Z"));
+  await returnToForeground();
+
+  await pressButton("Add task");
+
+  expect(screen.getByRole("button", { name: "Due date: Thu, Oct 8" })).toBeOnTheScreen();
+});
+
+test.each([
+  ["is ignored within", 0, 1],
+  ["completes it after", DOUBLE_TAP_INTERVAL_MS, 2],
+])(
+  "a tap on the next checkbox %s the double-tap interval",
+  async (_description, delayMs, expectedCount) => {
+    const { api } = await renderAssignments(...FIVE_OVERDUE);
+    await pressControl("checkbox", "Done: Quiz 4");
+    await advanceTime(delayMs);
+
+    await pressControl("checkbox", "Done: Quiz 5");
+
+    expect(api.listRequests("POST /assignments/{id}/complete")).toHaveLength(expectedCount);
+  },
+);
 
 test("undated work is counted in one line", async () => {
   await renderAssignments({ dueAt: null }, { dueAt: null });
@@ -108,4 +146,22 @@ test("a day without classes shows the next one", async () => {
   await renderSession({ weekdays: [TUESDAY + 1] });
 
   expect(screen.getByText("Next: Tomorrow")).toBeOnTheScreen();
+});
+
+test("today's event opens its sheet", async () => {
+  await renderEvent({
+    title: "Gym",
+    startAt: "2026-10-06T21:00:00Z",
+    endAt: "2026-10-06T22:00:00Z",
+  });
+
+  await pressButton(/Gym/);
+
+  expect(screen.getByRole("button", { name: "Edit event" })).toBeOnTheScreen();
+});
+
+test("an event that spans today reads All day", async () => {
+  await renderEvent({ startAt: "2026-10-05T21:00:00Z", endAt: "2026-10-07T21:00:00Z" });
+
+  expect(screen.getByText("All day")).toBeOnTheScreen();
 });

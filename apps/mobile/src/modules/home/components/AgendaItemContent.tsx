@@ -9,7 +9,12 @@ import { AssignmentRow } from "@/modules/assignments/components/AssignmentRow";
 import { useRowsById } from "@/sync/hooks";
 
 import type { Agenda } from "../model/agenda";
-import { type AgendaItem, type AgendaView, COLLAPSED_OVERDUE_COUNT } from "../model/agendaItems";
+import {
+  type AgendaItem,
+  type AgendaView,
+  COLLAPSED_OVERDUE_COUNT,
+  findSelectedDay,
+} from "../model/agendaItems";
 import { DayStrip } from "./DayStrip";
 import { DistantExamRow } from "./DistantExamRow";
 
@@ -72,7 +77,9 @@ export function AgendaItemContent({
           icon={<SunMark size={22} />}
           title="Nothing due"
           subtitle={
-            view.selectedDate ? "That day is clear." : "The next seven days are clear. Enjoy them."
+            findSelectedDay(agenda, view)
+              ? "That day is clear."
+              : "The next seven days are clear. Enjoy them."
           }
         />
       );

@@ -13,11 +13,12 @@ import { useAgenda } from "../hooks/useAgenda";
 import {
   type AgendaItem,
   type AgendaView,
+  findSelectedDay,
   getAgendaItemKey,
   listAgendaItems,
 } from "../model/agendaItems";
 import { AgendaItemContent } from "./AgendaItemContent";
-import { TodaysClasses } from "./TodaysClasses";
+import { TodaysSchedule } from "./TodaysSchedule";
 
 const INITIAL_VIEW: AgendaView = {
   showsAllOverdue: false,
@@ -31,7 +32,7 @@ const LIST_HEADER = (
       <TimeZoneBanner />
       <ReminderPermissionBanner />
     </View>
-    <TodaysClasses />
+    <TodaysSchedule />
   </>
 );
 
@@ -40,6 +41,7 @@ export function AgendaList(): ReactElement {
   const refreshControl = useRefreshControl();
   const [view, setView] = useState(INITIAL_VIEW);
   const [isAddingTask, setIsAddingTask] = useState(false);
+  const selectedDay = findSelectedDay(agenda, view);
   const items = useMemo(() => listAgendaItems(agenda, view), [agenda, view]);
 
   function renderItem({ item }: { item: AgendaItem }): ReactElement {
@@ -67,7 +69,7 @@ export function AgendaList(): ReactElement {
       />
       {isAddingTask && (
         <QuickAddAssignmentSheet
-          dueDate={view.selectedDate ?? undefined}
+          dueDate={selectedDay?.date}
           onClose={() => setIsAddingTask(false)}
         />
       )}

@@ -57,7 +57,7 @@ export function DayStrip({ days, selectedDate, onSelect }: DayStripProps): React
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  strip: { flexDirection: "row", gap: 2, padding: space.sm },
+  strip: { flexDirection: "row", paddingHorizontal: 6, paddingVertical: space.sm },
   day: {
     flex: 1,
     alignItems: "center",

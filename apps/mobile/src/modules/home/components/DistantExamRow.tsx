@@ -23,7 +23,7 @@ export function DistantExamRow({ exam }: { exam: Assignment }): ReactElement {
       iconTone={getCourseTone(course?.color)}
       title={`${exam.title} in ${formatCount(countDaysBetween(settings.today, date), "day")}`}
       subtitle={joinDetails(course && getCourseLabel(course), formatDate(date, settings))}
-      onPress={() => router.push(`/assignment/${exam.id}`)}
+      onPress={() => router.navigate(`/assignment/${exam.id}`)}
     />
   );
 }

@@ -15,7 +15,7 @@ export function FirstCoursePrompt(): ReactElement {
         action={{
           label: "Add your first course",
           icon: "add",
-          onPress: () => router.push("/add-course"),
+          onPress: () => router.navigate("/add-course"),
         }}
       />
     </ScreenScrollView>

@@ -38,6 +38,6 @@ export function buildAgenda(
     overdue: sortByDueTime(open.filter((assignment) => isOverdue(assignment, nowMs))),
     upcomingDays: groupByDueDay(ahead, listDayRanges(today, UPCOMING_DAY_COUNT, timeZone)),
     distantExam: nextExam && getDueMs(nextExam) >= horizonMs ? nextExam : undefined,
-    undated: open.filter(({ dueAt }) => dueAt === null),
+    undated: sortByDueTime(open.filter(({ dueAt }) => dueAt === null)),
   };
 }

@@ -1,5 +1,6 @@
 import type { Assignment } from "@/api/generated";
 import type { LocalDate } from "@/lib/time";
+import type { DueDay } from "@/modules/assignments/model/dueDays";
 
 import type { Agenda } from "./agenda";
 
@@ -14,7 +15,7 @@ export interface AgendaView {
 
 type AgendaHeader = { type: "overdueHeader" | "upcomingHeader" | "laterHeader" };
 
-export type AgendaRow =
+type AgendaRow =
   | { type: "assignment" | "distantExam"; assignment: Assignment }
   | { type: "dayStrip" | "nothingDue" | "undatedCount" };
 
@@ -35,6 +36,11 @@ export function getAgendaItemKey(item: AgendaItem): string {
   return "assignment" in item ? item.assignment.id : item.type;
 }
 
+/** Returns undefined also when the selected date has passed since it was selected. */
+export function findSelectedDay(agenda: Agenda, view: AgendaView): DueDay | undefined {
+  return agenda.upcomingDays.find(({ date }) => date === view.selectedDate);
+}
+
 function buildSection(header: AgendaHeader, rows: AgendaRow[]): AgendaItem[] {
   const items = rows.map((row, index) => ({
     ...row,
@@ -48,9 +54,10 @@ function listOverdueRows({ overdue }: Agenda, { showsAllOverdue }: AgendaView): 
   return toRows(showsAllOverdue ? overdue : overdue.slice(-COLLAPSED_OVERDUE_COUNT));
 }
 
-function listUpcomingRows({ upcomingDays }: Agenda, { selectedDate }: AgendaView): AgendaRow[] {
-  const selectedDay = upcomingDays.find(({ date }) => date === selectedDate);
-  const rows = toRows(selectedDay?.assignments ?? upcomingDays.flatMap((day) => day.assignments));
+function listUpcomingRows(agenda: Agenda, view: AgendaView): AgendaRow[] {
+  const selectedDay = findSelectedDay(agenda, view);
+  const days = selectedDay ? [selectedDay] : agenda.upcomingDays;
+  const rows = toRows(days.flatMap((day) => day.assignments));
   return rows.length === 0
     ? [{ type: "dayStrip" }, { type: "nothingDue" }]
     : [{ type: "dayStrip" }, ...rows];

@@ -4,52 +4,44 @@ import { Card } from "@/components/Card";
 import { Text } from "@/components/Text";
 import { useTimeSettings } from "@/lib/ClockProvider";
 import { joinDetails } from "@/lib/text";
-import { formatTimeRange } from "@/lib/time";
-import { formatSessionTitle } from "@/modules/calendar/model/labels";
-import type { SessionOccurrence } from "@/modules/courses/model/sessionOccurrences";
+import type { TimedItem } from "@/modules/calendar/model/calendarDays";
+import { formatItemTimes, formatItemTitle, getItemDetail } from "@/modules/calendar/model/labels";
 import { useRow } from "@/sync/hooks";
 import { makeStyles, space, useTheme } from "@/theme";
 
-interface ClassCardProps {
-  occurrence: SessionOccurrence;
+interface ScheduleCardProps {
+  item: TimedItem;
   status: string;
-  isHighlighted?: boolean;
-  onPress: (occurrence: SessionOccurrence) => void;
+  isHighlighted: boolean;
+  onPress: () => void;
 }
 
-export function ClassCard({
-  occurrence,
+export function ScheduleCard({
+  item,
   status,
-  isHighlighted = false,
+  isHighlighted,
   onPress,
-}: ClassCardProps): ReactElement {
+}: ScheduleCardProps): ReactElement {
   const styles = useStyles();
   const { colors, getCourseTone } = useTheme();
   const settings = useTimeSettings();
-  const { session } = occurrence;
-  const course = useRow("courses", session.courseId);
+  const course = useRow("courses", item.courseId);
   const statusColor = isHighlighted ? colors.onPrimary : getCourseTone(course?.color).foreground;
 
   return (
-    <Card
-      onPress={() => onPress(occurrence)}
-      style={[styles.card, isHighlighted && styles.highlighted]}
-    >
+    <Card onPress={onPress} style={[styles.card, isHighlighted && styles.highlighted]}>
       <Text variant="label" style={[styles.status, { color: statusColor }]}>
         {status}
       </Text>
       <Text variant="heading" color={isHighlighted ? "onPrimary" : "text"} numberOfLines={1}>
-        {formatSessionTitle(session, course)}
+        {formatItemTitle(item, course)}
       </Text>
       <Text
         variant="caption"
         color={isHighlighted ? "onPrimary" : "textSecondary"}
         numberOfLines={1}
       >
-        {joinDetails(
-          formatTimeRange(session.startTime, session.endTime, settings),
-          session.location,
-        )}
+        {joinDetails(formatItemTimes(item, settings), getItemDetail(item))}
       </Text>
     </Card>
   );
