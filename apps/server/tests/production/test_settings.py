@@ -7,7 +7,7 @@ import pytest
 from dev.settings import SERVER_DIRECTORY
 from sundue.production.settings import Settings, load_settings
 
-EXAMPLE_ASSIGNMENT = re.compile(r"^(?:# )?([A-Z0-9_]+)=(.*)$", re.MULTILINE)
+EXAMPLE_ASSIGNMENT = re.compile(r"^(?:# )?([A-Z0-9_]+)='?(.*?)'?$", re.MULTILINE)
 REPORTED_VARIABLE = re.compile(r"^  (\w+):", re.MULTILINE)
 SECRET = "a-secret-value-of-at-least-32-characters"
 TLS_URL_VARIABLES = [
