@@ -1,5 +1,3 @@
-import { useNavigation } from "expo-router";
-import { usePreventRemove } from "expo-router/react-navigation";
 import { type PropsWithChildren, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
@@ -11,8 +9,8 @@ import { Screen } from "../layout/Screen";
 import { ScreenFooter } from "../layout/ScreenFooter";
 import { ScreenHeader } from "../layout/ScreenHeader";
 import { Text } from "../Text";
-import { confirmDiscard } from "./confirmDiscard";
 import { SubmitButton } from "./SubmitButton";
+import { useDiscardGuard } from "./useDiscardGuard";
 import type { Form } from "./useForm";
 
 interface FormScreenProps<Values> extends PropsWithChildren {
@@ -28,14 +26,9 @@ export function FormScreen<Values>({
   submitLabel = "Save",
   children,
 }: FormScreenProps<Values>): ReactElement {
-  const navigation = useNavigation();
   const footerHeight = useFooterHeight();
 
-  usePreventRemove(form.isDirty && !form.isSubmitting, async ({ data }) => {
-    if (await confirmDiscard()) {
-      navigation.dispatch(data.action);
-    }
-  });
+  useDiscardGuard(form.isDirty && !form.isSubmitting);
 
   return (
     <Screen>

@@ -8,6 +8,7 @@ import { deleteAccount } from "@/api/generated";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { TextField } from "@/components/form/TextField";
+import { useFooterHeight } from "@/components/layout/footerHeight";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenFooter } from "@/components/layout/ScreenFooter";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
@@ -22,7 +23,7 @@ export function DeleteAccountScreen(): ReactElement {
   const client = useApiClient();
   const { clearSession } = useSessionActions();
   const [confirmation, setConfirmation] = useState("");
-  const [footerHeight, setFooterHeight] = useState(0);
+  const footerHeight = useFooterHeight();
   const { mutate, error, isPending } = useMutation({
     mutationFn: () => deleteAccount({ client }),
     onSuccess: () => clearSession("account_deleted"),
@@ -47,7 +48,7 @@ export function DeleteAccountScreen(): ReactElement {
           enterKeyHint="done"
         />
       </KeyboardAwareScrollView>
-      <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+      <ScreenFooter>
         {error && (
           <Banner
             tone="danger"
