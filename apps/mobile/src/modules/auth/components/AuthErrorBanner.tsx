@@ -29,7 +29,7 @@ export function AuthErrorBanner({ error, email }: AuthErrorBannerProps): ReactEl
     {
       label: link.label,
       icon: "arrow-forward" as const,
-      onPress: () => router.push({ pathname: link.pathname, params: { email } }),
+      onPress: () => router.navigate({ pathname: link.pathname, params: { email } }),
     },
   ];
 

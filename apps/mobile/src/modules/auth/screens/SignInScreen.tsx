@@ -72,14 +72,14 @@ export function SignInScreen(): ReactElement {
         <TextButton
           label="Forgot password?"
           style={styles.forgotPassword}
-          onPress={() => router.push({ pathname: "/reset-password", params: { email } })}
+          onPress={() => router.navigate({ pathname: "/reset-password", params: { email } })}
         />
         {error !== null && <AuthErrorBanner error={error} email={email} />}
         <Button label="Sign in" isLoading={form.isSubmitting} onPress={form.submit} />
         <ProviderButtons />
         <Touchable
           style={styles.signUp}
-          onPress={() => router.push({ pathname: "/sign-up", params: { email } })}
+          onPress={() => router.navigate({ pathname: "/sign-up", params: { email } })}
         >
           <Text color="textSecondary" align="center">
             New here?{" "}
