@@ -23,7 +23,7 @@ DAY_MARK = f"[{DATE_MARK}{WEEKDAY_MARK}]"
 NOT_AN_ABBREVIATION = r"(?<!\b[A-HJ-Za-z]\.)(?<!\b(?i:ch|pp|dr|vs|no|wk|st)\.)(?<!\b(?i:chs|sec)\.)"
 SENTENCE_START = rf"[A-Z\u201c*]|(?<!{DAY_MARK}. ){DATE_MARK}"
 SENTENCE_END = rf"[.!?](?<!\.\.){NOT_AN_ABBREVIATION}[\"\u201d)]? +(?={SENTENCE_START})"
-DAY_LABEL_START = rf"(?<=[\w),]) (?={DAY_MARK}+ ?: ?[A-Za-z])"
+DAY_LABEL_START = rf"(?<=[\w),]) (?={DAY_MARK}+[. ]?: ?[A-Za-z])"
 DUE_LABEL_START = rf"(?<=[\w).]) (?=(?i:due: ?{NUMBERED_NOUN}))"
 # The first alternative consumes parentheses, within which no clause ends.
 CLAUSE_END_PATTERN = re.compile(

@@ -21,7 +21,6 @@ CONFIDENCE_BY_EVIDENCE = {
 }
 REPEATED_MENTION_BONUS = 0.08
 UNKNOWN_NOUN_PENALTY = 0.28
-UNNUMBERED_ENTRY_PENALTY = 0.15
 DOUBTFUL_CONFIDENCE = 0.5
 # Final exams follow the last class.
 TERM_MARGIN = timedelta(days=28)
@@ -40,19 +39,10 @@ def assess_confidence(
         confidence += REPEATED_MENTION_BONUS
     if not NOUN_PATTERN.search(candidate.title) and candidate.weight_pct is None:
         confidence -= UNKNOWN_NOUN_PENALTY
-    if candidate.evidence is Evidence.COURSEWORK_COLUMN and _is_only_listed(candidate):
-        confidence -= UNNUMBERED_ENTRY_PENALTY
     confidence = round(confidence, 2)
     if doubt := _find_doubt(candidate, calendar):
         return min(confidence, DOUBTFUL_CONFIDENCE), doubt
     return confidence, FlagReason.WEAK_EVIDENCE if confidence < LOW_CONFIDENCE_THRESHOLD else None
-
-
-def _is_only_listed(candidate: Candidate) -> bool:
-    due_date = candidate.due_date
-    return bool(
-        due_date and due_date.is_entry_date and not (candidate.key.numbers or candidate.weight_pct)
-    )
 
 
 def _find_doubt(candidate: Candidate, calendar: CourseCalendar) -> FlagReason | None:

@@ -8,7 +8,9 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 
 from sundue.extraction.dates.patterns import (
+    DASH,
     LEADING_DATE_PATTERN,
+    MONTH,
     ORDINAL_SUFFIX,
     WEEK_LABEL,
     WEEKDAY,
@@ -26,8 +28,10 @@ MAX_REFERENCE_COUNT = 6
 
 ANCHOR_PATTERN = re.compile(f"{LEADING_DATE_PATTERN.pattern}|{WEEK_LABEL}", re.IGNORECASE)
 DATE_LABEL_PATTERN = re.compile(rf"(?:{WEEK_LABEL}|{WEEKDAY})\W*", re.IGNORECASE)
+OPEN_DATE_PATTERN = re.compile(rf"\w ?(?:{DASH}|&|\bto)(?: {MONTH}\.?)?$", re.IGNORECASE)
 SHORT_ANCHOR_PATTERN = re.compile(
-    rf"{WEEK_LABEL}|{WEEKDAY}\W*$|(?:{WEEKDAY_PREFIX})?\d\d?(?:[-.]\d\d?)?{ORDINAL_SUFFIX}$",
+    rf"{WEEK_LABEL}|week of\b|{WEEKDAY}\W*$"
+    rf"|(?:{WEEKDAY_PREFIX})?\d\d?(?:[-.]\d\d?)?{ORDINAL_SUFFIX}$",
     re.IGNORECASE,
 )
 
@@ -109,20 +113,26 @@ def _find_anchors(lines: Sequence[Line], header: Line | None) -> list[int]:
 
 
 def _find_column_anchors(lines: Sequence[Line], reference: Span) -> list[int]:
+    texts = {
+        index: text for index, line in enumerate(lines) if (text := _read_column(line, reference))
+    }
     anchors: list[int] = []
-    is_below_label = False
-    for index, line in enumerate(lines):
-        words = (
-            word for span in line.spans if _are_aligned(span, reference) for word in span.words
-        )
-        text = " ".join(word.text for word in words if word.right > reference.left)
-        is_date = LEADING_DATE_PATTERN.match(text)
-        # "Week 3" or "Monday," with its date on the next line is one cell.
-        if (is_date and not is_below_label) or (not is_date and SHORT_ANCHOR_PATTERN.match(text)):
+    for above, (index, text) in zip(["", *texts.values()], texts.items(), strict=False):
+        is_anchor = LEADING_DATE_PATTERN.match(text) or SHORT_ANCHOR_PATTERN.match(text)
+        if is_anchor and not (anchors and _continues_cell(above, text, texts[anchors[0]])):
             anchors.append(index)
-        if text:
-            is_below_label = DATE_LABEL_PATTERN.fullmatch(text) is not None
     return anchors
+
+
+def _continues_cell(above: str, text: str, first_anchor: str) -> bool:
+    """A date continues "Sep 14 -", "Week 3", "Monday," or, in a column of weeks, "3"."""
+    is_label = DATE_LABEL_PATTERN.fullmatch(above) or (above.isdigit() and first_anchor.isdigit())
+    return bool(OPEN_DATE_PATTERN.search(above) or (is_label and LEADING_DATE_PATTERN.match(text)))
+
+
+def _read_column(line: Line, reference: Span) -> str:
+    words = (word for span in line.spans if _are_aligned(span, reference) for word in span.words)
+    return " ".join(word.text for word in words if word.right > reference.left)
 
 
 def _are_aligned(first: Span, second: Span) -> bool:

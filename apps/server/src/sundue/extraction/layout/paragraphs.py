@@ -18,19 +18,22 @@ MAX_CENTERING_ERROR = 3.0
 MAX_HEADING_WORD_COUNT = 12
 MIN_COMPLETE_LINE_WORD_COUNT = 3
 
+NOT_AFTER_DAY = r"(?<!\d[ -])(?<!\d(?:st|nd|rd|th) )"
+
 BULLET_PATTERN = re.compile(
     r"[\u2022\u2023\u2043\u2219\u00b7\u00a7\u25a0-\u25ff\u2610-\u2612\u2700-\u27bf\ue000-\uf8ff]+"
     r"(?!\d)\s*|(?:[-*\u2013]|o(?= [A-Z])|[ox](?=\t))\s+|(?:\u2014|_{2,})\s*"
 )
 LIST_NUMBER_PATTERN = re.compile(r"\(?(?:\d\d?|[a-h])[.)]\s+(?=\D)")
-LABEL_PATTERN = re.compile(r"[A-Z][\w/#-]*(?: [\w/#&-]+){0,2}:(?:\s|$)")
+LABEL_PATTERN = re.compile(r"[A-Z][\w/#.-]*(?: [\w/#&-]+){0,2}:(?:\s|$)")
 COURSEWORK_START_PATTERN = re.compile(r"(?:hw|homework|problem set) ?#?\d|read\b", re.IGNORECASE)
 COURSEWORK_LINE_PATTERN = re.compile(
     rf"(?:{NUMBERED_NOUN}|(?:module|chapter|unit) \d+ {NOUN}|(?:\w+ )?quiz)(?:$| due\b)",
     re.IGNORECASE,
 )
 OPEN_ENDING_PATTERN = re.compile(
-    rf"(?:[,&@(/+#]|\w-|\b(?:(?-i:a)|an|the|and|or|of|on|by|at|to|for|from|with|is|are|{MONTH}))$",
+    rf"(?:[,&@(/+#]|\w-|\b(?:(?-i:a)|an|the|and|or|of|on|by|at|to|for|from|with|is|are"
+    rf"|{NOT_AFTER_DAY}{MONTH}))$",
     re.IGNORECASE,
 )
 MAX_OPEN_ENDING_LENGTH = 10
@@ -113,10 +116,11 @@ def _is_wrapped(previous: Line, line: Line, frame: TextFrame) -> bool:
 
 
 def _starts_item(previous: Line, line: Line) -> bool:
-    if LEADING_DATE_PATTERN.match(line.text):
+    if leading_date := LEADING_DATE_PATTERN.match(line.text):
+        is_label = line.text.startswith(":", leading_date.end())
         last_word = previous.spans[-1].words[-1].text.lower()
         awaits_date = last_word.endswith(("day", ":")) or last_word in ("due", "before", "until")
-        return not awaits_date or LEADING_DATE_PATTERN.match(previous.text) is not None
+        return is_label or not awaits_date or LEADING_DATE_PATTERN.match(previous.text) is not None
     if len(previous.words) >= MIN_COMPLETE_LINE_WORD_COUNT and COURSEWORK_LINE_PATTERN.match(
         line.text
     ):

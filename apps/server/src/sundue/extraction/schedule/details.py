@@ -55,12 +55,8 @@ def completes_segment(text: MaskedText, previous: Segment, *, is_last: bool) -> 
         return False
     if AWAITS_DATE_PATTERN.search(title.masked):
         return True
-    is_entry_heading = previous.anchor and previous.heading is title
-    is_remark = (
-        text.masked.startswith("(")
-        and not is_entry_heading
-        and (previous.role is Role.DUE or TITLE_PATTERN.search(title.masked))
-    )
+    is_title = previous.role is Role.DUE or TITLE_PATTERN.search(title.masked)
+    is_remark = is_title and text.masked.startswith("(")
     could_be_anchor = (text.dates or text.weekdays) and not (
         is_remark or DEADLINE_PATTERN.search(text.masked)
     )

@@ -8,7 +8,7 @@ from sundue.extraction.dates.course_calendar import CourseCalendar
 from sundue.extraction.layout.document import Paragraph
 from sundue.extraction.schedule.anchors import ENTRY_NAME, split_anchor
 from sundue.extraction.schedule.details import completes_segment, is_due_label, is_shared_due_date
-from sundue.extraction.schedule.masking import MaskedText
+from sundue.extraction.schedule.masking import DATE_MARK, MaskedText
 from sundue.extraction.schedule.partial_dates import PartialDateReader
 from sundue.extraction.schedule.roles import LIST_LABEL_PATTERN, classify_label
 from sundue.extraction.schedule.segment import Anchor, Role, Segment
@@ -61,6 +61,8 @@ class OutlineReader:
     def _complete_titles(self, text: MaskedText) -> None:
         is_shared = is_shared_due_date(text, self._segments[-1])
         last = self._segments[-1]
+        if last.anchor and last.heading is last.text and text.masked.startswith(f"({DATE_MARK}"):
+            self._state = replace(self._state, anchor=Anchor(tuple(text.dates)))
         for index in reversed(range(len(self._segments))):
             segment = self._segments[index]
             is_open_title = NOUN_PATTERN.search(segment.text.masked) and not segment.text.marks

@@ -9,7 +9,7 @@ from sundue.extraction.dates.scanner import parse_weekday
 from sundue.extraction.layout.document import Row
 from sundue.extraction.schedule import anchors
 from sundue.extraction.schedule.column_pairs import DATE_KINDS, find_entry_date_column
-from sundue.extraction.schedule.masking import mask_text
+from sundue.extraction.schedule.masking import MaskedText, mask_text
 from sundue.extraction.schedule.partial_dates import PartialDateReader
 from sundue.extraction.schedule.segment import Anchor
 from sundue.extraction.schedule.table_columns import (
@@ -80,11 +80,18 @@ class RowAnchors:
             return self._anchors.get(column) if self._continues_row_above(row, column) else None
         entry_column = find_entry_date_column(self._columns, column)
         week = self._week if entry_column is column else self.get_anchor(entry_column)
-        text = self._date_readers[column].mask_date_cell(date_cell.single_line_text)
-        anchor = anchors.build_anchor(text, week)
+        anchor = anchors.build_anchor(self._mask_cell(date_cell.single_line_text, column), week)
         if anchor and anchors.WEEK_START_PATTERN.search(column.header.original):
             return replace(anchor, is_week_start=True)
         return anchor
+
+    def _mask_cell(self, text: str, column: Column) -> MaskedText:
+        """Under the header "Week", a bare number is a week and not a day."""
+        date_reader = self._date_readers[column]
+        is_week_column = WEEK_HEADER_PATTERN.fullmatch(column.header.masked)
+        return (
+            date_reader.mask_paragraph(text) if is_week_column else date_reader.mask_date_cell(text)
+        )
 
     def _continues_row_above(self, row: Row, column: Column) -> bool:
         """In a list of assignments, and for the final exam, an empty date cell means no date."""
