@@ -27,7 +27,7 @@ export function PendingImportCard({
   return (
     <Card
       aria-label={`${name}, ${status}`}
-      onPress={() => router.push(`/import/${syllabusImport.id}`)}
+      onPress={() => router.navigate(`/import/${syllabusImport.id}`)}
       style={styles.card}
     >
       {isRunning ? (
