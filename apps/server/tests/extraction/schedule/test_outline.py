@@ -10,6 +10,7 @@ from tests.extraction.syllabi import extract_deadlines
         "# Deltas (September 16)",
         "Class 3: Deltas, Sep 16",
         "3. Wed 9/16",
+        "Date: 9/16",
         "# Week 3 (Sep 14-18)\nWednesday: Deltas",
         "# September\nWed 16\tDeltas",
     ],
@@ -44,3 +45,10 @@ def test_the_last_date_does_not_govern_the_next_section():
     markup = "Dec 7: Tides\nDec 9: Waves\n# Grading\nEssay 1\t20%\nQuiz 1\t5%"
 
     assert extract_deadlines(markup) == []
+
+
+@pytest.mark.parametrize("heading", ["Sep 18", "Sep 18, 10:00 am"])
+def test_the_next_heading_is_not_the_date_of_the_line_above(heading):
+    markup = f"Sep 14\nQuiz 1: Sep 16\n{heading}\nEssay 1 due"
+
+    assert extract_deadlines(markup) == [("Quiz 1", "09-16"), ("Essay 1", "09-18")]

@@ -117,3 +117,12 @@ def test_lecture_numbers_in_a_grid_are_not_days():
     """
 
     assert extract_deadlines(markup) == [("HW 1", "09-15"), ("Quiz 1", "09-16")]
+
+
+def test_a_wrapped_date_range_is_one_row_of_an_unruled_table():
+    markup = """
+        | Dates | Topic | Assignments |
+        | Sep 14 -<br/>Sep 18 | Rivers | Read chapter 1<br/>Essay 1 due Tuesday |
+    """
+
+    assert extract_deadlines(markup, borders="none") == [("Essay 1", "09-15")]

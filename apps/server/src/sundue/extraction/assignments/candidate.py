@@ -18,20 +18,20 @@ from sundue.kinds import AssignmentKind
 class Evidence(IntEnum):
     """Why a title counts as an assignment, from the weakest reason to the strongest."""
 
-    RECURRENCE_RULE = auto()
-    UNKNOWN_NAME = auto()
-    NAME_ONLY = auto()
-    COURSEWORK_COLUMN = auto()
-    SENTENCE = auto()
-    SUBMIT_VERB = auto()
-    EVENT = auto()
-    DUE_COLUMN = auto()
-    DUE_WORD = auto()
+    RECURRENCE_RULE = auto()  # "A quiz every Friday"
+    UNKNOWN_NAME = auto()  # "Field sketch" under "Assignments"
+    NAME_ONLY = auto()  # "Essay 1" beside a date
+    COURSEWORK_COLUMN = auto()  # "Essay 1" under "Assignments"
+    SENTENCE = auto()  # "The essay is due on October 9."
+    SUBMIT_VERB = auto()  # "Submit essay 1"
+    EVENT = auto()  # "Exam 1" beside a date
+    DUE_COLUMN = auto()  # "Essay 1" under "Due"
+    DUE_WORD = auto()  # "Essay 1 due"
 
 
 @dataclass(frozen=True)
 class TitleMention:
-    """A place in the syllabus that names an assignment."""
+    """A clause that names an assignment."""
 
     title: str
     evidence: Evidence

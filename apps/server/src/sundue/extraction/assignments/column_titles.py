@@ -4,17 +4,16 @@ import re
 
 from sundue.extraction.assignments.clauses import Clause
 from sundue.extraction.assignments.events import EVENT_PATTERN, FINAL_EXAM_PATTERN
-from sundue.extraction.assignments.kinds import classify_kind
 from sundue.extraction.assignments.non_deadlines import NEGATION_PATTERN, READING_PATTERN
 from sundue.extraction.schedule.roles import is_mixed_label
 from sundue.extraction.schedule.segment import Role
 from sundue.extraction.vocabulary import (
+    EXAM_NOUN,
     NOUN_PATTERN,
-    NUMBERED_NOUN_PATTERN,
+    NUMBERED_NOUN,
     ROMAN_NUMERAL,
     convert_to_singular,
 )
-from sundue.kinds import AssignmentKind
 
 GENERIC_NOUNS = ("assignment", "assessment", "deliverable", "evaluation", "milestone")
 
@@ -22,6 +21,7 @@ ITEM_NUMBER_PATTERN = re.compile(rf"#? ?(\d\d?[a-d]?|{ROMAN_NUMERAL})", re.IGNOR
 STAGE = r"(?:(?:rough|first|final) )?draft|outline|proposal|revision|peer review"
 STAGE_PATTERN = re.compile(rf"{STAGE}|final(?: version| copy)?", re.IGNORECASE)
 STAGE_HEADER_PATTERN = re.compile(rf"\b({STAGE})\b", re.IGNORECASE)
+STAGED_WORK_PATTERN = re.compile(rf"(?!{EXAM_NOUN}){NUMBERED_NOUN}(?=:)", re.IGNORECASE)
 CHECK_MARK_PATTERN = re.compile(r"[*\u2217\u221a\u2713\u2714x]|yes", re.IGNORECASE)
 
 
@@ -49,15 +49,9 @@ def build_column_title(phrase: str, clause: Clause) -> str | None:
 
 
 def qualify_stage(title: str, clause: Clause) -> str:
-    """Name both the work and its stage, of which a heading or a "Draft due" header gives one."""
+    """Name both the work and its stage, as "Essay 1: ..." or a "Draft due" header gives one."""
     if STAGE_PATTERN.fullmatch(title):
-        work = NUMBERED_NOUN_PATTERN.search(clause.earlier_text)
-        return (
-            f"{work[0]} {title}"
-            if work
-            and classify_kind(work[0]) is not AssignmentKind.EXAM
-            and clause.earlier_text[work.end() :].startswith(":")
-            else title
-        )
+        work = STAGED_WORK_PATTERN.search(clause.earlier_text)
+        return f"{work[0]} {title}" if work else title
     stage = STAGE_HEADER_PATTERN.search(clause.segment.label.masked)
     return f"{title} {stage[1].lower()}" if stage and clause.segment.row_details.dates else title

@@ -76,15 +76,12 @@ class DueRule:
         if subject_words in ({ALL_WORK}, {"assignment"}):
             is_online = subject_words == {ALL_WORK} or mention.evidence >= Evidence.DUE_COLUMN
             return not mention.is_event or (mention.kind is AssignmentKind.QUIZ and is_online)
-        is_about_homework = bool(subject_words & {"homework"}) or subject_words == {
-            "weekly",
-            "assignment",
-        }
         if subject_words == {"project"}:
             return mention.kind is AssignmentKind.PROJECT and not mention.is_event
         is_essay = bool(mention.key.words & {"paper", "essay"})
         if subject_words in ({"paper"}, {"essay"}):
             return is_essay
+        is_about_homework = "homework" in subject_words or subject_words == {"weekly", "assignment"}
         return is_about_homework and mention.kind is AssignmentKind.HOMEWORK and not is_essay
 
 

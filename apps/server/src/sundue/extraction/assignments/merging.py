@@ -34,7 +34,7 @@ def merge_candidates(candidates: Iterable[Candidate]) -> list[Candidate]:
 
 def combine_candidates(kept: Candidate, other: Candidate) -> Candidate:
     is_more_specific = kept.key.words <= other.key.words and other.key.numbers > kept.key.numbers
-    is_listed_name = kept.evidence is Evidence.SENTENCE < other.evidence
+    is_listed_name = kept.evidence is Evidence.SENTENCE and other.evidence > Evidence.SENTENCE
     return replace(
         kept,
         title=other.title if is_more_specific or is_listed_name else kept.title,
@@ -84,10 +84,8 @@ def _is_paraphrase(kept: Candidate, other: Candidate) -> bool:
         return True
     if kept.due_date and other.due_date and kept.due_date.value != other.due_date.value:
         return False
-    if (
-        min(kept.evidence, other.evidence) in PARAPHRASING_EVIDENCE
-        and kept.evidence is not other.evidence
-    ):
+    weaker_evidence = min(kept.evidence, other.evidence)
+    if weaker_evidence in PARAPHRASING_EVIDENCE and kept.evidence is not other.evidence:
         return True
     is_other_list = kept.mention.segment.list_index != other.mention.segment.list_index
     return is_other_list and bool(kept.key.words & other.key.words - {"final"})
@@ -107,10 +105,8 @@ def _add_undated(merged: list[Candidate], undated: Candidate) -> None:
 def _is_same_work(kept: Candidate, undated: Candidate) -> bool:
     if kept.kind is not undated.kind or kept.key.has_other_number(undated.key):
         return False
-    if (
-        are_in_one_list(undated, kept)
-        and kept.mention.segment.anchor != undated.mention.segment.anchor
-    ):
+    is_other_entry = kept.mention.segment.anchor != undated.mention.segment.anchor
+    if is_other_entry and are_in_one_list(undated, kept):
         return False
     if kept.kind is AssignmentKind.EXAM:
         return "final" in kept.key.words or "final" not in undated.key.words

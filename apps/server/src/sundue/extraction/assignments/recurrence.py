@@ -7,13 +7,14 @@ from datetime import date
 from sundue.extraction.assignments.candidate import Candidate, DueDate, Evidence, TitleMention
 from sundue.extraction.assignments.due_rules import ClassOffset, DueRule
 from sundue.extraction.dates.arithmetic import ONE_DAY, find_monday, find_next_weekday
+from sundue.extraction.schedule.masking import WEEKDAY_MARK
 from sundue.extraction.schemas import FlagReason
 from sundue.extraction.vocabulary import NOUN_PATTERN, convert_to_singular
 
 MIN_LISTED_SERIES_LENGTH = 3
 
 EVERY_WEEK_PATTERN = re.compile(
-    r"(?<![\w-])weekly\b|\b(?:every|each) (?:week\b|\x03)", re.IGNORECASE
+    rf"(?<![\w-])weekly\b|\b(?:every|each) (?:week\b|{WEEKDAY_MARK})", re.IGNORECASE
 )
 EVERY_CLASS_PATTERN = re.compile(
     r"\bdue\b.*\bbefore (?:the \w+ of )?(?:each|every) (?:class|lecture|seminar|session)",

@@ -33,14 +33,9 @@ def resolve_repeats(candidates: Sequence[Candidate]) -> list[Candidate]:
 
 def _get_group_key(candidate: Candidate) -> TitleKey:
     """The days "Presentations I" and "Presentations II" are one assignment."""
-    is_presentation_day = (
-        candidate.evidence is Evidence.EVENT and "presentation" in candidate.key.words
-    )
-    return (
-        PRESENTATIONS_KEY
-        if is_presentation_day and " of " not in candidate.title.lower()
-        else candidate.key
-    )
+    is_presentation = candidate.evidence is Evidence.EVENT and "presentation" in candidate.key.words
+    names_subject = " of " in candidate.title.lower()
+    return PRESENTATIONS_KEY if is_presentation and not names_subject else candidate.key
 
 
 def _is_release(candidate: Candidate, deadlines: Sequence[Candidate]) -> bool:
@@ -51,15 +46,13 @@ def _is_release(candidate: Candidate, deadlines: Sequence[Candidate]) -> bool:
         return key.is_unique and key in take_home_keys
     if candidate.evidence > Evidence.COURSEWORK_COLUMN:
         return False
-    return any(
-        item.key == key
-        or (
-            key.numbers
-            and item.key.is_similar(key)
-            and not (item.key.words ^ key.words) & STAGE_WORDS
-        )
-        for item in deadlines
-    )
+    return any(_is_same_item(key, deadline.key) for deadline in deadlines)
+
+
+def _is_same_item(first: TitleKey, second: TitleKey) -> bool:
+    if not first.numbers:
+        return first == second
+    return first.is_similar(second) and not (first.words ^ second.words) & STAGE_WORDS
 
 
 def _resolve_group(group: Sequence[Candidate]) -> list[Candidate]:

@@ -16,6 +16,8 @@ from sundue.extraction.vocabulary import COUNT_PATTERN, FINITE_VERB, is_plural
 from sundue.kinds import AssignmentKind
 
 MAX_LABEL_WORD_COUNT = 8
+# Each weight is compared with each assignment, and no real breakdown is nearly this long.
+MAX_WEIGHT_COUNT = 200
 
 EACH_ITEM = r"(?<!^ )\beach\b(?! (?:class|week|lecture|day))(?:(?! and )[^,;])*"
 MULTIPLIER = r"\d ?[x\u00d7*@] ?|\b\d+ \D*(?:@|\bat) ?"
@@ -64,7 +66,8 @@ def find_stated_weights(document: Document, clauses: Sequence[Clause]) -> list[S
     texts = [passage.text for passage in document.passages] + texts
     texts += [text for table in document.tables for text in _list_unitless_rows(table)]
     texts += filter(None, map(_resolve_pronoun, clauses))
-    return list(dict.fromkeys(weight for text in texts for weight in _parse_weights(text)))
+    weights = dict.fromkeys(weight for text in texts for weight in _parse_weights(text))
+    return list(weights)[:MAX_WEIGHT_COUNT]
 
 
 def _resolve_pronoun(clause: Clause) -> str | None:

@@ -53,36 +53,37 @@ def completes_segment(text: MaskedText, previous: Segment, *, is_last: bool) -> 
     title = previous.text
     if not DETAILS_ONLY_PATTERN.fullmatch(text.masked) or text.masked.endswith(":"):
         return False
-    if AWAITS_DATE_PATTERN.search(title.masked):
+    # Outside a schedule, "Exams:" may be followed by any number of dates.
+    if AWAITS_DATE_PATTERN.search(title.masked) and not (previous.anchor and title.dates):
         return True
-    is_title = previous.role is Role.DUE or TITLE_PATTERN.search(title.masked)
-    is_remark = is_title and text.masked.startswith("(")
-    could_be_anchor = (text.dates or text.weekdays) and not (
-        is_remark or DEADLINE_PATTERN.search(text.masked)
-    )
+    could_be_anchor = _could_be_anchor(text, previous)
     if title.dates and text.dates:
         return not could_be_anchor and OPENING_PATTERN.search(title.masked) is not None
-    return _is_title_line(previous) and (
-        not could_be_anchor or is_last or _is_undated_title(previous)
-    )
+    starts_entry = could_be_anchor and not is_last and not _is_undated_title(previous)
+    return _is_title_line(previous) and not starts_entry
 
 
 def is_shared_due_date(text: MaskedText, previous: Segment) -> bool:
     """Return whether the completion `text` also applies to the titles above `previous`."""
+    if not DUE_DAY_PATTERN.search(text.masked):
+        return False
     anchor = previous.anchor
     is_under_week = anchor is not None and not (anchor.mentions and anchor.is_one_day)
-    return bool(
-        DUE_DAY_PATTERN.search(text.masked)
-        and (is_under_week or SHARED_PATTERN.search(text.masked))
-    )
+    return is_under_week or SHARED_PATTERN.search(text.masked) is not None
+
+
+def _could_be_anchor(text: MaskedText, previous: Segment) -> bool:
+    if not (text.dates or text.weekdays) or DEADLINE_PATTERN.search(text.masked):
+        return False
+    follows_title = previous.role is Role.DUE or TITLE_PATTERN.search(previous.text.masked)
+    return not (follows_title and text.masked.startswith("("))
 
 
 def _is_title_line(segment: Segment) -> bool:
     text = segment.text.masked
-    is_description = DETAIL_LABEL_PATTERN.match(text) or (
-        text.endswith(".") and segment.subject.masked
-    )
-    return 0 < len(text) <= MAX_TITLE_LINE_LENGTH and bool(segment.anchor or not is_description)
+    is_sentence = text.endswith(".") and segment.subject.masked
+    is_description = not segment.anchor and (is_sentence or DETAIL_LABEL_PATTERN.match(text))
+    return 0 < len(text) <= MAX_TITLE_LINE_LENGTH and not is_description
 
 
 def _is_undated_title(segment: Segment) -> bool:

@@ -21,6 +21,9 @@ TOPIC = (
 )
 LABEL_MODIFIER = r"required|recommended|optional|suggested|weekly|assigned|what(?:'s| is)|items?"
 LABEL_WORD = rf"(?:{DUE}|{COURSEWORK}|{RELEASED}|{READING}|{TOPIC}|{LABEL_MODIFIER})\b"
+LABEL = rf"{LABEL_WORD}(?:\(s\))?(?:(?:[ /&]|and)+(?:{LABEL_WORD}|dates|today|this week)){{0,3}}"
+SINGLE_ITEM = r"(?:quiz|exam|test|project|essay)(?: due)?$"
+LIST_INTRODUCTION = r".*\b(?:deadlines|due dates)\b[^.]*:$"
 
 DUE_PATTERN = re.compile(rf"\b(?:{DUE})\b", re.IGNORECASE)
 DUE_LATER_PATTERN = re.compile(r"\bdue\b.*\b(?:next|following)\b(?! dates)", re.IGNORECASE)
@@ -29,9 +32,7 @@ RELEASED_PATTERN = re.compile(rf"\b(?:{RELEASED})\b(?![- ]of)", re.IGNORECASE)
 READING_PATTERN = re.compile(rf"\b(?:{READING})\b", re.IGNORECASE)
 TOPIC_PATTERN = re.compile(rf"\b(?:{TOPIC})\b", re.IGNORECASE)
 LIST_LABEL_PATTERN = re.compile(
-    rf"\W*{LABEL_WORD}(?:\(s\))?(?:(?:[ /&]|and)+(?:{LABEL_WORD}|dates|today|this week)){{0,3}}"
-    r" ?(?::\s*|\t|$)|.*\b(?:deadlines|due dates)\b[^.]*:$",
-    re.IGNORECASE,
+    rf"\W*(?!{SINGLE_ITEM}){LABEL} ?(?::\s*|\t|$)|{LIST_INTRODUCTION}", re.IGNORECASE
 )
 
 
@@ -41,20 +42,14 @@ def is_mixed_label(label: str) -> bool:
 
 
 def classify_label(label: str) -> Role:
-    is_coursework = COURSEWORK_PATTERN.search(label)
-    is_reading = READING_PATTERN.search(label)
-    is_released = RELEASED_PATTERN.search(label)
-    is_topic = TOPIC_PATTERN.search(label)
+    is_reading, is_released = READING_PATTERN.search(label), RELEASED_PATTERN.search(label)
     if DUE_PATTERN.search(label):
-        return (
-            Role.COURSEWORK
-            if is_reading or is_topic or is_released or DUE_LATER_PATTERN.search(label)
-            else Role.DUE
-        )
+        is_all_due = not (is_mixed_label(label) or is_released or DUE_LATER_PATTERN.search(label))
+        return Role.DUE if is_all_due else Role.COURSEWORK
     if is_released and not is_reading:
         return Role.RELEASED
-    if is_coursework:
+    if COURSEWORK_PATTERN.search(label):
         return Role.COURSEWORK
-    if is_topic:
+    if TOPIC_PATTERN.search(label):
         return Role.TOPIC
     return Role.READING if is_reading else Role.NONE
