@@ -1,10 +1,11 @@
 import { buildAssignment, buildCourse, buildCourseModule, NOW } from "@test/support/builders";
 import { fillField, pickDateOrTime, pressButton, pressControl } from "@test/support/interactions";
 import { renderApp } from "@test/support/renderApp";
-import { runAndSettle } from "@test/support/timers";
+import { advanceTime, runAndSettle } from "@test/support/timers";
 import { screen } from "@testing-library/react-native";
 
 import type { Assignment } from "@/api/generated";
+import { SUBMIT_TIMEOUT_MS } from "@/sync/engine/submitMutations";
 
 const SUMMER = "2025-07-01T12:00:00Z";
 const biology = buildCourse({ name: "Biology" });
@@ -162,6 +163,18 @@ describe("the editor", () => {
     expect(api.listRequests("PATCH /assignments/{id}").map(({ body }) => body)).toEqual([
       { kind: "exam", weightPct: 12.5, updatedAt: expect.any(String) },
     ]);
+  });
+
+  test("returns to the detail when Back is pressed during a slow save", async () => {
+    const { api, getPathname } = await openEditor();
+    api.delayNextRequest("PATCH /assignments/{id}", SUBMIT_TIMEOUT_MS);
+    await fillField("Notes", "Chapter 3");
+    await pressButton("Save");
+
+    await pressButton("Back");
+    await advanceTime(SUBMIT_TIMEOUT_MS);
+
+    expect(getPathname()).toBe(`/assignment/${assignment.id}`);
   });
 
   test("unlinks the module when the assignment moves to another course", async () => {

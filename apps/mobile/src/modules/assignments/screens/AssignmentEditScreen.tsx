@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams, useNavigation } from "expo-router";
 import type { ReactElement } from "react";
 
 import type { Assignment } from "@/api/generated";
@@ -24,15 +24,17 @@ export function AssignmentEditScreen(): ReactElement {
 }
 
 function AssignmentEditor({ assignment }: { assignment: Assignment }): ReactElement {
+  const navigation = useNavigation();
   const config = useAssignmentEditConfig(assignment);
   const form = useForm({
     ...config,
     onSubmit: async (input) => {
       const failure = await config.onSubmit(input);
-      if (failure) {
-        return failure;
+      // The student may have pressed Back while the form waited for the server.
+      if (!failure && navigation.isFocused()) {
+        goBack();
       }
-      goBack();
+      return failure;
     },
   });
   const { courseId } = form.values;

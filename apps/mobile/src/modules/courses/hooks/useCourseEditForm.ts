@@ -1,3 +1,4 @@
+import { useNavigation } from "expo-router";
 import { useState } from "react";
 
 import type { ClassSession, Course } from "@/api/generated";
@@ -29,6 +30,7 @@ export function useCourseEditForm(
   course: Course | undefined,
   onSaved: (courseId: string) => void,
 ): Form<CourseEditValues> {
+  const navigation = useNavigation();
   const { today } = useTimeSettings();
   const { submit } = useMutations();
   const { currentCourses } = useCoursesByStatus();
@@ -61,10 +63,11 @@ export function useCourseEditForm(
       courseMutation,
       ...buildSessionMutations(courseId, original.sessions, sessions, defaultDates),
     );
-    if (failure) {
-      return failure;
+    // The student may have pressed Back while the form waited for the server.
+    if (!failure && navigation.isFocused()) {
+      onSaved(courseId);
     }
-    onSaved(courseId);
+    return failure;
   }
 
   return useForm<CourseEditValues, CourseWithSessions>({
