@@ -41,6 +41,12 @@ test("times follow the phone's 24-hour setting", async () => {
   ).toBeOnTheScreen();
 });
 
+test("an empty week says how to add an event", async () => {
+  await renderCalendar();
+
+  expect(screen.getByText("Tap any time slot to add an event.")).toBeOnTheScreen();
+});
+
 test("a day with three deadlines shows the first and +2", async () => {
   await renderCalendar({
     assignments: [1, 2, 3].map(() => buildAssignment({ courseId: course.id })),

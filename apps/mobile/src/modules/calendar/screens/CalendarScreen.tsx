@@ -2,21 +2,20 @@ import { type ReactElement, useState } from "react";
 
 import { IconButton } from "@/components/IconButton";
 import { Screen } from "@/components/layout/Screen";
-import { ScreenScrollView } from "@/components/layout/ScreenScrollView";
 import { TabHeader } from "@/components/layout/TabHeader";
 import type { Option } from "@/components/Option";
 import { SegmentedControl } from "@/components/SegmentedControl";
-import { Skeleton } from "@/components/states/Skeleton";
 import { useTimeSettings } from "@/lib/ClockProvider";
 import { formatDateAs, type LocalDate } from "@/lib/time";
 import { useIsNarrowLayout } from "@/lib/useIsNarrowLayout";
-import { FirstLoadBoundary } from "@/sync/FirstLoadBoundary";
+import { FirstLoadContent } from "@/modules/courses/components/FirstLoadContent";
 
 import { MonthView } from "../components/month/MonthView";
 import { PeriodBar } from "../components/PeriodBar";
 import { PeriodPager } from "../components/PeriodPager";
 import { SelectionSheet } from "../components/SelectionSheet";
 import { WeekPage } from "../components/week/WeekPage";
+import { WeekSkeleton } from "../components/week/WeekSkeleton";
 import {
   type CalendarMode,
   clampToPeriodRange,
@@ -60,13 +59,7 @@ export function CalendarScreen(): ReactElement {
           onPress={() => setSelection({ type: "newEvent", date })}
         />
       </TabHeader>
-      <FirstLoadBoundary
-        skeleton={
-          <ScreenScrollView>
-            <Skeleton shape="rows" count={7} />
-          </ScreenScrollView>
-        }
-      >
+      <FirstLoadContent skeleton={<WeekSkeleton />}>
         <PeriodBar mode={mode} offset={offset} onOffsetChange={showPeriod} />
         {mode === "week" ? (
           <PeriodPager
@@ -88,7 +81,7 @@ export function CalendarScreen(): ReactElement {
             onSelect={setSelection}
           />
         )}
-      </FirstLoadBoundary>
+      </FirstLoadContent>
       {selection && (
         <SelectionSheet
           selection={selection}

@@ -3,12 +3,11 @@ import { type ReactElement, useDeferredValue, useState } from "react";
 
 import { IconButton } from "@/components/IconButton";
 import { Screen } from "@/components/layout/Screen";
-import { ScreenScrollView } from "@/components/layout/ScreenScrollView";
 import { TabHeader } from "@/components/layout/TabHeader";
 import { Skeleton } from "@/components/states/Skeleton";
-import { FirstLoadBoundary } from "@/sync/FirstLoadBoundary";
 
 import { CourseList } from "../components/CourseList";
+import { FirstLoadContent } from "../components/FirstLoadContent";
 import { SearchHeader } from "../components/SearchHeader";
 import { SearchResults } from "../components/SearchResults";
 import { useCoursesByStatus } from "../hooks/useCoursesByStatus";
@@ -26,15 +25,9 @@ export function CoursesScreen(): ReactElement {
       ) : (
         <SearchHeader query={query} onChange={setQuery} onCancel={() => setQuery(null)} />
       )}
-      <FirstLoadBoundary
-        skeleton={
-          <ScreenScrollView>
-            <Skeleton shape="cards" />
-          </ScreenScrollView>
-        }
-      >
+      <FirstLoadContent skeleton={<Skeleton shape="cards" />}>
         {deferredQuery ? <SearchResults query={deferredQuery} /> : <CourseList />}
-      </FirstLoadBoundary>
+      </FirstLoadContent>
     </Screen>
   );
 }

@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
 
 import { Screen } from "@/components/layout/Screen";
-import { ScreenScrollView } from "@/components/layout/ScreenScrollView";
 import { Skeleton } from "@/components/states/Skeleton";
-import { FirstLoadBoundary } from "@/sync/FirstLoadBoundary";
+import { FirstLoadContent } from "@/modules/courses/components/FirstLoadContent";
 import { useRows } from "@/sync/hooks";
 
 import { AgendaList } from "../components/AgendaList";
@@ -15,15 +14,9 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen>
       <HomeHeader />
-      <FirstLoadBoundary
-        skeleton={
-          <ScreenScrollView>
-            <Skeleton shape="rows" count={6} />
-          </ScreenScrollView>
-        }
-      >
+      <FirstLoadContent skeleton={<Skeleton shape="rows" count={6} />}>
         {hasCourses ? <AgendaList /> : <FirstCoursePrompt />}
-      </FirstLoadBoundary>
+      </FirstLoadContent>
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { memo, type ReactElement, useRef } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from "react-native";
 
 import { useScrollBottomPadding } from "@/components/layout/bottomInsets";
 import { DAYS_PER_WEEK, type LocalDate } from "@/lib/time";
@@ -9,6 +9,7 @@ import { useCalendarDays } from "../../hooks/useCalendarDays";
 import type { CalendarSelection } from "../../model/selection";
 import { getInitialScrollOffset, HOUR_LABEL_WIDTH } from "../../model/timetable";
 import { DayColumn } from "./DayColumn";
+import { EmptyWeekHint } from "./EmptyWeekHint";
 import { HourLines } from "./HourLines";
 import { WeekHeader } from "./WeekHeader";
 
@@ -24,10 +25,15 @@ export const WeekPage = memo(function WeekPage({
   const days = useCalendarDays(weekStart, DAYS_PER_WEEK);
   const paddingBottom = useScrollBottomPadding();
   const scrollView = useRef<ScrollView>(null);
+  const hasScrolled = useRef(false);
+  const isEmpty = days.every((day) => day.timedItems.length + day.assignments.length === 0);
 
-  // The content's size is fixed, so this runs once: when the page first becomes scrollable.
-  function scrollToFirstClass(): void {
-    scrollView.current?.scrollTo({ y: getInitialScrollOffset(days), animated: false });
+  function scrollToFirstClass({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // The height is zero until the pager has measured itself.
+    if (layout.height > 0 && !hasScrolled.current) {
+      hasScrolled.current = true;
+      scrollView.current?.scrollTo({ y: getInitialScrollOffset(days), animated: false });
+    }
   }
 
   return (
@@ -36,7 +42,7 @@ export const WeekPage = memo(function WeekPage({
       <ScrollView
         ref={scrollView}
         showsVerticalScrollIndicator={false}
-        onContentSizeChange={scrollToFirstClass}
+        onLayout={scrollToFirstClass}
         contentContainerStyle={{ paddingTop: space.md, paddingBottom }}
       >
         <View>
@@ -48,6 +54,7 @@ export const WeekPage = memo(function WeekPage({
           </View>
         </View>
       </ScrollView>
+      {isEmpty && <EmptyWeekHint />}
     </View>
   );
 });
