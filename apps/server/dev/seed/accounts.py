@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum
 
 from sqlalchemy import select
@@ -37,7 +38,12 @@ def seed_missing_logins(database: Database) -> None:
 
 
 def create_account(
-    session: Session, *, email: str, content: AccountContent, time_zone: str = DEFAULT_TIME_ZONE
+    session: Session,
+    *,
+    email: str,
+    content: AccountContent,
+    time_zone: str = DEFAULT_TIME_ZONE,
+    seeded_at: datetime | None = None,
 ) -> User:
     user = User(
         email=email,
@@ -49,7 +55,7 @@ def create_account(
     session.add(user)
     session.flush()
 
-    write = WriteTransaction(session, user, get_current_time())
+    write = WriteTransaction(session, user, seeded_at or get_current_time())
     if content is AccountContent.SEMESTER:
         seed_semester(write)
         seed_conversations(write)

@@ -1,5 +1,5 @@
 from collections.abc import Sequence
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import uuid4
 
 from sqlalchemy import select
@@ -24,7 +24,7 @@ def seed_conversations(write: WriteTransaction) -> None:
         get_assignment("Problem set 4"),
         title="Solving for x",
         questions=["Can you help me solve 2x + 3 = 11?", "2x = 8"],
-        age=timedelta(minutes=12),
+        created_at=write.now - timedelta(minutes=12),
         step_mode=True,
     )
     for assignment_title, title, question, age_hours in [
@@ -37,7 +37,7 @@ def seed_conversations(write: WriteTransaction) -> None:
             get_assignment(assignment_title),
             title=title,
             questions=[question],
-            age=timedelta(hours=age_hours),
+            created_at=write.now - timedelta(hours=age_hours),
         )
 
 
@@ -47,11 +47,11 @@ def insert_conversation(
     *,
     title: str,
     questions: Sequence[str],
-    age: timedelta = timedelta(),
+    created_at: datetime | None = None,
     step_mode: bool = False,
 ) -> Conversation:
     """Insert a conversation in which the scripted tutor has answered each of `questions`."""
-    created_at = get_current_time() - age
+    created_at = created_at or get_current_time()
     conversation = Conversation(
         id=uuid4(),
         user_id=assignment.user_id,

@@ -1,17 +1,20 @@
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 
 import pytest
 
 from dev.logins import DEV_PASSWORD, EMPTY_EMAIL, LARGE_EMAIL, STUDENT_EMAIL
 from dev.seed.accounts import AccountContent, create_account, seed_missing_logins
-from sundue.clock import get_local_date
 from tests.builders import create_signed_in_client, pull_changes
+
+SEEDED_AT = datetime(2026, 10, 7, 13, 41, tzinfo=UTC)
 
 
 @pytest.fixture
 def semester(app, database):
     with database.begin() as session:
-        user = create_account(session, email=STUDENT_EMAIL, content=AccountContent.SEMESTER)
+        user = create_account(
+            session, email=STUDENT_EMAIL, content=AccountContent.SEMESTER, seeded_at=SEEDED_AT
+        )
     return pull_changes(create_signed_in_client(app, user))
 
 
@@ -38,7 +41,7 @@ def test_semester_has_one_overdue_assignment(semester):
         for row in semester["assignments"]
         if row["status"] == "open"
         and row["dueAt"]
-        and datetime.fromisoformat(row["dueAt"]) < datetime.now(UTC) - timedelta(minutes=1)
+        and datetime.fromisoformat(row["dueAt"]) < SEEDED_AT
     ]
 
     assert overdue_titles == ["Quiz 2: Elasticity"]
@@ -46,6 +49,5 @@ def test_semester_has_one_overdue_assignment(semester):
 
 def test_semester_has_a_six_day_streak_that_ends_yesterday(semester):
     user = semester["user"]
-    yesterday = get_local_date(datetime.now(UTC), user["timeZone"]) - timedelta(days=1)
 
-    assert (user["streakDays"], user["lastActiveDate"]) == (6, yesterday.isoformat())
+    assert (user["streakDays"], user["lastActiveDate"]) == (6, "2026-10-06")
