@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -9,7 +10,6 @@ import { SearchField } from "@/components/SearchField";
 import { EmptyState } from "@/components/states/EmptyState";
 import { Text } from "@/components/Text";
 import { useTimeSettings } from "@/lib/ClockProvider";
-import { goBack } from "@/lib/goBack";
 import { useDeviceTimeZone } from "@/lib/useDeviceTimeZone";
 import { space } from "@/theme";
 
@@ -30,7 +30,8 @@ export function TimeZoneScreen(): ReactElement {
 
   function selectTimeZone(timeZone: string): void {
     changeTimeZone(timeZone);
-    goBack();
+    // Going back would go back twice after a double tap.
+    router.dismissTo("/profile");
   }
 
   return (
