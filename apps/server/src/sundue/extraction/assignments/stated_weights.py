@@ -107,7 +107,7 @@ def _parse_weights(text: str) -> Iterator[StatedWeight]:
         weight_pct = float(match["before"] or match["after"])
         if label and weight_pct and not PENALTY_PATTERN.search(before):
             key = build_title_key(label)
-            # "6% for assignments 2-8" is the weight of each.
+            # "4% for labs 1-5" is the weight of each.
             is_per_item |= is_label_after and len(key.numbers) > 2
             yield StatedWeight(key, classify_kind(label), weight_pct, is_per_item, is_plural(label))
 

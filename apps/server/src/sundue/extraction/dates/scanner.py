@@ -145,7 +145,7 @@ def _attach_day_before(text: str, token: DateToken, min_start: int) -> list[Date
 
 
 def _attach_days_after(text: str, token: DateToken, max_end: int) -> list[DateToken]:
-    """Read the days that share the month of a month-first date: "Jan 16, 23", "Nov 3-8"."""
+    """Read the days that share the month of a month-first date: "Sep 14, 21", "Oct 5-9"."""
     tokens = [token]
     if token.last or patterns.MONTH_PATTERN.fullmatch(text[token.start : token.end].split()[-1]):
         return tokens
