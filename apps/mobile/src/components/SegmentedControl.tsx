@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect, useRef, useState } from "react";
-import { type LayoutRectangle, ScrollView, View } from "react-native";
+import { type ReactElement, useCallback, useEffect, useRef, useState } from "react";
+import { type LayoutRectangle, ScrollView, useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
 import { applyOpacity, durationMs, makeStyles, radius, size, space, useTheme } from "@/theme";
@@ -24,15 +24,17 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const hasLargeText = useWindowDimensions().fontScale > 1;
   const scrollView = useRef<ScrollView>(null);
   const [frames, setFrames] = useState<Partial<Record<Value, LayoutRectangle>>>({});
   const selectedFrame = frames[value];
 
-  useEffect(() => {
+  const scrollToSelection = useCallback(() => {
     if (selectedFrame) {
       scrollView.current?.scrollTo({ x: Math.max(0, selectedFrame.x - 1.5 * selectedFrame.width) });
     }
   }, [selectedFrame]);
+  useEffect(scrollToSelection, [scrollToSelection]);
 
   return (
     <View style={styles.track}>
@@ -42,6 +44,7 @@ export function SegmentedControl<Value extends string>({
         horizontal
         bounces={false}
         showsHorizontalScrollIndicator={false}
+        onLayout={scrollToSelection}
         contentContainerStyle={styles.segments}
       >
         {selectedFrame && <Thumb frame={selectedFrame} />}
@@ -54,7 +57,7 @@ export function SegmentedControl<Value extends string>({
             onLayout={({ nativeEvent: { layout } }) =>
               setFrames((current) => ({ ...current, [option.value]: layout }))
             }
-            style={styles.segment}
+            style={[styles.segment, hasLargeText && styles.wideSegment]}
           >
             <Text
               variant="captionStrong"
@@ -94,6 +97,7 @@ const useStyles = makeStyles(({ colors }) => ({
     justifyContent: "center",
     paddingHorizontal: 5,
   },
+  wideSegment: { paddingHorizontal: 10 },
   thumb: {
     position: "absolute",
     top: space.xs,

@@ -2,6 +2,7 @@ import type { ErrorBoundaryProps } from "expo-router";
 import type { ReactElement } from "react";
 
 import { Screen } from "@/components/layout/Screen";
+import { ScreenScrollView } from "@/components/layout/ScreenScrollView";
 import { ErrorState } from "@/components/states/ErrorState";
 import { ThemeProvider } from "@/theme";
 
@@ -10,11 +11,13 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   return (
     <ThemeProvider>
       <Screen>
-        <ErrorState
-          title="Something went wrong"
-          message="Sundue couldn't show this screen. Your courses and changes are safe."
-          onRetry={retry}
-        />
+        <ScreenScrollView>
+          <ErrorState
+            title="Something went wrong"
+            message="Sundue couldn't show this screen. Your courses and changes are safe."
+            onRetry={retry}
+          />
+        </ScreenScrollView>
       </Screen>
     </ThemeProvider>
   );

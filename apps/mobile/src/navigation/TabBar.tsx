@@ -1,9 +1,9 @@
-import { LinearGradient } from "expo-linear-gradient";
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Icon, type IconName } from "@/components/Icon";
+import { BackgroundFade } from "@/components/layout/BackgroundFade";
 import { useBottomMargin } from "@/components/layout/bottomInsets";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
@@ -19,6 +19,9 @@ import {
 
 import { SlidingIndicator } from "./SlidingIndicator";
 
+/** Below this window width, "Calendar" fits its indicator only with smaller margins. */
+const NARROW_WIDTH = 360;
+
 const TABS: { routeName: string; label: string; icon: IconName }[] = [
   { routeName: "index", label: "Home", icon: "home" },
   { routeName: "courses", label: "Courses", icon: "library" },
@@ -31,15 +34,14 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const paddingBottom = useBottomMargin();
+  const paddingHorizontal = useWindowDimensions().width < NARROW_WIDTH ? space.sm : space.lg;
   const selectedIndex = TABS.findIndex((tab) => tab.routeName === state.routes[state.index]?.name);
 
   return (
-    <View style={[styles.overlay, { paddingBottom }]}>
-      <LinearGradient
-        colors={[applyOpacity(colors.background, 0), colors.background]}
-        locations={[0, 0.6]}
-        style={[StyleSheet.absoluteFill, styles.fade]}
-      />
+    <View style={[styles.overlay, { paddingBottom, paddingHorizontal }]}>
+      <View style={styles.backdrop}>
+        <BackgroundFade height={size.tabBar} />
+      </View>
       <View style={styles.capsule}>
         <View role="tablist" style={styles.tabs}>
           <SlidingIndicator
@@ -82,11 +84,16 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     left: 0,
     right: 0,
     bottom: 0,
-    paddingTop: space.xl,
-    paddingHorizontal: space.lg,
     pointerEvents: "box-none",
   },
-  fade: { pointerEvents: "none" },
+  backdrop: {
+    position: "absolute",
+    top: size.tabBar - space.xl,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    backgroundColor: colors.background,
+  },
   capsule: {
     height: size.tabBar,
     padding: space.xs,
@@ -97,5 +104,5 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     boxShadow: shadows.floating,
   },
   tabs: { flex: 1, flexDirection: "row" },
-  tab: { flex: 1, alignItems: "center", justifyContent: "center", gap: 1 },
+  tab: { flex: 1, alignItems: "center", justifyContent: "center", gap: 1, paddingBottom: 2 },
 }));

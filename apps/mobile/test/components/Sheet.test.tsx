@@ -1,7 +1,7 @@
 import { BottomSheetModal, BottomSheetModalProvider } from "@gorhom/bottom-sheet";
-import { render, screen } from "@testing-library/react-native";
+import { fireEvent, render, screen } from "@testing-library/react-native";
 import type { PropsWithChildren } from "react";
-import { BackHandler, Text } from "react-native";
+import { BackHandler, ScrollView, Text, TextInput } from "react-native";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 
 import { Sheet } from "@/components/overlays/Sheet";
@@ -78,4 +78,15 @@ test("the end of the closing animation does not call onClose again", () => {
   onDismiss();
 
   expect(onClose).not.toHaveBeenCalled();
+});
+
+test("a sheet that shrinks for the keyboard scrolls to its focused input", () => {
+  const measureLayout = jest.fn((_content, report) => report(0, 500, 300, 100));
+  jest.spyOn(TextInput.State, "currentlyFocusedInput").mockReturnValue({ measureLayout } as never);
+  renderSheet();
+  const scrollView = screen.UNSAFE_getByType(ScrollView);
+
+  fireEvent(scrollView, "layout", { nativeEvent: { layout: { height: 400 } } });
+
+  expect(scrollView.instance.scrollTo).toHaveBeenCalledWith({ y: 216, animated: false });
 });

@@ -1,7 +1,13 @@
 import { type ReactElement, useState } from "react";
 
 import { useTimeSettings } from "@/lib/ClockProvider";
-import { formatDate, type LocalDate } from "@/lib/time";
+import {
+  formatDate,
+  formatShortDate,
+  isSameYear,
+  type LocalDate,
+  type TimeSettings,
+} from "@/lib/time";
 import { useServices } from "@/services/Services";
 
 import type { FieldProps } from "./Field";
@@ -29,7 +35,7 @@ export function DateField({ value, onChange, ...field }: DateFieldProps): ReactE
     <>
       <PickerField
         {...field}
-        text={value === null ? undefined : formatDate(value, settings)}
+        text={value === null ? undefined : formatFieldDate(value, settings)}
         icon="calendar-clear"
         onPress={() => setIsOpen(true)}
       />
@@ -44,4 +50,11 @@ export function DateField({ value, onChange, ...field }: DateFieldProps): ReactE
       )}
     </>
   );
+}
+
+/** A half-width field fits the weekday or the year, not both. */
+function formatFieldDate(date: LocalDate, settings: TimeSettings): string {
+  return isSameYear(date, settings.today)
+    ? formatDate(date, settings)
+    : formatShortDate(date, settings);
 }

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement } from "react";
+import type { PropsWithChildren, ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
@@ -8,7 +8,7 @@ import { useFooterHeight } from "../layout/footerHeight";
 import { Screen } from "../layout/Screen";
 import { ScreenFooter } from "../layout/ScreenFooter";
 import { ScreenHeader } from "../layout/ScreenHeader";
-import { Text } from "../Text";
+import { FieldErrorNotice } from "./FieldErrorNotice";
 import { SubmitButton } from "./SubmitButton";
 import { useDiscardGuard } from "./useDiscardGuard";
 import type { Form } from "./useForm";
@@ -16,14 +16,12 @@ import type { Form } from "./useForm";
 interface FormScreenProps<Values> extends PropsWithChildren {
   title: string;
   form: Form<Values>;
-  submitLabel?: string;
 }
 
 /** A form as a stacked screen. Leaving it with changes asks first. */
 export function FormScreen<Values>({
   title,
   form,
-  submitLabel = "Save",
   children,
 }: FormScreenProps<Values>): ReactElement {
   const footerHeight = useFooterHeight();
@@ -41,12 +39,8 @@ export function FormScreen<Values>({
         {children}
       </KeyboardAwareScrollView>
       <ScreenFooter>
-        {form.hasFieldErrors && (
-          <Text variant="caption" color="danger" align="center">
-            Check the fields marked above.
-          </Text>
-        )}
-        <SubmitButton form={form} label={submitLabel} />
+        {form.hasFieldErrors && <FieldErrorNotice />}
+        <SubmitButton form={form} label="Save" />
       </ScreenFooter>
     </Screen>
   );

@@ -1,15 +1,17 @@
 import type { FormikValues } from "formik";
 import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 
-import { Sheet } from "../overlays/Sheet";
+import { SheetLayout } from "../overlays/SheetLayout";
+import { SheetModal } from "../overlays/SheetModal";
 import { confirmDiscard } from "./confirmDiscard";
+import { FieldErrorNotice } from "./FieldErrorNotice";
 import { SubmitButton } from "./SubmitButton";
 import { type Form, type FormConfig, useForm } from "./useForm";
 
 interface FormSheetProps<Values, Output> extends FormConfig<Values, Output> {
   title: string;
   submitLabel?: string;
-  /** Shown below the submit button, such as a Delete button. */
+  /** Shown below the fields, such as a Delete button. */
   footer?: ReactNode;
   /** Called after a successful submission, and when the student closes the sheet. */
   onClose: () => void;
@@ -29,13 +31,14 @@ export function FormSheet<Values extends FormikValues, Output>(
   }
 
   return (
-    <Sheet title={props.title} onClose={requestClose} canSwipeToClose={!isDirty}>
+    <SheetModal onClose={requestClose} canSwipeToClose={!isDirty}>
       <FormSheetContent {...props} onDirtyChange={setIsDirty} />
-    </Sheet>
+    </SheetModal>
   );
 }
 
 function FormSheetContent<Values extends FormikValues, Output>({
+  title,
   initialValues,
   schema,
   onSubmit,
@@ -59,10 +62,17 @@ function FormSheetContent<Values extends FormikValues, Output>({
   useEffect(() => onDirtyChange(form.isDirty), [form.isDirty, onDirtyChange]);
 
   return (
-    <>
+    <SheetLayout
+      title={title}
+      footer={
+        <>
+          {form.hasFieldErrors && <FieldErrorNotice />}
+          <SubmitButton form={form} label={submitLabel} />
+        </>
+      }
+    >
       {children(form)}
-      <SubmitButton form={form} label={submitLabel} />
       {footer}
-    </>
+    </SheetLayout>
   );
 }

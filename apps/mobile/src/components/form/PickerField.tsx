@@ -68,6 +68,7 @@ export function PickerField({
 
 const styles = StyleSheet.create({
   button: { flexDirection: "row", alignItems: "center", gap: space.xs },
-  beforeClear: { paddingRight: 0 },
+  // The text extends into the padding around the Clear icon.
+  beforeClear: { paddingRight: 0, marginRight: -space.sm },
   text: { flex: 1 },
 });

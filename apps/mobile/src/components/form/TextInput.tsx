@@ -7,7 +7,7 @@ import {
 
 import { fontFamily, makeStyles, useTheme } from "@/theme";
 
-import { IsInSheetContext } from "../overlays/IsInSheetContext";
+import { SheetIdContext } from "../overlays/SheetIdContext";
 
 export interface TextInputProps extends NativeTextInputProps {
   ref?: Ref<NativeTextInput>;
@@ -20,7 +20,7 @@ const SheetTextInput = BottomSheetTextInput as ComponentType<TextInputProps>;
 export function TextInput({ style, ...props }: TextInputProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const Input = useContext(IsInSheetContext) ? SheetTextInput : NativeTextInput;
+  const Input = useContext(SheetIdContext) ? SheetTextInput : NativeTextInput;
 
   return (
     <Input

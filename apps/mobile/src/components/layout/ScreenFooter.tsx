@@ -4,14 +4,15 @@ import { KeyboardStickyView } from "react-native-keyboard-controller";
 
 import { makeStyles, space } from "@/theme";
 
+import { BackgroundFade } from "./BackgroundFade";
 import { useBottomMargin } from "./bottomInsets";
 import { useFooterLayout } from "./footerHeight";
 
 /** Holds a screen's main buttons above the home bar, or above the keyboard while it is open. */
 export function ScreenFooter({
   style,
-  ...props
-}: Pick<ViewProps, "children" | "style" | "onLayout">): ReactElement {
+  children,
+}: Pick<ViewProps, "children" | "style">): ReactElement {
   const styles = useStyles();
   const paddingBottom = useBottomMargin();
   const publishHeight = useFooterLayout();
@@ -21,8 +22,10 @@ export function ScreenFooter({
       offset={{ opened: paddingBottom - space.md }}
       style={[styles.footer, { paddingBottom }, style]}
       onLayout={publishHeight}
-      {...props}
-    />
+    >
+      <BackgroundFade height={space.lg} />
+      {children}
+    </KeyboardStickyView>
   );
 }
 
@@ -30,7 +33,7 @@ const useStyles = makeStyles(({ colors }) => ({
   footer: {
     gap: 10,
     paddingHorizontal: space.lg,
-    paddingTop: space.md,
+    paddingTop: space.sm,
     backgroundColor: colors.background,
   },
 }));

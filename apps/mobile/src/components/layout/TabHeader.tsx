@@ -37,12 +37,13 @@ export function TabHeader({ title, subtitle, children }: TabHeaderProps): ReactE
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 68,
+    minHeight: 72,
     flexDirection: "row",
     alignItems: "center",
     gap: space.sm,
     paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
+    paddingTop: space.sm,
+    paddingBottom: space.md,
   },
   titles: { flex: 1, paddingLeft: space.xs },
 });

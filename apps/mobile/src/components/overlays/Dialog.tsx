@@ -80,5 +80,5 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   buttons: { flexDirection: "row", flexWrap: "wrap-reverse", gap: space.sm, marginTop: space.md },
-  button: { minWidth: "40%", flexGrow: 1 },
+  button: { minWidth: "48%", flexGrow: 1, paddingHorizontal: space.sm },
 }));

@@ -97,7 +97,7 @@ function formatTimeAs(time: ClockTime, template: string): string {
   return dayjs.utc(toMinuteOfDay(time) * MINUTE_MS).format(template);
 }
 
-function isSameYear(first: LocalDate, second: LocalDate): boolean {
+export function isSameYear(first: LocalDate, second: LocalDate): boolean {
   return first.slice(0, 4) === second.slice(0, 4);
 }
 
