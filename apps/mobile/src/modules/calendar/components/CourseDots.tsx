@@ -13,23 +13,21 @@ interface CourseItem {
 }
 
 interface CourseDotsProps {
-  /** Drawn first, at full size. */
   items: readonly CourseItem[];
-  /** Drawn small and faint, while there is room. */
-  secondaryItems?: readonly CourseItem[];
+  isFaint?: boolean;
 }
 
 /** Summarises a day as dots in its items' course colours. */
-export function CourseDots({ items, secondaryItems = [] }: CourseDotsProps): ReactElement {
+export function CourseDots({ items, isFaint = false }: CourseDotsProps): ReactElement {
   const { getCourseTone } = useTheme();
   const coursesById = useRowsById("courses");
+  const dot = isFaint ? styles.faintDot : styles.dot;
 
   return (
     <View style={styles.dots}>
-      {[...items, ...secondaryItems].slice(0, MAX_DOT_COUNT).map(({ id, courseId }, index) => {
+      {items.slice(0, MAX_DOT_COUNT).map(({ id, courseId }) => {
         const course = courseId === null ? undefined : coursesById.get(courseId);
         const { foreground } = getCourseTone(course?.color);
-        const dot = index < items.length ? styles.dot : styles.secondaryDot;
         return <View key={id} style={[dot, { backgroundColor: foreground }]} />;
       })}
     </View>
@@ -39,5 +37,5 @@ export function CourseDots({ items, secondaryItems = [] }: CourseDotsProps): Rea
 const styles = StyleSheet.create({
   dots: { height: DOT_SIZE, flexDirection: "row", alignItems: "center", gap: 2 },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: radius.pill },
-  secondaryDot: { width: 3, height: 3, borderRadius: radius.pill, opacity: 0.5 },
+  faintDot: { width: 3, height: 3, borderRadius: radius.pill, opacity: 0.5 },
 });

@@ -14,7 +14,7 @@ import { getMonthGrid } from "../../model/periods";
 import { CourseDots } from "../CourseDots";
 import { DayNumber, type DayNumberVariant } from "../DayNumber";
 
-const WEEK_HEIGHT = 48;
+const WEEK_HEIGHT = 52;
 // The weekday initials, the card's padding, and the margin that holds its shadow.
 const FRAME_HEIGHT = 48;
 
@@ -77,7 +77,11 @@ export function MonthPage({
               style={styles.day}
             >
               <DayNumber date={date} variant={getVariant(date)} />
-              <CourseDots items={assignments} secondaryItems={timedItems} />
+              {assignments.length > 0 ? (
+                <CourseDots items={assignments} />
+              ) : (
+                <CourseDots items={timedItems} isFaint />
+              )}
             </Touchable>
           ))}
         </View>
