@@ -135,7 +135,7 @@ test.each([
   ["08:00", "09:00", "Finished"],
   ["09:30", "10:45", "Happening now"],
   ["10:19", "11:00", "Starts in 19 min"],
-  ["13:00", "14:00", "1:00 PM"],
+  ["13:00", "14:00", "Later today"],
 ])("at 10:00, a class from %s to %s reads %s", async (startTime, endTime, expected) => {
   await renderSession({ startTime, endTime });
 

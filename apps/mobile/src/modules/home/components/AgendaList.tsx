@@ -28,7 +28,7 @@ const INITIAL_VIEW: AgendaView = {
 
 const LIST_HEADER = (
   <>
-    <View style={{ gap: space.sm, paddingTop: space.xs }}>
+    <View style={{ gap: space.sm, paddingTop: space.sm }}>
       <TimeZoneBanner />
       <ReminderPermissionBanner />
     </View>

@@ -1,11 +1,4 @@
-import {
-  formatDate,
-  formatTime,
-  getAdjacentDayName,
-  MINUTES_PER_HOUR,
-  type TimeSettings,
-  toClockTime,
-} from "@/lib/time";
+import { formatDate, getAdjacentDayName, MINUTES_PER_HOUR, type TimeSettings } from "@/lib/time";
 import type { CalendarDay, TimedItem } from "@/modules/calendar/model/calendarDays";
 
 /** Today, and the week in which the next item is sought once today's have ended. */
@@ -52,7 +45,7 @@ export function formatItemStatus(
   }
   return startMinute - nowMinute < MINUTES_PER_HOUR
     ? `Starts in ${startMinute - nowMinute} min`
-    : formatTime(toClockTime(startMinute), settings);
+    : "Later today";
 }
 
 function getScheduleTitle(todaysItems: readonly TimedItem[]): string {
