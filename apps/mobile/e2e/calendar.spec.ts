@@ -50,8 +50,10 @@ test("a large account opens Home and Calendar while every request is pending", a
 });
 
 test("paging weeks sends no request", async ({ page }) => {
+  // A connected WebSocket would start a pull at an unpredictable time.
+  await page.routeWebSocket("**/ws", () => undefined);
   await signIn(page, await createAccount("large"));
-  await page.goto("/calendar", { waitUntil: "networkidle" });
+  await openTab(page, "Calendar");
   const requestedUrls: string[] = [];
   page.on("request", (request) => requestedUrls.push(request.url()));
 
