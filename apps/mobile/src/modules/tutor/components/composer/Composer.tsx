@@ -5,6 +5,7 @@ import { Banner } from "@/components/Banner";
 import { TextInput } from "@/components/form/TextInput";
 import { IconButton } from "@/components/IconButton";
 import { useBottomMargin } from "@/components/layout/bottomInsets";
+import { useFooterLayout } from "@/components/layout/footerHeight";
 import { Text } from "@/components/Text";
 import { formatCount } from "@/lib/text";
 import { useIsOnline } from "@/sync/hooks";
@@ -24,6 +25,7 @@ const MAX_INPUT_HEIGHT = 120;
 export function Composer({ chat, draftId }: { chat: Chat; draftId: string }): ReactElement {
   const styles = useStyles();
   const paddingBottom = useBottomMargin();
+  const handleLayout = useFooterLayout();
   const [draft, updateDraft] = useDraft(draftId);
   const isAwaitingAnswer = chat.settings.stepMode && chat.exchanges.length > 0;
 
@@ -34,7 +36,7 @@ export function Composer({ chat, draftId }: { chat: Chat; draftId: string }): Re
   }
 
   return (
-    <View style={[styles.composer, { paddingBottom }]}>
+    <View style={[styles.composer, { paddingBottom }]} onLayout={handleLayout}>
       <UnavailableNotice />
       <View style={styles.options}>
         <StepModeSwitch
