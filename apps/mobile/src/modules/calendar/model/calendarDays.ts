@@ -1,4 +1,5 @@
 import type { Assignment, CalendarEvent, ClassSession } from "@/api/generated";
+import { groupBy } from "@/lib/groupBy";
 import {
   addDays,
   DAY_MS,
@@ -52,11 +53,12 @@ export function buildCalendarDays(
     ),
     ...events.flatMap((event) => splitEventByDay(event, days, timeZone)),
   ].sort((a, b) => a.startMinute - b.startMinute);
+  const timedItemsByDate = groupBy(timedItems, (item) => item.date);
 
   return groupByDueDay(assignments, days).map((day) => ({
     date: day.date,
     assignments: day.assignments.sort((a, b) => getDisplayRank(a) - getDisplayRank(b)),
-    timedItems: timedItems.filter((item) => item.date === day.date),
+    timedItems: timedItemsByDate.get(day.date) ?? [],
   }));
 }
 

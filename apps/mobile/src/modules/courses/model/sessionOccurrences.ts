@@ -32,11 +32,15 @@ export function expandSessionOccurrences<Session extends SessionRecurrence>(
     .filter((session) => session.startDate <= lastDate && session.endDate >= firstDate)
     .sort((a, b) => toMinuteOfDay(a.startTime) - toMinuteOfDay(b.startTime));
 
-  return listDates(firstDate, countDaysBetween(firstDate, lastDate) + 1).flatMap((date) =>
-    sessionsInRange
-      .filter((session) => matchesRecurrence(session, date) && !session.skippedDates.includes(date))
-      .map((session) => ({ session, date })),
-  );
+  return listDates(firstDate, countDaysBetween(firstDate, lastDate) + 1).flatMap((date) => {
+    const weekday = getWeekday(date);
+    return sessionsInRange
+      .filter(
+        (session) =>
+          matchesRecurrence(session, date, weekday) && !session.skippedDates.includes(date),
+      )
+      .map((session) => ({ session, date }));
+  });
 }
 
 /** Returns the occurrence that is in progress at `now`, or the next within four weeks. */
@@ -53,16 +57,16 @@ export function findNextOccurrence(
 export function listSkippedOccurrences(sessions: readonly ClassSession[]): SessionOccurrence[] {
   return sessions
     .flatMap((session) => session.skippedDates.map((date) => ({ session, date })))
-    .filter(({ session, date }) => matchesRecurrence(session, date))
+    .filter(({ session, date }) => matchesRecurrence(session, date, getWeekday(date)))
     .sort((a, b) => countDaysBetween(b.date, a.date));
 }
 
-function matchesRecurrence(session: SessionRecurrence, date: LocalDate): boolean {
+function matchesRecurrence(session: SessionRecurrence, date: LocalDate, weekday: number): boolean {
   return (
+    session.weekdays.includes(weekday) &&
     date >= session.startDate &&
     date <= session.endDate &&
-    session.weekdays.includes(getWeekday(date)) &&
-    getWeekIndex(session, date) % session.intervalWeeks === 0
+    (session.intervalWeeks === 1 || getWeekIndex(session, date) % session.intervalWeeks === 0)
   );
 }
 
