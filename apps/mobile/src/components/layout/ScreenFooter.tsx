@@ -1,5 +1,4 @@
-import type { ReactElement } from "react";
-import type { ViewProps } from "react-native";
+import type { PropsWithChildren, ReactElement } from "react";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 
 import { makeStyles, space } from "@/theme";
@@ -9,10 +8,7 @@ import { useBottomMargin } from "./bottomInsets";
 import { useFooterLayout } from "./footerHeight";
 
 /** Holds a screen's main buttons above the home bar, or above the keyboard while it is open. */
-export function ScreenFooter({
-  style,
-  children,
-}: Pick<ViewProps, "children" | "style">): ReactElement {
+export function ScreenFooter({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
   const paddingBottom = useBottomMargin();
   const publishHeight = useFooterLayout();
@@ -20,7 +16,7 @@ export function ScreenFooter({
   return (
     <KeyboardStickyView
       offset={{ opened: paddingBottom - space.md }}
-      style={[styles.footer, { paddingBottom }, style]}
+      style={[styles.footer, { paddingBottom }]}
       onLayout={publishHeight}
     >
       <BackgroundFade height={space.lg} />

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { goBack } from "@/lib/goBack";
-import { size, space } from "@/theme";
+import { COMPACT_FONT_SCALE, size, space } from "@/theme";
 
 import { IconButton } from "../IconButton";
 import { Text } from "../Text";
@@ -25,6 +25,7 @@ export function ScreenHeader({ title, action, onBack = goBack }: ScreenHeaderPro
           variant="heading"
           align="center"
           numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={styles.title}
         >
           {title}

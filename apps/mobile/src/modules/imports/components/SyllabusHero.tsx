@@ -1,10 +1,13 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Text } from "@/components/Text";
 import { space } from "@/theme";
 
 import { DocumentIllustration } from "./DocumentIllustration";
+
+/** In a shorter window, the illustration would push the content below it out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 720;
 
 interface SyllabusHeroProps {
   title: string;
@@ -17,9 +20,12 @@ export function SyllabusHero({
   message,
   isScanning = false,
 }: SyllabusHeroProps): ReactElement {
+  const { height, fontScale } = useWindowDimensions();
+  const hasIllustration = height / fontScale >= MIN_ILLUSTRATED_HEIGHT;
+
   return (
     <View style={styles.hero}>
-      <DocumentIllustration isScanning={isScanning} />
+      {hasIllustration && <DocumentIllustration isScanning={isScanning} />}
       <Text role="heading" variant="subtitle" align="center" style={styles.title}>
         {title}
       </Text>

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { getErrorMessage } from "@/api/errorMessages";
 import { Banner } from "@/components/Banner";
@@ -8,7 +8,6 @@ import { ScreenFooter } from "@/components/layout/ScreenFooter";
 import { Text } from "@/components/Text";
 import { formatCount } from "@/lib/text";
 import { useIsOnline } from "@/sync/hooks";
-import { makeStyles } from "@/theme";
 
 interface ReviewFooterProps {
   itemCount: number;
@@ -27,11 +26,10 @@ export function ReviewFooter({
   onSave,
   onDiscard,
 }: ReviewFooterProps): ReactElement {
-  const styles = useStyles();
   const isOnline = useIsOnline();
 
   return (
-    <ScreenFooter style={styles.footer}>
+    <ScreenFooter>
       {isOnline && saveError && (
         <Banner
           tone="danger"
@@ -66,9 +64,8 @@ export function ReviewFooter({
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  footer: { borderTopWidth: 1, borderTopColor: colors.outline, backgroundColor: colors.surface },
+const styles = StyleSheet.create({
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: 10 },
   discard: { flexGrow: 1 },
   save: { flexGrow: 5 },
-}));
+});
