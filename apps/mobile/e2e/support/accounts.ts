@@ -18,8 +18,15 @@ export function createAccountClient(token: string): Client {
   return createClient({ baseURL: API_URL, auth: token, throwOnError: true });
 }
 
-export async function createAccount(content: AccountContent = "empty"): Promise<Account> {
-  const { data } = await axios.post(`${API_URL}/dev/accounts`, { content, timeZone: TIME_ZONE });
+export async function createAccount(
+  content: AccountContent = "empty",
+  seededAt?: Date,
+): Promise<Account> {
+  const { data } = await axios.post(`${API_URL}/dev/accounts`, {
+    content,
+    seededAt,
+    timeZone: TIME_ZONE,
+  });
   const client = createAccountClient(data.token);
   return { email: data.email, password: data.password, client };
 }
