@@ -84,6 +84,16 @@ test("Reopen restores the reminder", async () => {
   expect(listReminderTimes()).toEqual(["2026-10-08T21:00:00.000Z"]);
 });
 
+test("a launch schedules a listed reminder again, because its alarm may be cancelled", async () => {
+  const { api, device, closeApp } = await renderWithAssignments([homework]);
+  closeApp();
+
+  await renderApp({ api, device, services: { pushScheduler } });
+
+  const expectedCall = { method: "schedule", id: homework.id };
+  expect(pushScheduler.calls).toEqual([expectedCall, expectedCall]);
+});
+
 test("signing out cancels all reminders", async () => {
   const { user } = await renderWithAssignments([homework]);
 
@@ -108,6 +118,20 @@ describe("200 assignments", () => {
 
     expect([...pushScheduler.scheduledById.keys()]).toEqual(ids.slice(0, 60));
   });
+
+  test.each([
+    [200, [ids[59]]],
+    [60, []],
+  ])(
+    "of the first %i, the last one scheduled asks to open the app only if more remain",
+    async (count, expectedIds) => {
+      await renderWithAssignments(assignments.slice(0, count));
+
+      const reminders = [...pushScheduler.scheduledById.values()];
+      const notices = reminders.filter(({ body }) => body.includes("Open Sundue"));
+      expect(notices.map(({ id }) => id)).toEqual(expectedIds);
+    },
+  );
 
   test("after the first has fired, foregrounding schedules the 61st", async () => {
     await renderWithAssignments(assignments);

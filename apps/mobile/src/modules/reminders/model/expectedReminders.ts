@@ -1,3 +1,4 @@
+import type { Assignment, User } from "@/api/generated";
 import type { ScheduledPush } from "@/services/PushScheduler";
 import { indexRowsById } from "@/sync/model/indexRowsById";
 import type { Planner } from "@/sync/model/planner";
@@ -7,6 +8,12 @@ import { getReminderTimeMs } from "./reminderTime";
 
 /** iOS retains at most 64 pending notifications. */
 const MAX_REMINDER_COUNT = 60;
+const LAST_REMINDER_NOTICE = "Open Sundue to keep your reminders coming.";
+
+interface Reminder {
+  assignment: Assignment;
+  at: number;
+}
 
 /** Returns the reminders that should be scheduled, nearest first. An id is an assignment's id. */
 export function computeExpectedReminders(
@@ -15,17 +22,25 @@ export function computeExpectedReminders(
   nowMs: number,
 ): ScheduledPush[] {
   const coursesById = indexRowsById(courses);
+  const reminders = listUpcomingReminders(assignments, user, nowMs);
+  const isTruncated = reminders.length > MAX_REMINDER_COUNT;
+
+  return reminders.slice(0, MAX_REMINDER_COUNT).map(({ assignment, at }, index) => {
+    const { id, title, courseId } = assignment;
+    const body = buildReminderBody(assignment, coursesById.get(courseId), at, settings);
+    // The remaining reminders are scheduled only when the app next runs.
+    const needsNotice = isTruncated && index === MAX_REMINDER_COUNT - 1;
+    return { id, at, title, body: needsNotice ? `${body}\n${LAST_REMINDER_NOTICE}` : body };
+  });
+}
+
+function listUpcomingReminders(
+  assignments: readonly Assignment[],
+  user: User,
+  nowMs: number,
+): Reminder[] {
   return assignments
-    .flatMap((assignment) => {
-      const at = getReminderTimeMs(assignment, user, nowMs);
-      return at === null ? [] : [{ assignment, at }];
-    })
-    .sort((a, b) => a.at - b.at)
-    .slice(0, MAX_REMINDER_COUNT)
-    .map(({ assignment, at }) => ({
-      id: assignment.id,
-      at,
-      title: assignment.title,
-      body: buildReminderBody(assignment, coursesById.get(assignment.courseId), at, settings),
-    }));
+    .map((assignment) => ({ assignment, at: getReminderTimeMs(assignment, user, nowMs) }))
+    .filter((reminder): reminder is Reminder => reminder.at !== null)
+    .sort((a, b) => a.at - b.at);
 }
