@@ -96,8 +96,8 @@ def patch_row(client, resource_type, row, **changes):
     return client.patch(f"/{resource_type}/{row['id']}", json=body)
 
 
-def complete_assignment(client, assignment, updated_at=None):
-    body = {"updatedAt": updated_at or format_current_time()}
+def complete_assignment(client, assignment, updated_at=None, **fields):
+    body = {"updatedAt": updated_at or format_current_time(), **fields}
     return client.post(f"/assignments/{assignment['id']}/complete", json=body)
 
 

@@ -12,11 +12,7 @@ def test_weekdays_are_sorted_and_deduplicated(client, course):
 
 
 def test_skipped_dates_are_sorted_and_deduplicated(client, course):
-    class_session = create_class_session(client, course)
-
-    patch_row(
-        client, "sessions", class_session, skippedDates=["2026-11-25", "2026-09-07", "2026-11-25"]
-    )
+    create_class_session(client, course, skippedDates=["2026-11-25", "2026-09-07", "2026-11-25"])
 
     [stored] = client.get("/sessions").json()
     assert stored["skippedDates"] == ["2026-09-07", "2026-11-25"]

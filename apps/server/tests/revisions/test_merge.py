@@ -7,6 +7,7 @@ from hypothesis import strategies as st
 from tests.builders import (
     complete_assignment,
     create_assignment,
+    create_class_session,
     patch_row,
     pull_changes,
     reopen_assignment,
@@ -108,6 +109,35 @@ def test_profile_is_merged_per_field(client):
     ).json()
 
     assert (profile["displayName"], profile["school"]) == ("Newer", "Hill College")
+
+
+def test_lead_times_are_merged_per_kind(client):
+    client.patch("/me", json={"updatedAt": LATER, "reminderLeadHours": {"quiz": 6}})
+
+    client.patch("/me", json={"updatedAt": EARLIER, "reminderLeadHours": {"quiz": 1, "exam": 2}})
+
+    lead_hours = client.get("/me").json()["reminderLeadHours"]
+    assert lead_hours == {"homework": 24, "quiz": 6, "exam": 2, "other": 24}
+
+
+@pytest.mark.parametrize(
+    ("newer_change", "older_change", "expected_dates"),
+    [
+        ({"2026-11-25": True}, {"2026-09-07": True}, ["2026-09-07", "2026-10-12", "2026-11-25"]),
+        ({"2026-11-25": True}, {"2026-10-12": False}, ["2026-11-25"]),
+        ({"2026-10-12": False}, {"2026-10-12": True}, []),
+    ],
+)
+def test_skipped_dates_are_merged_per_date(
+    client, course, newer_change, older_change, expected_dates
+):
+    class_session = create_class_session(client, course, skippedDates=["2026-10-12"])
+    patch_row(client, "sessions", class_session, updatedAt=LATER, skippedDates=newer_change)
+
+    patch_row(client, "sessions", class_session, updatedAt=EARLIER, skippedDates=older_change)
+
+    [stored] = client.get("/sessions").json()
+    assert stored["skippedDates"] == expected_dates
 
 
 FIELD_VALUES = {

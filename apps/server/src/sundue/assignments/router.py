@@ -44,11 +44,13 @@ def delete_assignment(row_id: RowId, scope: UserScopeDep) -> None:
 
 @router.post("/assignments/{id}/complete", responses=declare_errors(404, 410))
 def complete_assignment(
-    row_id: RowId, body: schemas.StatusChange, scope: UserScopeDep
+    row_id: RowId, body: schemas.AssignmentCompletion, scope: UserScopeDep
 ) -> schemas.Assignment:
     with scope.begin_write() as write:
         return schemas.Assignment.model_validate(
-            service.complete_assignment(write, row_id, body.updated_at)
+            service.complete_assignment(
+                write, row_id, body.updated_at, completed_at=body.completed_at
+            )
         )
 
 

@@ -41,6 +41,11 @@ class StatusChange(RowUpdate):
     """Completing and reopening are edits of `status`."""
 
 
+class AssignmentCompletion(StatusChange):
+    completed_at: Instant | None = None
+    """When undoing a reopening, the time of the original completion. Defaults to `updatedAt`."""
+
+
 class Assignment(Row):
     course_id: UUID
     module_id: UUID | None

@@ -34,11 +34,16 @@ def update_assignment(
 
 
 def complete_assignment(
-    write: WriteTransaction, assignment_id: UUID, device_time: datetime
+    write: WriteTransaction,
+    assignment_id: UUID,
+    device_time: datetime,
+    *,
+    completed_at: datetime | None = None,
 ) -> Assignment:
     assignment = get_row(write, Assignment, assignment_id)
-    completed_at = write.clamp_time(device_time)
-    if _merge_status(write, assignment, AssignmentStatus.DONE, completed_at):
+    edited_at = write.clamp_time(device_time)
+    completed_at = min(completed_at or edited_at, edited_at)
+    if _merge_status(write, assignment, AssignmentStatus.DONE, edited_at):
         assignment.completed_at = completed_at
         assignment.sunsets_awarded = award_completion(
             write, _describe_task(assignment), completed_at=completed_at

@@ -24,6 +24,9 @@ IntervalWeeks = Annotated[int, Field(ge=1, le=2)]
 SkippedDates = Annotated[
     list[CalendarDate], Field(max_length=limits.MAX_SKIPPED_DATE_COUNT), SortedUnique
 ]
+SkippedDateChanges = Annotated[
+    dict[CalendarDate, bool], Field(max_length=limits.MAX_SKIPPED_DATE_COUNT)
+]
 Position = Annotated[int, Field(ge=0, le=limits.MAX_MODULE_POSITION)]
 Topic = Annotated[Text, Field(min_length=1, max_length=limits.MAX_TOPIC_LENGTH)]
 Topics = Annotated[list[Topic], Field(max_length=limits.MAX_TOPIC_COUNT)]
@@ -96,7 +99,8 @@ class ClassSessionUpdate(RowUpdate):
     start_date: CalendarDate = create_omittable_field()
     end_date: CalendarDate = create_omittable_field()
     interval_weeks: IntervalWeeks = create_omittable_field()
-    skipped_dates: SkippedDates = create_omittable_field()
+    skipped_dates: SkippedDateChanges = create_omittable_field()
+    """Only the dates that change: true skips a date, and false restores it."""
 
 
 class ClassSession(Row):

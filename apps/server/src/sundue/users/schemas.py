@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from sundue.field_types import Text
-from sundue.schemas import ApiModel
+from sundue.schemas import ApiModel, create_omittable_field
 
 MAX_DISPLAY_NAME_LENGTH = 80
 MAX_REMINDER_LEAD_HOURS = 30 * 24
@@ -20,6 +20,13 @@ class ReminderLeadHours(ApiModel):
     quiz: LeadHours
     exam: LeadHours
     other: LeadHours
+
+
+class ReminderLeadHoursUpdate(ApiModel):
+    homework: LeadHours = create_omittable_field()
+    quiz: LeadHours = create_omittable_field()
+    exam: LeadHours = create_omittable_field()
+    other: LeadHours = create_omittable_field()
 
 
 class RewardRules(ApiModel):
