@@ -1,14 +1,17 @@
-import type { AssignmentStatus, ResourceType, User } from "@/api/generated";
+import type { AssignmentStatus, ReminderLeadHours, ResourceType, User } from "@/api/generated";
 import { createId } from "@/lib/createId";
+import type { LocalDate } from "@/lib/time";
 
 import { findChangedFields } from "./model/findChangedFields";
 import type {
   CreateMutation,
   DeleteMutation,
+  LeadHoursMutation,
   NewRowFields,
   ProfileChanges,
   ProfileMutation,
   RowChanges,
+  SkippedDateMutation,
   StatusMutation,
   UpdateMutation,
 } from "./model/mutation";
@@ -38,11 +41,41 @@ export function buildDelete(type: ResourceType, rowId: string): DeleteMutation {
   return { kind: "delete", type, rowId, fields: null };
 }
 
-export function buildStatusChange(assignmentId: string, status: AssignmentStatus): StatusMutation {
-  return { kind: "setStatus", type: "assignments", rowId: assignmentId, fields: { status } };
+/** `completedAt` restores an earlier completion, with its early bonus and its streak day. */
+export function buildStatusChange(
+  assignmentId: string,
+  status: AssignmentStatus,
+  completedAt?: string,
+): StatusMutation {
+  return {
+    kind: "setStatus",
+    type: "assignments",
+    rowId: assignmentId,
+    fields: { status, completedAt },
+  };
 }
 
 export function buildProfileUpdate(original: User, values: ProfileChanges): ProfileMutation {
   const fields = findChangedFields(original, values);
   return { kind: "updateProfile", type: "user", rowId: original.id, fields };
+}
+
+export function buildSkippedDateChange(
+  sessionId: string,
+  date: LocalDate,
+  isSkipped: boolean,
+): SkippedDateMutation {
+  return {
+    kind: "setSkippedDate",
+    type: "sessions",
+    rowId: sessionId,
+    fields: { date, isSkipped },
+  };
+}
+
+export function buildLeadHoursChange(
+  userId: string,
+  leadHours: Partial<ReminderLeadHours>,
+): LeadHoursMutation {
+  return { kind: "setLeadHours", type: "user", rowId: userId, fields: leadHours };
 }

@@ -3,6 +3,7 @@ import { zResourceType } from "@/api/generated/zod.gen";
 import { applyMutation } from "@/sync/model/applyMutation";
 import { getReferences, type Mutation } from "@/sync/model/mutation";
 import { findRow, type Row } from "@/sync/model/planner";
+import { buildSkippedDateChange } from "@/sync/mutationBuilders";
 
 import type { FakeAccount } from "./FakeAccount";
 import { type FakeServer, HttpError } from "./FakeServer";
@@ -29,7 +30,12 @@ function addRowRoutes(server: FakeServer, type: api.ResourceType): void {
 
   server.addRoute<RowWrite, Row>(`PATCH /${type}/{id}`, ({ path, body }, account) => {
     const { id: rowId } = getStoredRow(account, type, path.id!);
-    const { updatedAt, ...changes } = body;
+    const { updatedAt, skippedDates, ...changes } = body as api.ClassSessionUpdate;
+    if (skippedDates) {
+      const [date, isSkipped] = Object.entries(skippedDates)[0]!;
+      return writeRow(account, buildSkippedDateChange(rowId, date, isSkipped), updatedAt);
+    }
+
     const newerChanges = Object.entries(changes).filter(
       ([name]) => updatedAt >= (editTimesByField.get(`${rowId}.${name}`) ?? ""),
     );

@@ -18,12 +18,12 @@ export function addRewardRoutes(server: FakeServer): RewardScript {
 
   server.addRoute<api.CompleteAssignmentData, api.Assignment>(
     "POST /assignments/{id}/complete",
-    ({ path, body: { updatedAt } }, account) => {
+    ({ path, body: { updatedAt, completedAt } }, account) => {
       const taskAwards = script.completionAwards.filter(({ threshold }) => !threshold);
       const completed: api.Assignment = {
         ...getStoredRow(account, "assignments", path.id!),
         status: "done",
-        completedAt: updatedAt,
+        completedAt: completedAt ?? updatedAt,
         sunsetsAwarded: sumAmounts(taskAwards),
         updatedAt,
       };

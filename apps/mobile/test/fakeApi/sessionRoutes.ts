@@ -18,7 +18,9 @@ export function addSessionRoutes(server: FakeServer): void {
   server.addRoute<api.SetPushTokenData, void>("PUT /me/push-token", () => undefined);
 
   server.addRoute<api.UpdateProfileData, api.User>("PATCH /me", ({ body }, account) => {
-    account.saveRows({ user: { ...account.planner.user, ...body } });
+    const { user } = account.planner;
+    const reminderLeadHours = { ...user.reminderLeadHours, ...body.reminderLeadHours };
+    account.saveRows({ user: { ...user, ...body, reminderLeadHours } });
     return account.planner.user;
   });
 }

@@ -39,3 +39,10 @@ export async function launchSession(
     },
   };
 }
+
+/** Pulls the account's data, then disconnects. */
+export async function launchOfflineSession(api: FakeApi) {
+  const phone = await launchSession(api);
+  await phone.setOnline(false);
+  return phone;
+}

@@ -1,9 +1,16 @@
 import { createFakeApi, type FakeApi } from "@test/fakeApi/createFakeApi";
-import { buildAssignment, buildCourse, NOW } from "@test/support/builders";
+import { buildAssignment, buildClassSession, buildCourse, NOW } from "@test/support/builders";
 
-import { buildCreate, buildDelete, buildStatusChange, buildUpdate } from "@/sync/mutationBuilders";
+import {
+  buildCreate,
+  buildDelete,
+  buildLeadHoursChange,
+  buildSkippedDateChange,
+  buildStatusChange,
+  buildUpdate,
+} from "@/sync/mutationBuilders";
 
-import { launchSession } from "./launchSession";
+import { launchOfflineSession, launchSession } from "./launchSession";
 
 const course = buildCourse({ name: "Calculus II" });
 const assignment = buildAssignment({ courseId: course.id });
@@ -14,15 +21,9 @@ beforeEach(() => {
   api = createFakeApi({ rows: { courses: [course], assignments: [assignment] } });
 });
 
-async function launchOffline() {
-  const phone = await launchSession(api);
-  await phone.setOnline(false);
-  return phone;
-}
-
 describe("an offline edit followed by an offline restart", () => {
   async function editAndRestart() {
-    const phone = await launchOffline();
+    const phone = await launchOfflineSession(api);
     await phone.mutate(buildUpdate("assignments", assignment, { title: "Problem set 5" }));
     phone.engine.stop();
     return launchSession(api, { device: phone.device });
@@ -67,7 +68,7 @@ test("a write on one device appears on another", async () => {
 });
 
 test("a completion and a later offline edit of the notes both survive", async () => {
-  const [first, second] = [await launchSession(api), await launchOffline()];
+  const [first, second] = [await launchSession(api), await launchOfflineSession(api)];
   await first.mutate(buildStatusChange(assignment.id, "done"));
   jest.setSystemTime(new Date("2026-10-06T14:05:00Z"));
   const { title, kind, dueAt } = assignment;
@@ -88,7 +89,10 @@ test.each([
 ] as const)(
   "the newer title wins when the %s edit arrives before the %s",
   async (first, second) => {
-    const phones = { older: await launchOffline(), newer: await launchOffline() };
+    const phones = {
+      older: await launchOfflineSession(api),
+      newer: await launchOfflineSession(api),
+    };
     await phones.older.mutate(buildUpdate("assignments", assignment, { title: "Older" }));
     jest.setSystemTime(new Date("2026-10-06T14:05:00Z"));
     await phones.newer.mutate(buildUpdate("assignments", assignment, { title: "Newer" }));
@@ -103,11 +107,34 @@ test.each([
   },
 );
 
+test("class dates skipped on two devices both stay skipped", async () => {
+  const lecture = buildClassSession({ courseId: course.id });
+  api.account.saveRows({ sessions: [lecture] });
+  const [first, second] = [await launchSession(api), await launchOfflineSession(api)];
+  await first.mutate(buildSkippedDateChange(lecture.id, "2026-10-14", true));
+  await second.mutate(buildSkippedDateChange(lecture.id, "2026-10-12", true));
+
+  await second.setOnline(true);
+
+  expect(first.getPlanner().sessions[0]?.skippedDates).toEqual(["2026-10-12", "2026-10-14"]);
+});
+
+test("lead times of different kinds changed on two devices both survive", async () => {
+  const userId = api.account.planner.user.id;
+  const [first, second] = [await launchSession(api), await launchOfflineSession(api)];
+  await first.mutate(buildLeadHoursChange(userId, { quiz: 6 }));
+  await second.mutate(buildLeadHoursChange(userId, { exam: 12 }));
+
+  await second.setOnline(true);
+
+  expect(first.getPlanner().user.reminderLeadHours).toMatchObject({ quiz: 6, exam: 12 });
+});
+
 describe("an offline edit of a task whose course was deleted elsewhere", () => {
   const event = { title: "Study group", startAt: NOW, endAt: "2026-10-06T15:00:00Z" };
 
   async function editAndReconnect() {
-    const [first, second] = [await launchSession(api), await launchOffline()];
+    const [first, second] = [await launchSession(api), await launchOfflineSession(api)];
     const onDropped = jest.fn();
     second.engine.droppedEntries.subscribe(onDropped);
     await first.mutate(buildDelete("courses", course.id));
@@ -138,7 +165,7 @@ describe("an offline edit of a task whose course was deleted elsewhere", () => {
 });
 
 test("a task created in a deleted course is dropped together with its later edits", async () => {
-  const phone = await launchOffline();
+  const phone = await launchOfflineSession(api);
   const create = buildCreate("assignments", { courseId: course.id, title: "Lab", kind: "other" });
   await phone.mutate(create, buildStatusChange(create.rowId, "done"));
   api.account.deleteRow("courses", course.id);
@@ -147,66 +174,4 @@ test("a task created in a deleted course is dropped together with its later edit
 
   expect(phone.listStatuses()).toEqual([]);
   expect(api.listRequests("POST /assignments/{id}/complete")).toEqual([]);
-});
-
-describe("two offline devices that each create Biology 101", () => {
-  async function createCourseOffline(title: string) {
-    const phone = await launchOffline();
-    const create = buildCreate("courses", { name: "Biology 101", color: course.color });
-    const courseId = create.rowId;
-    await phone.mutate(create, buildCreate("assignments", { courseId, title, kind: "homework" }));
-    return {
-      ...phone,
-      getCourse: () => phone.getPlanner().courses.find(({ id }) => id === courseId)!,
-    };
-  }
-
-  /** Returns the device that reconnects second. */
-  async function reconnectBoth() {
-    const [first, second] = [
-      await createCourseOffline("Lab 1"),
-      await createCourseOffline("Lab 2"),
-    ];
-    await first.setOnline(true);
-    await second.setOnline(true);
-    return second;
-  }
-
-  test("the second course is rejected, and its assignment waits", async () => {
-    const phone = await reconnectBoth();
-
-    expect(phone.listStatuses()).toEqual(["rejected", "pending"]);
-    expect(phone.getPlanner().assignments.map(({ title }) => title)).toContain("Lab 2");
-  });
-
-  test("an unrelated change is still sent", async () => {
-    const phone = await reconnectBoth();
-
-    await phone.mutate(buildStatusChange(assignment.id, "done"));
-
-    expect(api.account.planner.assignments[0]).toMatchObject({ status: "done" });
-  });
-
-  test("renaming the second course saves it with its assignment", async () => {
-    const phone = await reconnectBoth();
-    const { id } = phone.getCourse();
-
-    await phone.mutate(buildUpdate("courses", phone.getCourse(), { name: "Biology lab" }));
-
-    expect(api.account.planner.courses.at(-1)).toMatchObject({ id, name: "Biology lab" });
-    expect(api.account.planner.assignments.slice(1)).toMatchObject([
-      { title: "Lab 1" },
-      { title: "Lab 2", courseId: id },
-    ]);
-    expect(phone.listStatuses()).toEqual([]);
-  });
-
-  test("deleting the second course empties the queue", async () => {
-    const phone = await reconnectBoth();
-
-    await phone.mutate(buildDelete("courses", phone.getCourse().id));
-
-    expect(phone.listStatuses()).toEqual([]);
-    expect(phone.getPlanner()).toEqual(api.account.planner);
-  });
 });

@@ -80,3 +80,15 @@ test("a rejected course keeps its items when its new name is rejected too", asyn
   expect(rejection?.code).toBe("course_name_taken");
   expect(phone.listStatuses()).toEqual(["rejected", "pending"]);
 });
+
+test("a rename submitted while the course's create is in flight does not roll back the course", async () => {
+  const phone = await launchSession(api);
+  api.delayNextRequest("POST /courses", SUBMIT_TIMEOUT_MS / 2);
+  await phone.mutate(...buildCourseWithModule(biology.name));
+  const rename = buildUpdate("courses", phone.getPlanner().courses[2]!, { name: chemistry.name });
+
+  void submitMutations(phone.engine, [rename]);
+  await jest.advanceTimersByTimeAsync(SUBMIT_TIMEOUT_MS);
+
+  expect(phone.listStatuses()).toEqual(["rejected", "pending"]);
+});

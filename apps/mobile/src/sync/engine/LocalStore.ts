@@ -6,15 +6,10 @@ import type { SyncResponse, User } from "@/api/generated";
 import { applyMutation } from "../model/applyMutation";
 import { isEmptyUpdate, type Mutation } from "../model/mutation";
 import type { Planner } from "../model/planner";
-import {
-  discardEntry,
-  type Queue,
-  removePulledEntries,
-  setDelivery,
-  supersedeRejections,
-} from "../model/queue";
+import { discardEntry, type Queue, removePulledEntries, setDelivery } from "../model/queue";
 import { createQueuedMutation, type Delivery, type QueuedMutation } from "../model/queuedMutation";
 import { applyChanges, createEmptySnapshot, type Snapshot } from "../model/snapshot";
+import { supersedeRejections } from "../model/supersedeRejections";
 import type { SyncStorage } from "./SyncStorage";
 
 export interface SyncState {

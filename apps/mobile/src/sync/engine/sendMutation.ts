@@ -59,10 +59,18 @@ function sendRequest(
       return sendUpdate(client, mutation, updatedAt);
     case "delete":
       return OPERATIONS[mutation.type].delete({ client, path });
-    case "setStatus":
-      return mutation.fields.status === "done"
-        ? api.completeAssignment({ client, path, body: { updatedAt } })
+    case "setStatus": {
+      const { status, completedAt } = mutation.fields;
+      return status === "done"
+        ? api.completeAssignment({ client, path, body: { completedAt, updatedAt } })
         : api.reopenAssignment({ client, path, body: { updatedAt } });
+    }
+    case "setSkippedDate": {
+      const skippedDates = { [mutation.fields.date]: mutation.fields.isSkipped };
+      return api.updateClassSession({ client, path, body: { skippedDates, updatedAt } });
+    }
+    case "setLeadHours":
+      return api.updateProfile({ client, body: { reminderLeadHours: mutation.fields, updatedAt } });
     case "updateProfile":
       return api.updateProfile({ client, body: { ...mutation.fields, updatedAt } });
   }

@@ -1,5 +1,4 @@
 import type { Mutation } from "../model/mutation";
-import { isRejected } from "../model/queue";
 import type { Rejection } from "../model/queuedMutation";
 import { isServerReachable, type SyncState } from "./LocalStore";
 import type { SyncEngine } from "./SyncEngine";
@@ -15,13 +14,7 @@ export function submitMutations(
   engine: SyncEngine,
   mutations: readonly Mutation[],
 ): Promise<Rejection | undefined> {
-  const rejectedEntries = engine.getState().queue.filter(isRejected);
-  const rejectedRowIds = new Set(rejectedEntries.map(({ mutation }) => mutation.rowId));
-  const entries = engine.enqueueMutations(mutations);
-  // An edit of a rejected entry is merged into it, so a rollback would discard that entry too.
-  const rollbackIds = entries
-    .filter(({ mutation }) => !rejectedRowIds.has(mutation.rowId))
-    .map(({ id }) => id);
+  const [firstEntry] = engine.enqueueMutations(mutations);
 
   return new Promise((resolve) => {
     const timer = setTimeout(() => stopWaiting(), SUBMIT_TIMEOUT_MS);
@@ -29,11 +22,11 @@ export function submitMutations(
     checkDelivery(engine.getState());
 
     function checkDelivery(state: SyncState): void {
-      const delivery = state.queue.find(({ id }) => id === entries[0]?.id)?.delivery;
+      const delivery = state.queue.find(({ id }) => id === firstEntry?.id)?.delivery;
       if (delivery?.status === "rejected") {
         stopWaiting(delivery.rejection);
         // Store listeners are synchronous, so this precedes the request for the next entry.
-        engine.store.discardEntries(rollbackIds);
+        rollBackMutations(engine, mutations);
       } else if (delivery?.status !== "pending" || !isServerReachable(state)) {
         stopWaiting();
       }
@@ -45,4 +38,10 @@ export function submitMutations(
       resolve(rejection);
     }
   });
+}
+
+/** Keeps a mutation that was merged into an earlier entry, which would be discarded with it. */
+function rollBackMutations(engine: SyncEngine, mutations: readonly Mutation[]): void {
+  const entries = engine.getState().queue.filter(({ mutation }) => mutations.includes(mutation));
+  engine.store.discardEntries(entries.map(({ id }) => id));
 }

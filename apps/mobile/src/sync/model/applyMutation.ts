@@ -4,7 +4,9 @@ import { buildLocalRow } from "./buildLocalRow";
 import {
   type CreateMutation,
   getReferences,
+  type LeadHoursMutation,
   type Mutation,
+  type SkippedDateMutation,
   type StatusMutation,
   type UpdateMutation,
 } from "./mutation";
@@ -27,6 +29,10 @@ export function applyMutation(
       return applyUpdate(planner, mutation, updatedAt);
     case "setStatus":
       return applyStatus(planner, mutation, updatedAt);
+    case "setSkippedDate":
+      return applySkippedDate(planner, mutation, updatedAt);
+    case "setLeadHours":
+      return applyLeadHours(planner, mutation, updatedAt);
     case "delete":
       return removeRow(planner, mutation.type, mutation.rowId);
     case "updateProfile":
@@ -64,9 +70,26 @@ function applyUpdate(planner: Planner, mutation: UpdateMutation, updatedAt: stri
 function applyStatus(planner: Planner, mutation: StatusMutation, updatedAt: string): Planner {
   const fields: Partial<Assignment> =
     mutation.fields.status === "done"
-      ? { status: "done", completedAt: updatedAt }
+      ? { status: "done", completedAt: mutation.fields.completedAt ?? updatedAt }
       : { status: "open", completedAt: null, sunsetsAwarded: 0 };
   return setFields(planner, "assignments", mutation.rowId, { ...fields, updatedAt });
+}
+
+function applySkippedDate(
+  planner: Planner,
+  mutation: SkippedDateMutation,
+  updatedAt: string,
+): Planner {
+  const { date, isSkipped } = mutation.fields;
+  const storedDates = findRow(planner, "sessions", mutation.rowId)?.skippedDates ?? [];
+  const otherDates = storedDates.filter((storedDate) => storedDate !== date);
+  const skippedDates = isSkipped ? [...otherDates, date].sort() : otherDates;
+  return setFields(planner, "sessions", mutation.rowId, { skippedDates, updatedAt });
+}
+
+function applyLeadHours(planner: Planner, mutation: LeadHoursMutation, updatedAt: string): Planner {
+  const reminderLeadHours = { ...planner.user.reminderLeadHours, ...mutation.fields };
+  return { ...planner, user: { ...planner.user, reminderLeadHours, updatedAt } };
 }
 
 function setFields(planner: Planner, type: ResourceType, rowId: string, fields: object): Planner {

@@ -10,15 +10,17 @@ import type {
   CourseModuleCreate,
   CourseModuleUpdate,
   CourseUpdate,
+  ReminderLeadHours,
   ResourceCreate,
   ResourceType,
   ResourceUpdate,
   UserUpdate,
 } from "@/api/generated";
+import type { LocalDate } from "@/lib/time";
 
 interface RequestBodies {
   courses: { create: CourseCreate; update: CourseUpdate };
-  sessions: { create: ClassSessionCreate; update: ClassSessionUpdate };
+  sessions: { create: ClassSessionCreate; update: Omit<ClassSessionUpdate, "skippedDates"> };
   assignments: { create: AssignmentCreate; update: AssignmentUpdate };
   modules: { create: CourseModuleCreate; update: CourseModuleUpdate };
   resources: { create: ResourceCreate; update: ResourceUpdate };
@@ -35,7 +37,7 @@ export type RowChanges<Type extends ResourceType> = Omit<
   "updatedAt"
 >;
 
-export type ProfileChanges = Omit<UserUpdate, "updatedAt">;
+export type ProfileChanges = Omit<UserUpdate, "updatedAt" | "reminderLeadHours">;
 
 interface MutationOf<Kind, Type, Fields> {
   kind: Kind;
@@ -53,8 +55,20 @@ export type UpdateMutation<Type extends ResourceType = ResourceType> = {
 }[Type];
 
 export type DeleteMutation = MutationOf<"delete", ResourceType, null>;
-export type StatusMutation = MutationOf<"setStatus", "assignments", { status: AssignmentStatus }>;
+export type StatusMutation = MutationOf<
+  "setStatus",
+  "assignments",
+  { status: AssignmentStatus; completedAt?: string }
+>;
 export type ProfileMutation = MutationOf<"updateProfile", "user", ProfileChanges>;
+
+// These change one key of a field, so that two devices can each change a different key.
+export type SkippedDateMutation = MutationOf<
+  "setSkippedDate",
+  "sessions",
+  { date: LocalDate; isSkipped: boolean }
+>;
+export type LeadHoursMutation = MutationOf<"setLeadHours", "user", Partial<ReminderLeadHours>>;
 
 /** One write, as plain data that can be stored, applied locally and sent. */
 export type Mutation =
@@ -62,7 +76,9 @@ export type Mutation =
   | UpdateMutation
   | DeleteMutation
   | StatusMutation
-  | ProfileMutation;
+  | ProfileMutation
+  | SkippedDateMutation
+  | LeadHoursMutation;
 
 export interface References {
   courseId?: string | null;
@@ -80,4 +96,8 @@ export function isUpdate(mutation: Mutation): mutation is UpdateMutation | Profi
 
 export function isEmptyUpdate(mutation: Mutation): boolean {
   return isUpdate(mutation) && Object.keys(mutation.fields).length === 0;
+}
+
+export function isCourseMove(mutation: Mutation): boolean {
+  return mutation.kind === "update" && "courseId" in mutation.fields;
 }

@@ -1,10 +1,5 @@
-import { getReferences, isUpdate, type Mutation } from "./mutation";
-import {
-  type Delivery,
-  PENDING,
-  type QueuedMutation,
-  type RejectedMutation,
-} from "./queuedMutation";
+import { getReferences, isCourseMove, type Mutation } from "./mutation";
+import type { Delivery, QueuedMutation, RejectedMutation } from "./queuedMutation";
 
 export type Queue = readonly QueuedMutation[];
 
@@ -20,10 +15,16 @@ export function isUnsaved(entry: QueuedMutation): boolean {
   return entry.delivery.status !== "acknowledged";
 }
 
-/** Returns the oldest pending entry whose required rows all exist on the server. */
+/** Returns the oldest pending entry that does not have to wait for an earlier, unsaved one. */
 export function findNextEntry(queue: Queue): QueuedMutation | undefined {
-  const unsavedRowIds = listCreatedRowIds(queue.filter(isUnsaved));
-  return queue.find((entry) => isPending(entry) && !requiresAnyRow(entry.mutation, unsavedRowIds));
+  const unsavedEntries = queue.filter(isUnsaved);
+  const unsavedRowIds = listCreatedRowIds(unsavedEntries);
+  return unsavedEntries.find(
+    (entry, index) =>
+      isPending(entry) &&
+      !requiresAnyRow(entry.mutation, unsavedRowIds) &&
+      !wouldDeleteMovedItem(entry.mutation, unsavedEntries.slice(0, index)),
+  );
 }
 
 /** Returns the entries that cannot be sent, directly or indirectly, until `entry` is saved. */
@@ -58,40 +59,7 @@ export function removePulledEntries(queue: Queue, cursor: number): Queue {
   );
 }
 
-/**
- * Lets later changes of a row supersede its rejected entry. A deletion discards the entry, and an
- * edit is merged into it, after which it is pending again.
- */
-export function supersedeRejections(queue: Queue): Queue {
-  return queue.filter(isRejected).reduce(supersedeRejection, queue);
-}
-
-function supersedeRejection(queue: Queue, rejected: QueuedMutation): Queue {
-  const { mutation } = rejected;
-  const laterEntries = queue.filter(
-    (entry) =>
-      isPending(entry) && entry.id > rejected.id && entry.mutation.rowId === mutation.rowId,
-  );
-  if (laterEntries.some((entry) => entry.mutation.kind === "delete")) {
-    return discardEntry(queue, rejected.id);
-  }
-
-  const edits = laterEntries.filter((entry) => isUpdate(entry.mutation));
-  const isEditable = mutation.kind === "create" || isUpdate(mutation);
-  if (!isEditable || edits.length === 0) {
-    return queue;
-  }
-  const merged = edits.reduce(mergeEdit, rejected);
-  return removeEntries(queue, edits).map((entry) => (entry === rejected ? merged : entry));
-}
-
-/** The result has the id of `edit`, so that the form that submitted it sees the outcome. */
-function mergeEdit({ mutation }: QueuedMutation, edit: QueuedMutation): QueuedMutation {
-  const fields = { ...mutation.fields, ...edit.mutation.fields };
-  return { ...edit, mutation: { ...mutation, fields } as Mutation, delivery: PENDING };
-}
-
-function removeEntries(queue: Queue, entries: Queue): Queue {
+export function removeEntries(queue: Queue, entries: Queue): Queue {
   return queue.filter((entry) => !entries.includes(entry));
 }
 
@@ -104,4 +72,10 @@ function requiresAnyRow(mutation: Mutation, rowIds: ReadonlySet<string>): boolea
   const { courseId, moduleId } = getReferences(mutation);
   const targetId = mutation.kind === "create" ? null : mutation.rowId;
   return [targetId, courseId, moduleId].some((rowId) => rowId && rowIds.has(rowId));
+}
+
+/** Deleting a course also deletes each item whose move out of it has not reached the server. */
+function wouldDeleteMovedItem({ kind, type }: Mutation, earlierEntries: Queue): boolean {
+  const isCourseDeletion = kind === "delete" && type === "courses";
+  return isCourseDeletion && earlierEntries.some(({ mutation }) => isCourseMove(mutation));
 }

@@ -60,6 +60,36 @@ test("Undo reopens the task", async () => {
   expect(api.account.planner.assignments).toMatchObject([{ status: "open" }]);
 });
 
+describe("after Reopen", () => {
+  const completedAt = "2026-10-01T15:00:00Z";
+
+  async function reopenHomework(sunsetsAwarded: number) {
+    const assignments = [{ ...homework, status: "done" as const, completedAt, sunsetsAwarded }];
+    const app = await renderApp({
+      url: `/assignment/${homework.id}`,
+      rows: { ...rows, assignments },
+    });
+    await app.user.press(screen.getByRole("button", { name: "Reopen" }));
+    await advanceTime();
+    return app;
+  }
+
+  test("Undo restores the original completion time", async () => {
+    const { api, user } = await reopenHomework(15);
+
+    await user.press(screen.getByRole("button", { name: "Undo" }));
+    await advanceTime();
+
+    expect(api.account.planner.assignments).toMatchObject([{ status: "done", completedAt }]);
+  });
+
+  test("a task that earned no sunsets has no Undo", async () => {
+    await reopenHomework(0);
+
+    expect(screen.queryByRole("button", { name: "Undo" })).not.toBeOnTheScreen();
+  });
+});
+
 test("offline, a completed task says that its sunsets arrive on reconnecting", async () => {
   const { setOnline, markDone } = await openHomework();
   await setOnline(false);

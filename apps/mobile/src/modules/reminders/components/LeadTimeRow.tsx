@@ -4,7 +4,7 @@ import type { IconName } from "@/components/Icon";
 import { ListRow } from "@/components/ListRow";
 import { OptionSheet } from "@/components/overlays/OptionSheet";
 import { useUser } from "@/sync/hooks";
-import { buildProfileUpdate } from "@/sync/mutationBuilders";
+import { buildLeadHoursChange } from "@/sync/mutationBuilders";
 import { useMutations } from "@/sync/useMutations";
 
 import { formatLeadTime, LEAD_TIME_OPTIONS, type LeadTimeKind } from "../model/leadTimes";
@@ -21,11 +21,6 @@ export function LeadTimeRow({ kind, title, icon }: LeadTimeRowProps): ReactEleme
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const leadHours = user.reminderLeadHours[kind];
 
-  function saveLeadHours(value: number): void {
-    const reminderLeadHours = { ...user.reminderLeadHours, [kind]: value };
-    mutate(buildProfileUpdate(user, { reminderLeadHours }));
-  }
-
   return (
     <>
       <ListRow
@@ -39,7 +34,7 @@ export function LeadTimeRow({ kind, title, icon }: LeadTimeRowProps): ReactEleme
           title={title}
           options={LEAD_TIME_OPTIONS}
           value={leadHours}
-          onChange={saveLeadHours}
+          onChange={(value) => mutate(buildLeadHoursChange(user.id, { [kind]: value }))}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

@@ -40,7 +40,13 @@ export function useAssignmentCompletion(): AssignmentCompletion {
     function reopenAssignment(assignment: Assignment): void {
       engine.enqueueMutations([buildStatusChange(assignment.id, "open")]);
       void Haptics.selectionAsync();
-      showToast({ message: "Task reopened." });
+      const action = { label: "Undo", onPress: () => restoreCompletion(assignment) };
+      // Restoring a task that was imported as done would pay sunsets that it never earned.
+      showToast({ message: "Task reopened.", ...(assignment.sunsetsAwarded > 0 && { action }) });
+    }
+
+    function restoreCompletion({ id, completedAt }: Assignment): void {
+      engine.enqueueMutations([buildStatusChange(id, "done", completedAt ?? undefined)]);
     }
 
     function toggleAssignment(assignment: Assignment): void {

@@ -13,6 +13,7 @@ import { Skeleton } from "@/components/states/Skeleton";
 import { Text } from "@/components/Text";
 import { FirstLoadBoundary } from "@/sync/FirstLoadBoundary";
 import { useSunsetEntries, useUser } from "@/sync/hooks";
+import { useRefreshControl } from "@/sync/useRefreshControl";
 import { makeStyles, space, useTheme } from "@/theme";
 import { SUNSET_SCENE_COLORS } from "@/theme/sunsetScene";
 
@@ -25,6 +26,7 @@ const RULES_TITLE = "How to earn sunsets";
 
 export function RewardsScreen(): ReactElement {
   const styles = useStyles();
+  const refreshControl = useRefreshControl();
   const entries = useSunsetEntries();
   const history = useMemo(() => sortNewestFirst(entries), [entries]);
 
@@ -33,6 +35,7 @@ export function RewardsScreen(): ReactElement {
       <RewardsHeader />
       <ScreenList
         data={history}
+        refreshControl={refreshControl}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
           <RowGroupItem isFirst={index === 0} isLast={index === history.length - 1}>

@@ -26,6 +26,10 @@ export function describeMutation(mutation: Mutation): string {
       return `Deleted ${typeLabel}`;
     case "setStatus":
       return mutation.fields.status === "done" ? "Marked done" : "Reopened";
+    case "setSkippedDate":
+      return mutation.fields.isSkipped ? "Skipped class" : "Restored class";
+    case "setLeadHours":
+      return "Changed reminder time";
   }
 }
 
