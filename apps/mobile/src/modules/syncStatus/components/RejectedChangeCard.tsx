@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -10,20 +9,25 @@ import { Text } from "@/components/Text";
 import { TextButton } from "@/components/TextButton";
 import { formatCount } from "@/lib/text";
 import { useSyncEngine, useSyncState } from "@/sync/hooks";
+import type { Mutation } from "@/sync/model/mutation";
+import { findRow, type Planner } from "@/sync/model/planner";
 import { findDependents, isRejected } from "@/sync/model/queue";
 import type { RejectedMutation } from "@/sync/model/queuedMutation";
 import { makeStyles, space, useTheme } from "@/theme";
 
 import { describeMutation, describeRejection } from "../model/descriptions";
-import { getEditorRoute } from "../model/editorRoutes";
 
-export function RejectedChangeCard({ entry }: { entry: RejectedMutation }): ReactElement {
+interface RejectedChangeCardProps {
+  entry: RejectedMutation;
+  onEdit: () => void;
+}
+
+export function RejectedChangeCard({ entry, onEdit }: RejectedChangeCardProps): ReactElement {
   const styles = useStyles();
   const { tones } = useTheme();
   const engine = useSyncEngine();
-  const planner = useSyncState((state) => state.planner);
+  const canEdit = useSyncState(({ planner }) => hasEditableValues(entry.mutation, planner));
   const dependentCount = useSyncState(({ queue }) => findDependents(queue, entry).length);
-  const editorRoute = getEditorRoute(entry.mutation, planner);
   const description = describeMutation(entry.mutation);
   const title = entry.rowName ?? description;
   const dependents = formatCount(dependentCount, "related change");
@@ -67,12 +71,12 @@ export function RejectedChangeCard({ entry }: { entry: RejectedMutation }): Reac
         </Text>
       )}
       <View style={styles.actions}>
-        {editorRoute && (
+        {canEdit && (
           <TextButton
             icon="create"
             label="Edit"
             accessibilityLabel={`Edit ${title}`}
-            onPress={() => router.navigate(editorRoute)}
+            onPress={onEdit}
           />
         )}
         <TextButton
@@ -91,6 +95,13 @@ export function RejectedChangeCard({ entry }: { entry: RejectedMutation }): Reac
       </View>
     </Card>
   );
+}
+
+function hasEditableValues({ kind, type, rowId }: Mutation, planner: Planner): boolean {
+  if (type === "user") {
+    return true;
+  }
+  return (kind === "create" || kind === "update") && findRow(planner, type, rowId) !== undefined;
 }
 
 const useStyles = makeStyles(({ colors }) => ({

@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import { router } from "expo-router";
+import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { Screen, ScreenNoticeContext } from "@/components/layout/Screen";
@@ -8,14 +9,30 @@ import { EmptyState } from "@/components/states/EmptyState";
 import { Text } from "@/components/Text";
 import { goBack } from "@/lib/goBack";
 import { useSyncState } from "@/sync/hooks";
+import type { Mutation } from "@/sync/model/mutation";
 import { isRejected } from "@/sync/model/queue";
 import { space } from "@/theme";
 
 import { RejectedChangeCard } from "../components/RejectedChangeCard";
+import { RowEditSheet, type SheetRowKey } from "../components/RowEditSheet";
 import { OfflineNotice } from "../components/SyncNotice";
 
 export function UnsavedChangesScreen(): ReactElement {
   const entries = useSyncState(({ queue }) => queue).filter(isRejected);
+  const [editedRow, setEditedRow] = useState<SheetRowKey | null>(null);
+
+  function openForm({ kind, type, rowId }: Mutation): void {
+    switch (type) {
+      case "user":
+        return router.navigate(kind === "setLeadHours" ? "/settings/reminders" : "/profile");
+      case "courses":
+        return router.navigate({ pathname: "/course/[id]/edit", params: { id: rowId } });
+      case "assignments":
+        return router.navigate({ pathname: "/assignment/[id]/edit", params: { id: rowId } });
+      default:
+        return setEditedRow({ type, rowId });
+    }
+  }
 
   // The usual notice would link to this screen.
   return (
@@ -38,10 +55,15 @@ export function UnsavedChangesScreen(): ReactElement {
               These are only on this phone until you fix them.
             </Text>
             {entries.map((entry) => (
-              <RejectedChangeCard key={entry.id} entry={entry} />
+              <RejectedChangeCard
+                key={entry.id}
+                entry={entry}
+                onEdit={() => openForm(entry.mutation)}
+              />
             ))}
           </ScreenScrollView>
         )}
+        {editedRow && <RowEditSheet {...editedRow} onClose={() => setEditedRow(null)} />}
       </Screen>
     </ScreenNoticeContext>
   );
