@@ -30,7 +30,7 @@ def test_presentations_over_several_days_are_due_on_the_first():
 
 @pytest.mark.parametrize(
     "markup",
-    ["Final exam: TBA", "Final exam\t30%", "The final exam will be scheduled by the registrar."],
+    ["Final exam: TBA", "Final exam\t30%", "The registrar will announce the final exam."],
 )
 def test_an_exam_without_a_date_needs_one(markup):
     assert extract_deadlines(markup) == [("Final exam", None)]
