@@ -10,6 +10,7 @@ interface ApiErrorDetails {
   status?: number;
   fieldErrors?: FieldError[];
   body?: unknown;
+  retryAfterSeconds?: number;
 }
 
 export class ApiError extends Error {
@@ -18,6 +19,8 @@ export class ApiError extends Error {
   readonly status: number | undefined;
   readonly fieldErrors: FieldError[];
   readonly body: unknown;
+  /** The `Retry-After` header. Undefined unless it is a positive number. */
+  readonly retryAfterSeconds: number | undefined;
 
   constructor(code: ApiErrorCode, message: string, details: ApiErrorDetails = {}) {
     super(message);
@@ -26,6 +29,7 @@ export class ApiError extends Error {
     this.status = details.status;
     this.fieldErrors = details.fieldErrors ?? [];
     this.body = details.body;
+    this.retryAfterSeconds = details.retryAfterSeconds;
   }
 }
 
@@ -40,13 +44,14 @@ export function toApiError(error: unknown): ApiError {
     return new ApiError(getTransportErrorCode(error), error.message);
   }
 
-  const { status, data: body } = error.response;
+  const { status, headers, data: body } = error.response;
   // A proxy in front of the API answers with a body of its own.
   const { data: response } = zErrorResponse.safeParse(body);
   return new ApiError(response?.code ?? "unexpected", response?.message ?? error.message, {
     status,
     body,
     fieldErrors: response?.fieldErrors,
+    retryAfterSeconds: Number(headers["retry-after"]) || undefined,
   });
 }
 

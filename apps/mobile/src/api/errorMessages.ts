@@ -1,4 +1,6 @@
 import type { SubmitFailure } from "@/components/form/useForm";
+import { formatCount } from "@/lib/text";
+import { formatHourCount } from "@/lib/time";
 
 import { type ApiError, type ApiErrorCode, toApiError } from "./ApiError";
 
@@ -35,18 +37,28 @@ export function getCodeMessage(code: ApiErrorCode): string {
 
 /** Returns the cause of a failed request in the student's words. */
 export function getErrorMessage(error: unknown): string {
-  return getCodeMessage(toApiError(error).code);
+  const { code, retryAfterSeconds } = toApiError(error);
+  return code === "rate_limited" && retryAfterSeconds
+    ? `Too many tries for now. Try again in ${formatRetryDelay(retryAfterSeconds)}.`
+    : getCodeMessage(code);
+}
+
+/** "12 minutes" or "3 hours", rounded up. */
+function formatRetryDelay(delaySeconds: number): string {
+  const minuteCount = Math.ceil(delaySeconds / 60);
+  return minuteCount < 60
+    ? formatCount(minuteCount, "minute")
+    : formatHourCount(Math.ceil(minuteCount / 60));
 }
 
 export function toSubmitFailure(error: unknown): SubmitFailure {
-  return buildSubmitFailure(toApiError(error));
+  return buildSubmitFailure(toApiError(error), getErrorMessage(error));
 }
 
-export function buildSubmitFailure({
-  code,
-  fieldErrors,
-}: Pick<ApiError, "code" | "fieldErrors">): SubmitFailure {
-  const message = getCodeMessage(code);
+export function buildSubmitFailure(
+  { code, fieldErrors }: Pick<ApiError, "code" | "fieldErrors">,
+  message = getCodeMessage(code),
+): SubmitFailure {
   const assignToFields = (text: string): Record<string, string> =>
     Object.fromEntries(fieldErrors.map(({ field }) => [field, text]));
 

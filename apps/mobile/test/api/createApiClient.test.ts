@@ -12,9 +12,9 @@ function sendRequest(adapter: AxiosAdapter, onUnauthorized = jest.fn()) {
   });
 }
 
-function createErrorAdapter(status: number, data: unknown): AxiosAdapter {
+function createErrorAdapter(status: number, data: unknown, headers = {}): AxiosAdapter {
   return async (config) => {
-    const response = { status, statusText: "", headers: {}, config, data };
+    const response = { status, statusText: "", headers, config, data };
     throw new AxiosError("failed", AxiosError.ERR_BAD_RESPONSE, config, null, response);
   };
 }
@@ -62,4 +62,18 @@ test("a field error is shown on its field, without the server's message", () => 
   const failure = toSubmitFailure(new ApiError("course_name_taken", "conflict", { fieldErrors }));
 
   expect(failure).toEqual({ fieldErrors: { name: "You already have a course with this name." } });
+});
+
+test.each([
+  ["5", "Try again in 1 minute."],
+  ["700", "Try again in 12 minutes."],
+  ["7000", "Try again in 2 hours."],
+  ["Wed, 07 Oct 2026 07:28:00 GMT", "Wait a while and try again."],
+])("a rate limit with Retry-After %j says %j", async (retryAfter, expectedAdvice) => {
+  const body = { code: "rate_limited", message: "" };
+  const adapter = createErrorAdapter(429, body, { "retry-after": retryAfter });
+
+  const failure = await sendRequest(adapter).catch(toSubmitFailure);
+
+  expect(failure).toEqual({ message: `Too many tries for now. ${expectedAdvice}` });
 });
