@@ -4,6 +4,7 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
 import { IconButton } from "@/components/IconButton";
+import { ListCell } from "@/components/layout/ListCell";
 import { applyOpacity, makeStyles, radius, space, useTheme } from "@/theme";
 
 import type { Chat } from "../../hooks/useChat";
@@ -39,6 +40,7 @@ export function ExchangeList({ chat }: { chat: Chat }): ReactElement {
             isLast={item.messageId === lastMessageId}
           />
         )}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={
           hasOlderPage ? (
             <PageLoader hasFailed={hasOlderPageFailed} onRetry={loadOlderPage} />
