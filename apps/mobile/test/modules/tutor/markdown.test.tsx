@@ -42,6 +42,12 @@ describe("mathematics", () => {
     expect(screen.root).toHaveTextContent(text);
   });
 
+  test("is part of its sentence for a screen reader", () => {
+    renderMarkdown("Is **$2x = 8$** right?");
+
+    expect(screen.getByLabelText("Is 2x = 8 right?")).toBeOnTheScreen();
+  });
+
   test("is not typeset inside code", () => {
     renderMarkdown("`$x$`\n\n```\n$$y$$\n```");
 

@@ -24,8 +24,10 @@ export function InlineFormula({ token }: { token: FormulaToken }): ReactElement 
     return <>{token.raw}</>;
   }
   const fontSize = Math.min(INLINE_FONT_SIZE * fontScale, fitFontSize(drawing, windowWidth));
+  const descent = (drawing.height - drawing.ascent) * fontSize;
 
-  // An inline view stands on the baseline, so it is as tall as the ascent and the rest overflows.
+  // The bottom edge of an inline view is the baseline. The drawing is positioned from that edge,
+  // because Android enlarges the view by the font scale.
   return (
     <View
       accessible
@@ -33,7 +35,7 @@ export function InlineFormula({ token }: { token: FormulaToken }): ReactElement 
       aria-label={token.tex}
       style={{ width: drawing.width * fontSize, height: drawing.ascent * fontSize }}
     >
-      <View style={styles.overflowing}>
+      <View style={[styles.overflowing, { bottom: -descent }]}>
         <Drawing drawing={drawing} fontSize={fontSize} />
       </View>
     </View>
@@ -80,6 +82,6 @@ function fitFontSize(drawing: FormulaDrawing, windowWidth: number): number {
 }
 
 const styles = StyleSheet.create({
-  overflowing: { position: "absolute", top: 0, left: 0 },
+  overflowing: { position: "absolute", left: 0 },
   display: { flexGrow: 1, justifyContent: "center", padding: space.lg },
 });

@@ -18,7 +18,7 @@ import {
 } from "../../model/markdown/parseMarkdown";
 import { CodeBlock } from "./CodeBlock";
 import { DisplayFormula } from "./Formula";
-import { InlineTokens } from "./InlineTokens";
+import { InlineText } from "./InlineText";
 import { Table } from "./Table";
 
 const BLOCK_GAP = 10;
@@ -103,9 +103,13 @@ function Paragraph({ tokens, color, isEmphasized }: ParagraphProps): ReactNode {
   const styles = useStyles();
   return splitAtDisplayFormulas(narrowTokens(tokens)).map((part, index) =>
     Array.isArray(part) ? (
-      <Text key={index} variant="chat" color={color} style={isEmphasized && styles.emphasized}>
-        <InlineTokens tokens={part} />
-      </Text>
+      <InlineText
+        key={index}
+        tokens={part}
+        variant="chat"
+        color={color}
+        style={isEmphasized && styles.emphasized}
+      />
     ) : (
       <DisplayFormula key={index} token={part} />
     ),
@@ -115,11 +119,7 @@ function Paragraph({ tokens, color, isEmphasized }: ParagraphProps): ReactNode {
 function Heading({ token }: { token: Tokens.Heading }): ReactElement {
   const styles = useStyles();
   const style = isStepLabel(token.text) ? styles.stepLabel : styles.heading;
-  return (
-    <Text role="heading" variant="heading" style={style}>
-      <InlineTokens tokens={token.tokens} />
-    </Text>
-  );
+  return <InlineText tokens={token.tokens} role="heading" variant="heading" style={style} />;
 }
 
 function List({ token }: { token: Tokens.List }): ReactElement {

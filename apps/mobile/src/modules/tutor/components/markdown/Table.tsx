@@ -2,11 +2,10 @@ import type { Tokens } from "marked";
 import type { ReactElement } from "react";
 import { ScrollView, useWindowDimensions, View, type ViewStyle } from "react-native";
 
-import { Text } from "@/components/Text";
 import { makeStyles, space } from "@/theme";
 
 import { estimateColumnWidths, sumWidths } from "../../model/markdown/tableColumns";
-import { InlineTokens } from "./InlineTokens";
+import { InlineText } from "./InlineText";
 import { Panel } from "./Panel";
 
 const FONT_SIZE = 15;
@@ -51,13 +50,12 @@ function TableRow({ cells, columns, isHeader }: TableRowProps): ReactElement {
           role={isHeader ? "columnheader" : "cell"}
           style={[styles.cell, columns[index]]}
         >
-          <Text
+          <InlineText
+            tokens={cell.tokens}
             variant={isHeader ? "captionStrong" : "chat"}
             color={isHeader ? "primary" : "text"}
             style={[!isHeader && styles.bodyText, { textAlign: cell.align ?? undefined }]}
-          >
-            <InlineTokens tokens={cell.tokens} />
-          </Text>
+          />
         </View>
       ))}
     </View>

@@ -1,4 +1,4 @@
-import type { FormulaToken, MarkdownToken } from "./parseMarkdown";
+import { type FormulaToken, type MarkdownToken, narrowTokens } from "./parseMarkdown";
 import { typesetFormula } from "./typesetFormula";
 
 /** A formula cannot wrap, and a wider one would be illegible when shrunk to fit a line. */
@@ -31,6 +31,19 @@ export function splitAtDisplayFormulas(
   }
   // The full stop after a display formula would otherwise be a line of its own.
   return parts.filter((part, index) => index === 0 || !isPunctuationOnly(part));
+}
+
+/** VoiceOver skips a view inside a text, so a text with a formula needs a label that includes it. */
+export function buildAccessibilityLabel(tokens: readonly MarkdownToken[]): string | undefined {
+  const leaves = tokens.flatMap(listLeafTokens);
+  const hasFormula = leaves.some((token) => token.type === "formula");
+  return hasFormula
+    ? leaves.map((token) => (token.type === "formula" ? token.tex : token.raw)).join("")
+    : undefined;
+}
+
+function listLeafTokens(token: MarkdownToken): MarkdownToken[] {
+  return "tokens" in token ? narrowTokens(token.tokens).flatMap(listLeafTokens) : [token];
 }
 
 function needsOwnLine(token: FormulaToken): boolean {

@@ -1,10 +1,12 @@
 import type { Token, Tokens } from "marked";
-import type { ReactElement, ReactNode } from "react";
+import type { ComponentProps, ReactElement, ReactNode } from "react";
 import { Text as NativeText, type StyleProp, type TextStyle } from "react-native";
 
 import { openLink } from "@/components/openLink";
+import { Text } from "@/components/Text";
 import { fontFamily, makeStyles } from "@/theme";
 
+import { buildAccessibilityLabel } from "../../model/markdown/paragraphs";
 import { type MarkdownToken, narrowTokens } from "../../model/markdown/parseMarkdown";
 import { InlineFormula } from "./Formula";
 import { MONOSPACE_FONT } from "./monospaceFont";
@@ -12,8 +14,22 @@ import { MONOSPACE_FONT } from "./monospaceFont";
 const WEB_URL_PATTERN = /^https?:\/\//i;
 const HTML_BREAK_PATTERN = /^<br ?\/?>$/i;
 
-/** The content of a `Text`. Its spans are bare native texts, so they inherit that text's style. */
-export function InlineTokens({ tokens }: { tokens: Token[] }): ReactNode {
+interface InlineTextProps extends Omit<ComponentProps<typeof Text>, "children"> {
+  tokens: Token[];
+}
+
+export function InlineText({ tokens, style, ...props }: InlineTextProps): ReactElement {
+  const styles = useStyles();
+  const label = buildAccessibilityLabel(narrowTokens(tokens));
+  return (
+    <Text {...props} aria-label={label} style={[styles.text, style]}>
+      <InlineTokens tokens={tokens} />
+    </Text>
+  );
+}
+
+/** The spans are bare native texts, so they inherit the style of the enclosing `Text`. */
+function InlineTokens({ tokens }: { tokens: Token[] }): ReactNode {
   return narrowTokens(tokens).map((token, index) => <InlineToken key={index} token={token} />);
 }
 
@@ -66,6 +82,8 @@ function Link({ token }: { token: Tokens.Link }): ReactElement {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  // A native text clips by default, which would cut off a fraction on its last line.
+  text: { overflow: "visible" },
   strong: { fontFamily: fontFamily.bold },
   em: { fontFamily: fontFamily.italic },
   del: { textDecorationLine: "line-through" },
