@@ -15,7 +15,10 @@ type ListItem<Row> =
   | { type: "header"; key: string; header: HeaderProps }
   | { type: "row"; key: string; row: Row; index: number; isLast: boolean };
 
-interface ScreenSectionListProps<Row> extends Pick<FlashListProps<unknown>, "refreshControl"> {
+interface ScreenSectionListProps<Row> extends Pick<
+  FlashListProps<unknown>,
+  "refreshControl" | "onEndReached" | "ListHeaderComponent" | "ListFooterComponent"
+> {
   sections: readonly ListSection<Row>[];
   renderRow: (row: Row, index: number) => ReactElement;
 }
@@ -24,14 +27,14 @@ interface ScreenSectionListProps<Row> extends Pick<FlashListProps<unknown>, "ref
 export function ScreenSectionList<Row extends { id: string }>({
   sections,
   renderRow,
-  refreshControl,
+  ...listProps
 }: ScreenSectionListProps<Row>): ReactElement {
   return (
     <ScreenList
       data={sections.flatMap(flattenSection)}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      refreshControl={refreshControl}
+      {...listProps}
       renderItem={({ item }) =>
         item.type === "header" ? (
           <SectionHeader {...item.header} />

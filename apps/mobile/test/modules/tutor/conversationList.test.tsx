@@ -28,12 +28,12 @@ test("conversations are grouped by their day in the profile's time zone", () => 
     buildConversation({ id: time, lastMessageAt: `2026-10-${time}:00Z` }),
   );
 
-  const items = groupConversationsByDay(conversations, {
+  const sections = groupConversationsByDay(conversations, {
     timeZone: "America/New_York",
     today: "2026-10-06",
   });
 
-  expect(items.map((item) => (item.type === "day" ? item.title : item.key))).toEqual([
+  expect(sections.flatMap(({ title, rows }) => [title, ...rows.map((row) => row.id)])).toEqual([
     "Today",
     "06T14:00",
     "06T04:00",

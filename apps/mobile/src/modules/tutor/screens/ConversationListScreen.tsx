@@ -5,11 +5,9 @@ import type { Conversation } from "@/api/generated";
 import { Banner } from "@/components/Banner";
 import { IconButton } from "@/components/IconButton";
 import { Screen } from "@/components/layout/Screen";
-import { ScreenList } from "@/components/layout/ScreenList";
 import { ScreenScrollView } from "@/components/layout/ScreenScrollView";
+import { ScreenSectionList } from "@/components/layout/ScreenSectionList";
 import { TabHeader } from "@/components/layout/TabHeader";
-import { RowGroupItem } from "@/components/RowGroup";
-import { SectionHeader } from "@/components/SectionHeader";
 import { EmptyState } from "@/components/states/EmptyState";
 import { Skeleton } from "@/components/states/Skeleton";
 import { useTimeSettings } from "@/lib/ClockProvider";
@@ -21,7 +19,7 @@ import { ConversationRow } from "../components/ConversationRow";
 import { LoadFailure } from "../components/LoadFailure";
 import { PageLoader } from "../components/PageLoader";
 import { useConversationList } from "../hooks/useConversationList";
-import { type ConversationListItem, groupConversationsByDay } from "../model/conversationList";
+import { groupConversationsByDay } from "../model/conversationList";
 
 interface QueryProps {
   query: ReturnType<typeof useConversationList>;
@@ -53,29 +51,17 @@ function ConversationList({ query }: QueryProps): ReactElement {
   const settings = useTimeSettings();
   const refreshControl = useRefreshControl(refetch);
   const [menuTarget, setMenuTarget] = useState<Conversation | null>(null);
-  const items = useMemo(() => groupConversationsByDay(data ?? [], settings), [data, settings]);
+  const sections = useMemo(() => groupConversationsByDay(data ?? [], settings), [data, settings]);
 
   function loadOlderPage(): void {
     void fetchNextPage();
   }
 
-  function renderItem({ item }: { item: ConversationListItem }): ReactElement {
-    return item.type === "day" ? (
-      <SectionHeader title={item.title} />
-    ) : (
-      <RowGroupItem isFirst={item.isFirst} isLast={item.isLast}>
-        <ConversationRow conversation={item.conversation} onOpenMenu={setMenuTarget} />
-      </RowGroupItem>
-    );
-  }
-
   return (
     <>
-      <ScreenList
-        data={items}
-        keyExtractor={(item) => item.key}
-        getItemType={(item) => item.type}
-        renderItem={renderItem}
+      <ScreenSectionList
+        sections={sections}
+        renderRow={(row) => <ConversationRow conversation={row} onOpenMenu={setMenuTarget} />}
         refreshControl={refreshControl}
         onEndReached={hasNextPage ? loadOlderPage : undefined}
         ListHeaderComponent={
