@@ -40,3 +40,20 @@ test(
     await expect(page.getByRole("checkbox", { name: "Done: Essay" })).not.toBeChecked();
   },
 );
+
+test("Undo after Reopen restores an early bonus whose deadline has passed", async ({
+  page,
+  account,
+}) => {
+  const course = await seedCourse(account);
+  const { id } = await seedAssignment(account, course, { dueAt: getInstantInDays(-1) });
+  const body = { updatedAt: getInstantInDays(-3) };
+  await completeAssignment({ client: account.client, path: { id }, body });
+  await signIn(page, account);
+  await page.goto(`/assignment/${id}`);
+  await pressButton(page, "Reopen");
+
+  await pressButton(page, "Undo");
+
+  await expect(page.getByText("You earned 15 sunsets")).toBeVisible();
+});
