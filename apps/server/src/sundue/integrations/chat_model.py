@@ -1,3 +1,4 @@
+import asyncio
 from base64 import b64encode
 from collections.abc import AsyncGenerator, Sequence
 from dataclasses import dataclass, field
@@ -54,34 +55,29 @@ class OpenAiChatModel:
         self._client = AsyncOpenAI(
             base_url=base_url,
             api_key=api_key,
-            timeout=idle_timeout_seconds,
+            # aiohttp cancels its read timeout after an invalid HTTP body and then waits forever,
+            # so this class applies the timeout.
+            timeout=None,
             max_retries=0,
             # It reads a chunk with about half the CPU time of the default transport.
             http_client=DefaultAioHttpClient(),
         )
         self._model_name = model_name
+        self._idle_timeout_seconds = idle_timeout_seconds
 
     async def stream_reply(self, messages: Sequence[ChatMessage]) -> AsyncGenerator[str]:
-        encoded_messages = [_encode_message(message) for message in messages]
         is_finished = False
         try:
-            # `chat.completions.create` validates no chunk, and builds each one slowly in Python.
-            async with await self._client.post(
-                "/chat/completions",
-                body={"model": self._model_name, "messages": encoded_messages, "stream": True},
-                cast_to=object,
-                stream=True,
-                stream_cls=AsyncStream[object],
-            ) as chunks:
-                async for chunk in chunks:
-                    for choice in _Chunk.model_validate(chunk).choices or []:
+            async with await self._open_stream(messages) as stream:
+                while chunk := await self._read_chunk(stream):
+                    for choice in chunk.choices or []:
                         if choice.content:
                             yield choice.content
                         is_finished = is_finished or bool(choice.finish_reason)
         except APIStatusError as error:
             # The response body can quote the prompt, so the cause is dropped.
             raise ChatModelError(f"endpoint returned status_code={error.status_code}") from None
-        except (OpenAIError, ClientError, ValueError) as error:
+        except (OpenAIError, ClientError, TimeoutError, ValueError) as error:
             # Invalid HTTP raises ClientError, and a chunk that does not parse raises ValueError.
             raise ChatModelError(f"request raised {type(error).__name__}") from None
         if not is_finished:
@@ -89,6 +85,25 @@ class OpenAiChatModel:
 
     async def aclose(self) -> None:
         await self._client.close()
+
+    async def _open_stream(self, messages: Sequence[ChatMessage]) -> AsyncStream[object]:
+        encoded_messages = [_encode_message(message) for message in messages]
+        async with asyncio.timeout(self._idle_timeout_seconds):
+            # `chat.completions.create` validates no chunk, and builds each one slowly in Python.
+            return await self._client.post(
+                "/chat/completions",
+                body={"model": self._model_name, "messages": encoded_messages, "stream": True},
+                cast_to=object,
+                stream=True,
+                stream_cls=AsyncStream[object],
+            )
+
+    async def _read_chunk(self, stream: AsyncStream[object]) -> _Chunk | None:
+        try:
+            async with asyncio.timeout(self._idle_timeout_seconds):
+                return _Chunk.model_validate(await anext(stream))
+        except StopAsyncIteration:
+            return None
 
 
 def _encode_message(message: ChatMessage) -> ChatCompletionMessageParam:
