@@ -9,7 +9,7 @@ from sundue.database import DatabaseUnavailableError
 from sundue.tutor import attempts, replies
 from sundue.tutor.schemas import MAX_MESSAGE_LENGTH
 from sundue.tutor.service import MAX_ATTEMPT_AGE
-from sundue.tutor.step_mode import FALLBACK_QUESTION
+from sundue.tutor.step_markers import FALLBACK_QUESTION
 from tests.chat_completions_server import (
     DEFAULT_REPLY,
     FINISH_EVENTS,

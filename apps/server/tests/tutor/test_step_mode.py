@@ -4,7 +4,8 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from sundue.tutor.step_mode import FALLBACK_QUESTION, MAX_STEP_LENGTH, StepLimiter
+from sundue.tutor.step_markers import FALLBACK_QUESTION
+from sundue.tutor.step_mode import MAX_STEP_LENGTH, StepLimiter
 
 PREVIOUS_REPLY = "### Step 1\n\nSubtract 3. What is left?"
 
@@ -24,6 +25,22 @@ SOLUTIONS = {
     "ordinals": ("First, subtract 3.", " Second, divide by 2. Third, check."),
     "sequence words": ("Subtract 3 from both sides.", " Then divide by 2. Finally, check."),
     "unlabelled first step": ("Subtract 3.", "\n\nStep 2: Divide.\n\nStep 3: Is x = 4 right?"),
+    "bold headings": ("**Subtract 3 from both sides**\n2x = 8", "\n\n**Divide by 2**\nx = 4"),
+    "bold ordinals": ("**First**, subtract 3.", "\n\n**Second**, divide by 2."),
+    "labels after emoji": ("### ✅ Step 1\nSubtract 3.", "\n\n### 🔹 Step 2\nDivide by 2."),
+    "keycap numbers": ("1️⃣ Subtract 3", "\n2️⃣ Divide by 2"),
+    "nested bullets": ("1. Subtract 3:\n   - Left: 2x\n   - Right: 8", "\n2. Divide by 2"),
+    "question in the middle": ("Step 1: What undoes +3? Subtraction does.", " Step 2: Divide."),
+    "label in code": ("Step 1: Run it.\n```py\n# Step 2\n```", "\n\nStep 2: Fix it."),
+    "dollar signs in code span": ("Step 1: Print `$$`.", "\n\nStep 2: Run it."),
+}
+
+TRANSLATED_SOLUTIONS = {
+    "Spanish": ("**Paso 1:** Resta 3. ¿Qué queda?", "\n\n**Paso 2:** Divide entre 2."),
+    "French": ("Étape 1 : Retire 3. Que reste-t-il ?", "\n\nÉtape 2 : Divise par 2."),
+    "German": ("Schritt 1: Ziehe 3 ab. Was bleibt?", " Schritt 2: Teile durch 2."),
+    "Chinese": ("第一步 减去3。第二项是什么\uff1f", "第二步 除以2。"),
+    "Japanese": ("ステップ1 3を引くと\uff1f", "\nステップ2では2で割ります。"),
 }
 
 SINGLE_STEPS = {
@@ -36,6 +53,13 @@ SINGLE_STEPS = {
     "markers in code": "Step 1: Read it.\n```\n# Step 2\n- a\n- b\n```\nWhat does it print?",
     "markers in formula": "Step 1: Subtract.\n$$\n- 3\n- 3\n$$\nWhat is left?",
     "full-width question mark": "两边减去 3。剩下什么\uff1f",
+    "markers in tilde fence": "Step 1: Read it.\n~~~\n# Step 2\n~~~\nWhat does it print?",
+    "given values as bullets": "### Step 1\n\nWe have:\n- $a = 1$\n- $b = 5$\n\nWhat is $c$?",
+    "subheadings": "### Step 1\n\n**Idea**\nUndo the sum.\n\n**Your turn**\nWhat is left?",
+    "bold heading and question": "**Subtract 3**\n\nDo it on both sides.\n\n**What is left?**",
+    "then as consequence": "### Step 1\n\nLet $u = x^2$. Then $du = 2x\\,dx$. What is left?",
+    "next as position": "### Step 1\n\nLook at $2x$. Next to it is a 3. What removes it?",
+    "emoji after question": "Subtract 3. What is left? 😊",
 }
 
 
@@ -60,6 +84,19 @@ def test_single_step_with_question_is_unchanged(step):
     assert collect_outputs(f"{step}\n") == {step}
 
 
+@pytest.mark.parametrize(
+    ("first_step", "rest"), TRANSLATED_SOLUTIONS.values(), ids=list(TRANSLATED_SOLUTIONS)
+)
+def test_translated_label_starts_second_step(first_step, rest):
+    assert collect_outputs(first_step + rest) == {first_step}
+
+
+def test_appended_question_has_language_of_label():
+    reply = limit_reply(["Paso 1: Resta 3."])
+
+    assert reply == "Paso 1: Resta 3.\n\n¿Qué obtienes al hacer este paso?"
+
+
 def test_first_step_keeps_its_own_question():
     step = "Step 1: Subtract 3. What is left?"
 
@@ -75,6 +112,9 @@ def test_reply_without_question_gets_one():
     [
         "That is right, well done!\n\nStep 2: Divide by 2. What is x?",
         "That is right. Next, divide by 2. What is x?",
+        "Exactly! You got 2x = 8. Next, divide by 2. What is x?",
+        "Step 1 done!\n\n### Step 2\n\nDivide by 2. What is x?",
+        "Yes! You did two steps at once.\n\n### Step 3\n\nSubstitute 4. What do you get?",
         "Step 1 is right.\n\nStep 2: Divide by 2. What is x?",
         "### Step 2\n\nThat is right. Next, divide by 2. What is x?",
     ],
@@ -121,6 +161,8 @@ def test_blank_reply_stays_empty():
                 "$$",
                 "```",
                 "**",
+                "`",
+                "。",
             ]
         ),
         max_size=40,

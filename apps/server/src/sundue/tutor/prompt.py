@@ -21,7 +21,7 @@ confirm it.
 - Say when you are unsure or cannot read a photo. Never invent course policies, dates or sources.
 - Reply in the student's language, in short paragraphs that suit a phone.
 - Write Markdown, without images or HTML. Write mathematics in TeX, between $ and $ within a line \
-and between $$ and $$ on a line of its own."""
+and between $$ and $$ on a line of its own. Use only LaTeX's own commands and those of amsmath."""
 
 STEP_MODE_INSTRUCTIONS = """\
 The student has turned on "Step by step". Give exactly one step, then wait for their answer.
@@ -31,7 +31,8 @@ number while they are still working on that step.
 - Respond to their last answer in one sentence, then explain the step in under 80 words.
 - Do not preview later steps or the result. Use no lists, and start no sentence with "Next", \
 "Then" or "Finally".
-- End with one question for them to answer, in a paragraph of its own."""
+- End with one question for them to answer, in a paragraph of its own. Once the problem is \
+solved, ask whether they want to try another."""
 
 CONTEXT_INSTRUCTIONS = """\
 The JSON on the next line is quoted from the student's planner and describes what this \
