@@ -7,6 +7,9 @@ import { closeSheet, fillField, pickPhotos, waitForText } from "./support/action
 import { captureScenes } from "./support/captureScenes";
 import { failRequests, stallRequests } from "./support/network";
 
+// Send and Stop ignore a press that follows another like a double tap.
+const PRESS_DELAY_MS = 500;
+
 async function openConversation(page: Page, title: RegExp) {
   await pressButton(page, title);
   await page.getByRole("article").first().waitFor();
@@ -14,6 +17,7 @@ async function openConversation(page: Page, title: RegExp) {
 
 async function sendMessage(page: Page, text: string) {
   await fillField(page, "Message", text);
+  await page.waitForTimeout(PRESS_DELAY_MS);
   await pressButton(page, "Send");
 }
 
@@ -73,6 +77,7 @@ captureScenes(
     },
     "tutor/chat-streaming": (page) => sendMessage(page, "Where do I start? /slow"),
     "tutor/chat-limit": async (page) => {
+      await page.waitForTimeout(PRESS_DELAY_MS);
       await pressButton(page, "Stop");
       await sendMessage(page, "/limit");
       await sendMessage(page, "One more question");

@@ -1,6 +1,6 @@
 import { buildPickedPhoto } from "@test/support/fakeFileService";
 import { renderApp } from "@test/support/renderApp";
-import { screen } from "@testing-library/react-native";
+import { screen, userEvent } from "@testing-library/react-native";
 
 import { CameraPermissionError } from "@/services/FileService";
 
@@ -9,7 +9,9 @@ import {
   listSentBodies,
   pressButton,
   QUESTION,
+  receiveAllChunks,
   renderChat,
+  REPLY,
   sendMessage,
   typeMessage,
 } from "./support";
@@ -38,6 +40,17 @@ test("sending clears the input", async () => {
   await sendMessage();
 
   expect(screen.getByLabelText("Message")).toHaveDisplayValue("");
+});
+
+test("a double tap on Send does not stop the reply", async () => {
+  await renderChat();
+  typeMessage(QUESTION);
+
+  await userEvent.press(getButton("Send"));
+  await userEvent.press(getButton("Stop"));
+
+  await receiveAllChunks();
+  expect(screen.getByText(REPLY)).toBeOnTheScreen();
 });
 
 test("the first message of a new chat leaves no draft for the next one", async () => {

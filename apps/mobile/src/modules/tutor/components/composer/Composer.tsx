@@ -7,6 +7,7 @@ import { IconButton } from "@/components/IconButton";
 import { useBottomMargin } from "@/components/layout/bottomInsets";
 import { useFooterLayout } from "@/components/layout/footerHeight";
 import { Text } from "@/components/Text";
+import { useDoubleTapGuard } from "@/lib/DoubleTapGuardProvider";
 import { formatCount } from "@/lib/text";
 import { useIsOnline } from "@/sync/hooks";
 import { makeStyles, size, space, useTheme } from "@/theme";
@@ -58,6 +59,8 @@ export function Composer({ chat, draftId }: { chat: Chat; draftId: string }): Re
             aria-label="Message"
             placeholder={isAwaitingAnswer ? "Your answer or question" : "Ask a question"}
             multiline
+            // The draft is cleared once the conversation exists, which would discard newer text.
+            readOnly={chat.isCreating}
             value={draft.text}
             onChangeText={(text) => updateDraft({ text })}
             style={styles.input}
@@ -104,8 +107,18 @@ interface SendButtonProps {
 function SendButton({ chat, isDisabled, onSend }: SendButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  if (chat.stopReply) {
-    return <IconButton variant="tonal" icon="stop" label="Stop" onPress={chat.stopReply} />;
+  // Stop replaces Send, so the second tap of a double tap would stop the reply.
+  const runUnlessDoubleTap = useDoubleTapGuard();
+  const { stopReply } = chat;
+  if (stopReply) {
+    return (
+      <IconButton
+        variant="tonal"
+        icon="stop"
+        label="Stop"
+        onPress={() => runUnlessDoubleTap(stopReply)}
+      />
+    );
   }
   if (chat.isCreating) {
     return <ActivityIndicator aria-label="Sending" color={colors.primary} style={styles.spinner} />;
@@ -117,7 +130,7 @@ function SendButton({ chat, isDisabled, onSend }: SendButtonProps): ReactElement
       icon="arrow-up"
       label="Send"
       isDisabled={!isEnabled}
-      onPress={onSend}
+      onPress={() => runUnlessDoubleTap(onSend)}
     />
   );
 }
