@@ -122,13 +122,13 @@ export function listEntryTags(entry: ReviewEntry, settings: TimeSettings): Entry
 
 function describeSession(session: ItemFields["sessions"], settings: TimeSettings): string {
   const skippedCount = session.skippedDates.length;
-  const times = joinDetails(formatSessionTimes(session, settings), session.location);
+  const times = formatSessionTimes(session, settings);
   const dates = joinDetails(
     `${formatShortDate(session.startDate, settings)} – ${formatShortDate(session.endDate, settings)}`,
     session.intervalWeeks > 1 && formatInterval(session.intervalWeeks),
     skippedCount > 0 && `${formatCount(skippedCount, "day")} off`,
   );
-  return `${times}\n${dates}`;
+  return [times, session.location, dates].filter(Boolean).join("\n");
 }
 
 function formatUntimedDueAt(dueAt: string, settings: TimeSettings): string {
