@@ -3,6 +3,7 @@ import path from "node:path";
 
 import { test } from "@playwright/test";
 
+import { darkColors } from "@/theme/colors";
 import { type ColorScheme, themes } from "@/theme/theme";
 
 import { getScreenshotPath, STANDARD_PHONE } from "./support/variants";
@@ -33,7 +34,7 @@ for (const scheme of ["light", "dark"] as const) {
 }
 
 function buildRowHtml(scheme: ColorScheme) {
-  const { colors, shadows } = themes[scheme];
+  const { colors } = themes[scheme];
   const images = SCENE_NAMES[scheme].map((name) => {
     const content = readFileSync(getScreenshotPath(name, STANDARD_PHONE, scheme), "base64");
     return `<img src="data:image/png;base64,${content}">`;
@@ -42,7 +43,7 @@ function buildRowHtml(scheme: ColorScheme) {
   return `
     <style>
       main { display: flex; width: max-content; gap: 28px; padding: 36px; background: ${colors.outline} }
-      img { width: ${STANDARD_PHONE.width}px; border-radius: 40px; box-shadow: ${shadows.floating} }
+      img { width: ${STANDARD_PHONE.width}px; border: 8px solid ${darkColors.background}; border-radius: 52px }
     </style>
     <main>${images.join("")}</main>`;
 }
