@@ -4,7 +4,7 @@ import json
 
 import pytest
 import schemathesis
-from hypothesis import settings
+from hypothesis import HealthCheck, given, settings, strategies
 from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi.checks import (
     content_type_conformance,
@@ -23,9 +23,8 @@ CHECKS = [
     content_type_conformance,
     response_schema_conformance,
 ]
-CONFIG = schemathesis.Config.from_dict({"seed": 1, "phases": {"coverage": {"enabled": False}}})
-
-schema = schemathesis.openapi.from_path(OPENAPI_PATH, config=CONFIG)
+SCHEMA = schemathesis.openapi.from_path(OPENAPI_PATH)
+OPERATIONS = [result.ok() for result in SCHEMA.get_all_operations()]
 
 
 @pytest.fixture
@@ -48,9 +47,12 @@ def test_openapi_json_describes_the_current_routes():
     assert json.loads(OPENAPI_PATH.read_text(encoding="utf-8")) == build_openapi_document()
 
 
-@schema.parametrize()
-@settings(max_examples=20)
-def test_response_is_declared_and_is_not_a_server_error(case, app, client, row_ids):
+# `SCHEMA.parametrize()` gives all operations one node id, and pytest-xdist runs only the first.
+@pytest.mark.parametrize("operation", OPERATIONS, ids=lambda operation: operation.label)
+@settings(max_examples=20, suppress_health_check=list(HealthCheck))
+@given(data=strategies.data())
+def test_response_is_declared_and_is_not_a_server_error(operation, app, client, row_ids, data):
+    case = data.draw(strategies.one_of(map(operation.as_strategy, schemathesis.GenerationMode)))
     substitute_existing_ids(case, row_ids)
 
     response = case.call(app=app, headers={"Authorization": client.headers["Authorization"]})

@@ -42,6 +42,8 @@ def run_s3_server():
     server.start()
     try:
         endpoint_url = "http://{}:{}".format(*server.get_host_and_port())
+        # The moto servers of one process share their objects.
+        httpx2.post(f"{endpoint_url}/moto-api/reset", trust_env=False).raise_for_status()
         httpx2.put(f"{endpoint_url}/{BUCKET}", trust_env=False).raise_for_status()
         yield endpoint_url
     finally:
