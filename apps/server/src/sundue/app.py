@@ -33,7 +33,9 @@ COMMON_RESPONSES = declare_errors(400, 413, 422, 503)
 # Starlette refuses an excessive Content-Length in plain text, outside the error handlers.
 COMMON_RESPONSES[413]["content"]["text/plain"] = {"schema": {"type": "string"}}
 
+# Routes are matched in order, and the pull is the most frequent request.
 ROUTERS = [
+    sync_router,
     auth_router,
     provider_router,
     accounts_router,
@@ -44,7 +46,6 @@ ROUTERS = [
     rewards_router,
     imports_router,
     tutor_router,
-    sync_router,
     health_router,
 ]
 

@@ -7,6 +7,7 @@ from typing import Any, ClassVar
 from sqlalchemy import DateTime, Engine, Enum, MetaData, Text, create_engine, exc, make_url
 from sqlalchemy.orm import DeclarativeBase, Session
 
+from sundue.connection_ping import register_idle_ping
 from sundue.errors import ServiceUnavailableError
 
 DEFAULT_POOL_SIZE = 10
@@ -58,10 +59,11 @@ class Database:
             pool_size=pool_size,
             max_overflow=0,
             pool_timeout=POOL_TIMEOUT_SECONDS,
-            pool_pre_ping=True,
             hide_parameters=True,
         )
+        register_idle_ping(self.engine)
         self._snapshot_engine = self.engine.execution_options(isolation_level="REPEATABLE READ")
+        self._autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
 
     @property
     def libpq_url(self) -> str:
@@ -74,6 +76,10 @@ class Database:
     def begin_snapshot(self) -> AbstractContextManager[Session]:
         """Open a transaction in which every statement sees the same committed state."""
         return _begin_transaction(self._snapshot_engine)
+
+    def begin_autocommit(self) -> AbstractContextManager[Session]:
+        """Open a session that commits each statement, without round trips for BEGIN and COMMIT."""
+        return _begin_transaction(self._autocommit_engine)
 
 
 @contextmanager

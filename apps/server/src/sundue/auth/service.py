@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, and_, delete, select, update
+from sqlalchemy import Select, and_, bindparam, delete, select, update
 from sqlalchemy.orm import Session
 
 from sundue.auth.models import SignIn
@@ -16,6 +16,13 @@ from sundue.users.models import User
 SIGN_IN_IDLE_TIMEOUT = timedelta(days=90)
 # Recording every use would turn each read into a write.
 LAST_USE_RESOLUTION = timedelta(hours=1)
+
+# Every request runs this statement, so it is built once.
+SELECT_LAST_USE = (
+    select(User.id, SignIn.last_used_at)
+    .outerjoin(SignIn, and_(SignIn.id == bindparam("sign_in_id"), SignIn.user_id == User.id))
+    .where(User.id == bindparam("user_id"), User.deletion_requested_at.is_(None))
+)
 
 
 def select_user_by_email(email: str) -> Select[User]:
@@ -48,18 +55,15 @@ def delete_all_sign_ins(session: Session, user_id: UUID) -> None:
 def authenticate_token(services: Services, token: str) -> TokenClaims:
     """Check `token` against its sign-in record. Raises UnauthorizedError."""
     claims = decode_token(token, services.token_secret)
-    is_token_sign_in = and_(SignIn.id == claims.sign_in_id, SignIn.user_id == claims.user_id)
     now = get_current_time()
-    with services.database.begin() as session:
+    with services.database.begin_autocommit() as session:
         record = session.execute(
-            select(User.id, SignIn.last_used_at)
-            .outerjoin(SignIn, is_token_sign_in)
-            .where(User.id == claims.user_id, User.deletion_requested_at.is_(None))
+            SELECT_LAST_USE, {"user_id": claims.user_id, "sign_in_id": claims.sign_in_id}
         ).one_or_none()
         if record is None:
             raise AccountDeletedError(claims.user_id)
         if record.last_used_at is None or now - record.last_used_at > SIGN_IN_IDLE_TIMEOUT:
             raise UnauthorizedError(ErrorCode.UNAUTHORIZED, "the sign-in is revoked or expired")
         if now - record.last_used_at > LAST_USE_RESOLUTION:
-            session.execute(update(SignIn).where(is_token_sign_in).values(last_used_at=now))
+            session.execute(update(SignIn).filter_by(id=claims.sign_in_id).values(last_used_at=now))
     return claims
