@@ -58,6 +58,7 @@ class OidcIdentityProvider:
     ) -> None:
         self.display_name = display_name
         self._callback_url = callback_url
+        self._client_id = client_id
         self._client = OAuth().register(
             "oidc",
             client_id=client_id,
@@ -81,12 +82,15 @@ class OidcIdentityProvider:
         )
 
     async def fetch_identity(self, *, code: str, code_verifier: str, nonce: str) -> Identity:
-        claims_options = {"aud": {"essential": True, "values": [self._client.client_id]}}
         with _translate_errors():
             token = await self._client.fetch_access_token(
                 self._callback_url, code=code, code_verifier=code_verifier
             )
-            claims = await self._client.parse_id_token(token, nonce, claims_options)
+            claims = await self._client.parse_id_token(
+                token,
+                nonce,
+                claims_options={"aud": {"essential": True, "values": [self._client_id]}},
+            )
         if claims is None:
             raise IdentityProviderError("the token response has no id_token")
         return Identity(
