@@ -1,6 +1,6 @@
 /** "1 task", "3 tasks". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+  return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
 }
 
 /** Joins the parts that are present with a middle dot: "BIO 101 · Hale 204". */
