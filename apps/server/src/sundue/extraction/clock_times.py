@@ -48,6 +48,7 @@ class ClockTime:
     value: time
     start: int
     end: int
+    range_end: time | None = None
 
 
 @dataclass(frozen=True)
@@ -82,16 +83,20 @@ class _TimeParts:
 def find_clock_times(text: str) -> list[ClockTime]:
     """Return the unambiguous times in `text`, in order. A range counts once, as its start."""
     range_starts = [
-        ClockTime(time_range.start_time, time_range.start, time_range.end)
+        ClockTime(time_range.start_time, time_range.start, time_range.end, time_range.end_time)
         for time_range in find_time_ranges(text)
         if time_range.is_explicit
     ]
     single_times = [
-        ClockTime(_build_time(_parse_parts(match[0]).list_minutes_of_day()[0]), *match.span())
+        ClockTime(parse_clock_time(match[0]), *match.span())
         for match in CLOCK_TIME_PATTERN.finditer(text)
         if not any(other.start <= match.start() < other.end for other in range_starts)
     ]
     return sorted(range_starts + single_times, key=lambda clock_time: clock_time.start)
+
+
+def parse_clock_time(text: str) -> time:
+    return _build_time(_parse_parts(text).list_minutes_of_day()[0])
 
 
 def find_time_ranges(text: str) -> list[TimeRange]:

@@ -22,6 +22,8 @@ class FlagReason(StrEnum):
     DATE_OUTSIDE_TERM = "date_outside_term"
     RECURRENCE_RULE = "recurrence_rule"
     TENTATIVE = "tentative"
+    POSSIBLE_DUPLICATE = "possible_duplicate"
+    DUE_NOT_STATED = "due_not_stated"
     TIME_INFERRED = "time_inferred"
     WEAK_EVIDENCE = "weak_evidence"
 

@@ -15,6 +15,7 @@ PROJECT_NOUN = (
 PROBLEM_NOUN = (
     r"home ?works?|hws?|hm?wk|assignments?|ass[nt]|(?:problem|p)[- ]?sets?|ps|exercises?"
     r"|worksheets?|labs?|notebooks?|assessments?|check-?ins?|checks?|(?:practice|\d) problems"
+    r"|coursework(?= ?\d)|web ?(?:work|assign)s?"
 )
 REVIEW_GENRE = "literature|lit|book|article|film|peer|critical|paper"
 WRITING_NOUN = (
@@ -24,7 +25,7 @@ WRITING_NOUN = (
 )
 # These words name coursework only with a modifier or a number.
 QUALIFIED_NOUN = (
-    rf"(?:{REVIEW_GENRE}) reviews?|(?:case|policy|research) briefs?|(?:final|your) article"
+    rf"(?:{REVIEW_GENRE}) reviews?|(?:case|policy|research) briefs?|final article"
     r"|(?:topic|thesis|problem|personal|artist) statements?|concept maps?"
     r"|(?:lesson|business|marketing|unit|research) plans?"
     r"|(?:discussion|reading|study|research) (?:boards?|questions?|forums?)"
@@ -60,13 +61,13 @@ SUBMITTED = (
 )
 DUE_CUE = rf"(?:{DUE_WORD}|{SUBMIT_VERB}|{SUBMITTED})"
 HANDED_OUT = (
-    r"assigned|released?|(?<!-)out(?![- ]of)|posted|distributed|announced|issued|introduced"
-    r"|handouts?|receive|given\W*$"
+    r"assigned|released?|(?<!-)out(?![- ]of)|posted|distributed|circulated|announced|issued"
+    r"|introduced|handouts?|receive|given\W*$"
 )
 OPENED = r"opens|(?<!- )open(?![- ](?:book|note))|available|begins|starts|launch(?:es)?"
 HANDED_BACK = r"returned|(?:handed|given) back|grades|(?:solutions?|results)\W*$|cancell?ed"
 RELEASE_CUE = rf"\b(?:{HANDED_OUT}|{OPENED}|{HANDED_BACK})(?!\w)"
-TIME_ZONE = r"[ecmp][sd]?t"
+TIME_ZONE = r"[ecmp][sd]?t|(?:a[ecw]|nz)[sd]t|bst|gmt|utc"
 FINITE_VERB = (
     r"\b(?:will|must|should|shall|can|may|have|has|you|we|is|are|was|were"
     r"|students(?= (?:submit|write|take)))\b"
@@ -77,11 +78,6 @@ NUMBERED_NOUN_PATTERN = re.compile(NUMBERED_NOUN, re.IGNORECASE)
 DUE_CUE_PATTERN = re.compile(DUE_CUE, re.IGNORECASE)
 RELEASE_CUE_PATTERN = re.compile(RELEASE_CUE, re.IGNORECASE)
 FINITE_VERB_PATTERN = re.compile(FINITE_VERB, re.IGNORECASE)
-IN_CLASS_PATTERN = re.compile(
-    r"\b(?:in[- ]|during (?:the |our |regular )*(?:\W+ )?|(?:beginning|start) of (?:the |each )?"
-    r"|before )(?:class|lecture)\b(?! (?:labs?|activit|exercises|discussion))",
-    re.IGNORECASE,
-)
 UNDECIDED_PATTERN = re.compile(
     r"\b(?:(?<!location )(?<!room )(?<!place )(?<!time )tb[adc]|registrar|finals week"
     r"|to be (?:announced|determined|decided|scheduled|confirmed|arranged)"
@@ -91,7 +87,8 @@ UNDECIDED_PATTERN = re.compile(
 ADMINISTRATION_PATTERN = re.compile(
     r"\b(?:(?:add|drop)\b(?! ?box)|withdraw|tuition|refund|regist(?:er\b|ration)|enrol|fees?\b"
     r"|grades\b|census date|accommodation|incomplete|graduation|regrade|office hours|make-? ?up"
-    r"|pass/|conflict\w* (?:exam|request)|deferred|supplementa)",
+    r"|pass/|conflict\w* (?:exam|request)|deferred|supplementa|re-?sit\b|exam board|payment"
+    r"|financial aid|apply for|grading option|s/u\b|p/n?[fp]\b)",
     re.IGNORECASE,
 )
 COUNT_PATTERN = re.compile(rf"^(?:\d\d?|{NUMBER_WORD})\)? (?=\D)", re.IGNORECASE)

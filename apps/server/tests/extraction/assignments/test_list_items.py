@@ -73,3 +73,11 @@ def test_an_unknown_name_counts_if_it_forms_a_numbered_series():
         "GeoDrill 2",
         "GeoDrill 3",
     ]
+
+
+def test_work_that_is_due_tomorrow_is_due_the_day_after_its_entry():
+    assert extract_deadlines("Sep 16: HW 1 due tomorrow") == [("HW 1", "09-17")]
+
+
+def test_the_work_that_is_due_in_parentheses_is_not_named_after_the_topic():
+    assert extract_deadlines("Sep 16: Deltas (field sketch due)") == [("Field sketch", "09-16")]

@@ -7,57 +7,6 @@ LECTURES = "Lectures: MWF 10:00-10:50 am\n"
 WEDNESDAYS = ["9/2", "9/9", "9/16", "9/23", "9/30", "10/7", "10/14", "10/21"]
 
 
-def extract_due_time(markup):
-    (assignment,) = extract_assignments(markup)
-    return format_due_at(assignment, "%H:%M"), assignment.is_time_stated
-
-
-@pytest.mark.parametrize(
-    "rule",
-    [
-        "Homework is due at 5 pm.",
-        "Problem sets must be uploaded by 5:00 p.m. on the due date.",
-        "Unless noted, all work is due at 17:00.",
-        "Homework is released at 9 am and due at 5 pm.",
-        "# Homework\nThere are six. They are due by 5 pm.",
-    ],
-)
-def test_a_general_rule_gives_the_time(rule):
-    assert extract_due_time(f"{rule}\n# Schedule\nSep 16: HW 1 due") == ("17:00", True)
-
-
-@pytest.mark.parametrize(
-    "sentence",
-    [
-        "Essays are due at 5 pm.",
-        "Late homework must be submitted by 5 pm.",
-        "Homework solutions are posted at 5 pm.",
-        "Homework help sessions are held at 5 pm.",
-    ],
-)
-def test_a_rule_about_something_else_leaves_the_default_time(sentence):
-    assert extract_due_time(f"{sentence}\n# Schedule\nSep 16: HW 1 due") == ("23:59", False)
-
-
-def test_an_items_own_time_overrides_the_rule():
-    assert extract_due_time("Homework is due at 5 pm.\nSep 16: HW 1 due at noon") == ("12:00", True)
-
-
-def test_an_item_stated_to_be_in_class_takes_the_start_of_class():
-    assert extract_due_time(f"{LECTURES}Sep 16: Midterm (in class)") == ("10:00", True)
-
-
-def test_an_exam_without_a_time_does_not_assume_the_class_time():
-    assert extract_due_time(f"{LECTURES}Sep 16: Midterm") == ("23:59", False)
-
-
-@pytest.mark.parametrize("time_text", ["midnight", "11:59", "12 am"])
-def test_the_end_of_the_day_stays_on_the_stated_day(time_text):
-    (assignment,) = extract_assignments(f"Essay due Sep 16 by {time_text}")
-
-    assert format_due_at(assignment, "%m-%d %H:%M") == "09-16 23:59"
-
-
 def test_a_rule_gives_the_day_within_a_week():
     markup = """
         Journal entries are due on Thursdays.

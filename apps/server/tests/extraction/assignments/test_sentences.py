@@ -58,3 +58,23 @@ def test_an_ordinal_refers_to_the_work_that_was_introduced():
 )
 def test_a_dated_policy_is_not_a_deadline(sentence):
     assert extract_deadlines(sentence) == []
+
+
+@pytest.mark.parametrize(
+    "sentence",
+    [
+        "Papers submitted by October 9 earn five bonus points.",
+        "Review sessions for the midterm will be on October 9.",
+        "No tests may be held on October 9.",
+        "Essay titles will be circulated by October 9.",
+        "The resit essay is due on October 9.",
+    ],
+)
+def test_a_date_in_a_policy_about_coursework_is_not_its_deadline(sentence):
+    assert extract_deadlines(sentence) == []
+
+
+def test_a_sentence_with_its_own_subject_is_not_about_its_heading():
+    markup = "# Research paper\nField sketches are due on October 9."
+
+    assert extract_deadlines(markup) == [("Field sketches", "10-09")]

@@ -52,3 +52,16 @@ def test_the_next_heading_is_not_the_date_of_the_line_above(heading):
     markup = f"Sep 14\nQuiz 1: Sep 16\n{heading}\nEssay 1 due"
 
     assert extract_deadlines(markup) == [("Quiz 1", "09-16"), ("Essay 1", "09-18")]
+
+
+def test_a_month_heading_completes_the_days_below_it():
+    markup = "# September\nT 1 Rivers\nTh 3 Essay 1 due"
+
+    assert extract_deadlines(markup) == [("Essay 1", "09-03")]
+
+
+@pytest.mark.parametrize("ending", ["via the course website", "at 5 pm AEST"])
+def test_the_words_after_a_due_date_are_not_its_title(ending):
+    markup = f"# Essay 1\nDue: October 9 {ending}"
+
+    assert extract_deadlines(markup) == [("Essay 1", "10-09")]

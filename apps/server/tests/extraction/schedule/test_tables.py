@@ -126,3 +126,31 @@ def test_a_wrapped_date_range_is_one_row_of_an_unruled_table():
     """
 
     assert extract_deadlines(markup, borders="none") == [("Essay 1", "09-15")]
+
+
+def test_the_column_beside_out_that_is_headed_in_lists_due_work():
+    markup = """
+        | Date | Topic | Out | In |
+        | Sep 16 | Rivers | Lab 1 | |
+        | Sep 25 | Deltas | | Lab 1 |
+    """
+
+    assert extract_deadlines(markup) == [("Lab 1", "09-25")]
+
+
+def test_a_type_column_does_not_name_the_assignment():
+    markup = """
+        | Type | Description | Due |
+        | Written task | River diary | Sep 16 |
+    """
+
+    assert extract_deadlines(markup) == [("River diary", "09-16")]
+
+
+def test_an_exam_period_in_a_date_cell_gives_no_date():
+    markup = """
+        | Component | Weight | Date |
+        | Final exam | 30% | December 10-18 (exam period) |
+    """
+
+    assert extract_deadlines(markup) == [("Final exam", None)]

@@ -46,6 +46,8 @@ export const FLAG_REASON_LABELS: Record<FlagReason, string> = {
   date_outside_term: "This date is outside the term",
   recurrence_rule: "Worked out from a repeating rule",
   tentative: "The syllabus calls this optional or tentative",
+  possible_duplicate: "This may be the same as another item that day",
+  due_not_stated: "Listed on this day, but not marked as due",
   time_inferred: "The end time or am/pm isn't stated",
   weak_evidence: "We're not sure about this one",
 };

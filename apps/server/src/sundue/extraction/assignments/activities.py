@@ -11,7 +11,7 @@ REVIEW = rf"{NOT_AFTER_GENRE}reviews?(?! (?:paper|essay|quiz\b|assignment))"
 VERB = (
     r"prepar(?:e|ing)|(?:study|review|revision|prep|preparation) for|work(?:ing)? on|begin|start"
     r"|continue|discuss(?:ing)?|introduc(?:e|ing)|explain\w*|assign(?= [a-z])|brainstorm\w*"
-    r"|go(?:ing)? over|return|how to"
+    r"|go(?:ing)? over|return|how to|^\w+ing (?:an?|the|your)"
 )
 PREPARATION = (
     rf"{REVIEW}|(?<!case )study(?: days?| guide| session|$)|prep(?:aration)?|practice(?! problems)"
@@ -23,7 +23,7 @@ CLASS_WORK = (
 )
 INTRODUCTION = (
     r"intro(?:duction)? (?:to|of)|(?<!\d )intro(?:duction)?$|overview|kick-?off|instructions"
-    r"|guidelines|tips|info(?:rmation)?$|skills$"
+    r"|guidelines|descriptions?$|tips|info(?:rmation)?$|skills$|(?<=essay )writing$"
 )
 FOLLOW_UP = r"feedback(?: on|$)|debrief\w*|recap|post-?mortem"
 EXAM_TOPIC = (

@@ -1,10 +1,11 @@
 """The intermediate forms of an assignment."""
 
 from dataclasses import dataclass
-from datetime import date, time
+from datetime import date
 from enum import IntEnum, auto
 from functools import cached_property
 
+from sundue.extraction.assignments.due_times import DueTime
 from sundue.extraction.assignments.kinds import classify_kind
 from sundue.extraction.assignments.title_keys import TitleKey, build_title_key
 from sundue.extraction.dates.arithmetic import list_days
@@ -39,6 +40,8 @@ class TitleMention:
     segment: Segment
     own_date: DateMention | None = None
     """A date in the clause, which overrides the segment's anchor."""
+    is_excerpt: bool = False
+    """Whether other words run on from the title, as in "Exam 2 formula sheet"."""
 
     @cached_property
     def key(self) -> TitleKey:
@@ -66,7 +69,7 @@ class DueDate:
     """The range that the syllabus gives, if it does not name the day."""
     doubt: FlagReason | None = None
     is_entry_date: bool = False
-    """Whether this is simply the date of the row or heading under which the work is listed."""
+    """Whether nothing but the row or heading under which the work is listed gives this date."""
 
     def list_days(self) -> list[date]:
         return list_days(*self.window) if self.window else [self.value]
@@ -77,8 +80,7 @@ class Candidate:
     mention: TitleMention
     title: str
     due_date: DueDate | None
-    due_time: time | None = None
-    is_in_class: bool = False
+    due_time: DueTime | None = None
     weight_pct: float | None = None
     other_keys: tuple[TitleKey, ...] = ()
     """The titles of the other mentions that were merged into this one."""

@@ -1,8 +1,9 @@
 """The days and times at which the class meets."""
 
 from collections.abc import Collection, Sequence
-from datetime import date, time
+from datetime import date, datetime, time
 
+from sundue.extraction.assignments.due_times import ClassStart
 from sundue.extraction.dates.arithmetic import list_days
 from sundue.extraction.dates.course_calendar import CourseCalendar
 from sundue.extraction.schedule.segment import Segment, group_dates_by_list
@@ -12,11 +13,14 @@ from sundue.kinds import ClassSessionKind
 MIN_SCHEDULE_ENTRY_COUNT = 8
 
 
-def find_class_start(day: date, sessions: Sequence[ExtractedClassSession]) -> time | None:
-    meetings = (
-        session for session in _list_classes(sessions) if day.isoweekday() in session.weekdays
-    )
-    return next((session.start_time for session in meetings), None)
+def resolve_class_start(
+    class_start: ClassStart, day: date, sessions: Sequence[ExtractedClassSession]
+) -> time | None:
+    for session in _list_classes(sessions):
+        is_stated_kind = session.kind is ClassSessionKind.LAB or not class_start.is_lab
+        if is_stated_kind and day.isoweekday() in session.weekdays:
+            return (datetime.combine(day, session.start_time) - class_start.lead_time).time()
+    return None
 
 
 def list_class_weekdays(sessions: Sequence[ExtractedClassSession]) -> set[int]:

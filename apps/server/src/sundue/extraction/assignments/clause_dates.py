@@ -2,12 +2,11 @@
 
 import re
 from dataclasses import dataclass
-from datetime import time
 from enum import Enum, auto
 
 from sundue.extraction.dates.mention import DateMention
-from sundue.extraction.schedule.masking import TIME_MARK, MaskedText
-from sundue.extraction.vocabulary import DUE_CUE, RELEASE_CUE, RELEASE_CUE_PATTERN
+from sundue.extraction.schedule.masking import MaskedText
+from sundue.extraction.vocabulary import DUE_CUE, RELEASE_CUE
 
 MAX_CUE_DISTANCE = 45
 MAX_WINDOW_WORD_COUNT = 4
@@ -17,7 +16,7 @@ COVERAGE_CUE = (
     r"|(?:since|after|not|late|review|make-?up)\b[^(),]{0,15}$)"
 )
 LAST_CUE_PATTERN = re.compile(
-    rf".*(?:(?P<due>{DUE_CUE}|\b(?<!posted )(?:by|until)\b)|{RELEASE_CUE}(?!.*\))|{COVERAGE_CUE})",
+    rf".*(?:(?P<due>{DUE_CUE}|\b(?:(?<!ed )by|until)\b)|{RELEASE_CUE}(?!.*\))|{COVERAGE_CUE})",
     re.IGNORECASE,
 )
 LIST_GAP_PATTERN = re.compile(r"(?:\W|\b(?:and|at|on)\b)*", re.IGNORECASE)
@@ -62,16 +61,6 @@ def select_due_mentions(text: MaskedText) -> list[DateMention]:
     groups = [group for group in group_dates(text) if group.purpose is not DatePurpose.OTHER]
     groups.sort(key=lambda group: group.purpose is not DatePurpose.DUE)
     return groups[0].mentions if groups else []
-
-
-def select_due_time(text: MaskedText) -> time | None:
-    """Return the first time in `text`, or the last if the work opens before it closes."""
-    if not text.times:
-        return None
-    opening = RELEASE_CUE_PATTERN.search(text.masked)
-    opens_first = opening is not None and opening.start() < text.masked.index(TIME_MARK)
-    has_window = any(group.purpose is DatePurpose.OTHER for group in group_dates(text)[:-1])
-    return text.times[-1] if opens_first or has_window else text.times[0]
 
 
 def _find_purpose(text_before: str, mention: DateMention) -> DatePurpose:

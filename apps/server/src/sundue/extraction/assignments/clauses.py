@@ -18,6 +18,7 @@ from sundue.extraction.vocabulary import (
 
 MAX_TERSE_WORD_COUNT = 24
 MAX_TITLE_WORD_COUNT = 7
+MIN_SENTENCE_WORD_COUNT = 6
 
 DAY_MARK = f"[{DATE_MARK}{WEEKDAY_MARK}]"
 NOT_AN_ABBREVIATION = r"(?<!\b[A-HJ-Za-z]\.)(?<!\b(?i:ch|pp|dr|vs|no|wk|st)\.)(?<!\b(?i:chs|sec)\.)"
@@ -30,7 +31,9 @@ CLAUSE_END_PATTERN = re.compile(
     rf"\([^()]*\)|(?P<end>{SENTENCE_END}|[;\t|\u2022\u25cf]+| // | \*+(?=\w)"
     rf"|{DAY_LABEL_START}|{DUE_LABEL_START})"
 )
-DUE_HINT_PATTERN = re.compile(r"due|submit|tb[adc]|to be |exam|quiz|test|midterm|ed in\b")
+DUE_HINT_PATTERN = re.compile(
+    r"due|submit|tb[adc]|to be |exam|quiz|test|midterm|ed in\b|before|prior to|start of"
+)
 HEAD_END_PATTERN = re.compile(r"\([^()]*\)|(?P<end>: | [-\u2013\u2014] )")
 PARENTHESES_PATTERN = re.compile(r"\([^()]*\)")
 PROSE_VERB_PATTERN = re.compile(rf"{FINITE_VERB}(?! due\b[^{DATE_MARK}]*$)", re.IGNORECASE)
@@ -58,7 +61,7 @@ def split_clauses(segment: Segment) -> Iterator[Clause]:
     parts = [part for sentence in _split_at(segment.text, ends) for part in _split_head(sentence)]
     position = 0
     for part in _join_details(parts):
-        is_prose = _is_prose(part)
+        is_prose = _is_prose(part) or (not segment.anchor and _is_full_sentence(part))
         item_starts = [] if is_prose else sorted(_find_item_starts(part.masked))
         for text in _split_at(part, item_starts):
             yield Clause(text, segment, segment.text.masked[:position], is_prose)
@@ -77,6 +80,14 @@ def _is_prose(text: MaskedText) -> bool:
     outer_text = PARENTHESES_PATTERN.sub("", text.masked)
     is_long = outer_text.count(" ") >= MAX_TERSE_WORD_COUNT
     return is_long or PROSE_VERB_PATTERN.search(outer_text) is not None
+
+
+def _is_full_sentence(text: MaskedText) -> bool:
+    """Recognise a sentence by its form, since `FINITE_VERB` lists only auxiliary verbs."""
+    outer_text = PARENTHESES_PATTERN.sub("", text.masked).rstrip()
+    lowercase_count = sum(map(str.islower, outer_text.split()))
+    is_punctuated = outer_text.endswith((".", ";")) and not HEAD_END_PATTERN.search(outer_text)
+    return is_punctuated and lowercase_count >= MIN_SENTENCE_WORD_COUNT
 
 
 def _find_ends(pattern: re.Pattern[str], text: MaskedText) -> list[int]:

@@ -7,6 +7,7 @@ from collections.abc import Iterator, Sequence
 from sundue.extraction.assignments.candidate import Candidate, Evidence
 from sundue.extraction.assignments.non_deadlines import is_citation
 from sundue.extraction.assignments.stated_weights import StatedWeight
+from sundue.extraction.schedule.roles import is_mixed_label
 from sundue.extraction.schedule.segment import Role
 
 MIN_SERIES_LENGTH = 3
@@ -27,12 +28,11 @@ SERIES_NAME_PATTERN = re.compile(
 def drop_unconfirmed(
     candidates: Sequence[Candidate], weights: Sequence[StatedWeight]
 ) -> Iterator[Candidate]:
-    graded_names = {weight.key.words - CATEGORY_WORDS for weight in weights} - {frozenset()}
     candidates_by_list = defaultdict(list)
     for candidate in candidates:
         candidates_by_list[candidate.mention.segment.list_index].append(candidate)
     for listed in candidates_by_list.values():
-        yield from _drop_unknown_names(_drop_unmarked(listed), graded_names)
+        yield from _drop_unknown_names(_drop_unmarked(listed), weights)
 
 
 def _drop_unmarked(listed: Sequence[Candidate]) -> Sequence[Candidate]:
@@ -59,15 +59,22 @@ def _drop_unmarked(listed: Sequence[Candidate]) -> Sequence[Candidate]:
 
 
 def _drop_unknown_names(
-    listed: Sequence[Candidate], graded_names: set[frozenset[str]]
+    listed: Sequence[Candidate], weights: Sequence[StatedWeight]
 ) -> Iterator[Candidate]:
     """Keep a name without a coursework noun if it is graded, numbered, or due among known work."""
-    unknown = [item for item in listed if item.evidence is Evidence.UNKNOWN_NAME]
+    graded_names = {weight.key.words - CATEGORY_WORDS for weight in weights} - {frozenset()}
+    unknown = [
+        item
+        for item in listed
+        if item.evidence is Evidence.UNKNOWN_NAME and not _is_among_readings(item)
+    ]
     due_count = sum(item.evidence is Evidence.DUE_COLUMN for item in listed)
     is_due_list = len(unknown) <= max(MAX_UNKNOWN_NAME_COUNT, due_count)
     series_lengths = Counter(_get_series_name(title) for title in {item.title for item in unknown})
 
     def is_confirmed(candidate: Candidate) -> bool:
+        if _is_among_readings(candidate):
+            return any(weight.key == candidate.key and not weight.is_plural for weight in weights)
         if any(name <= candidate.key.words for name in graded_names):
             return True
         if is_citation(candidate.title, candidate.mention.clause.masked):
@@ -79,6 +86,10 @@ def _drop_unknown_names(
     return (
         item for item in listed if item.evidence is not Evidence.UNKNOWN_NAME or is_confirmed(item)
     )
+
+
+def _is_among_readings(candidate: Candidate) -> bool:
+    return is_mixed_label(candidate.mention.segment.label.masked)
 
 
 def _get_series_name(title: str) -> str | None:

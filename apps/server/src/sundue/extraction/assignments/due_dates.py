@@ -29,9 +29,6 @@ LATER = rf"{OTHER_WEEK}|next (?:class|day|time)|end of (?:the )?(?:semester|term
 
 DUE_LATER_PATTERN = re.compile(rf"\bdue (?:the |by |in |at |during )*(?:{LATER})", re.IGNORECASE)
 NEXT_WEEKDAY_PATTERN = re.compile(rf"\b(?:next|following) {WEEKDAY_MARK}", re.IGNORECASE)
-DAY_OF_MONTH_PATTERN = re.compile(
-    r"\b(?:on|by|due) the (?P<day>\d\d?)(?:st|nd|rd|th)\b(?! \w{3})", re.IGNORECASE
-)
 FINAL_EXAM_PATTERN = re.compile(r"\bfinal(?: exam\w*)?$", re.IGNORECASE)
 
 
@@ -78,22 +75,15 @@ def _build_exact_date(source: DateMention) -> DueDate:
 
 
 def _find_stated_day(anchor: Anchor, mention: TitleMention) -> DueDate | None:
-    """Read "due Friday", "due next Monday" or "on the 24th" relative to `anchor`."""
-    text = mention.clause.masked
-    if weekdays := mention.clause.weekdays or mention.segment.label.weekdays:
-        if NEXT_WEEKDAY_PATTERN.search(
-            text if mention.clause.weekdays else mention.segment.label.masked
-        ):
-            return DueDate(
-                find_next_weekday(anchor.last_date + ONE_DAY, weekdays[0]), anchor.mentions[0]
-            )
-        return _find_weekday(anchor, weekdays[-1])
-    if ordinal := DAY_OF_MONTH_PATTERN.search(text):
-        days = list_days(anchor.first_date, anchor.first_date + MAX_WINDOW_LENGTH)
-        return next(
-            (DueDate(day, anchor.mentions[0]) for day in days if day.day == int(ordinal["day"])),
-            None,
-        )
+    """Read "due Friday", "due next Monday" or "due tomorrow" relative to `anchor`."""
+    text = mention.clause if mention.clause.weekdays else mention.segment.label
+    if NEXT_WEEKDAY_PATTERN.search(text.masked) and text.weekdays:
+        day = find_next_weekday(anchor.last_date + ONE_DAY, text.weekdays[0])
+        return DueDate(day, anchor.mentions[0])
+    if text.weekdays:
+        return _find_weekday(anchor, text.weekdays[-1])
+    if anchor.is_one_day and "tomorrow" in mention.clause.masked.lower():
+        return DueDate(anchor.first_date + ONE_DAY, anchor.mentions[0])
     return None
 
 
@@ -125,7 +115,7 @@ def _build_entry_date(
 def _is_exam_period(anchor: Anchor, mention: TitleMention) -> bool:
     is_long = anchor.last_date - anchor.first_date >= MIN_EXAM_PERIOD_LENGTH
     is_final = FINAL_EXAM_PATTERN.search(mention.title) and mention.evidence < Evidence.DUE_COLUMN
-    return bool((is_long and is_final) or UNDECIDED_PATTERN.search(mention.clause.masked))
+    return bool((is_long and is_final) or UNDECIDED_PATTERN.search(mention.details.masked))
 
 
 def _resolve_window(

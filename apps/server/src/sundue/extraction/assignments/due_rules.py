@@ -7,6 +7,7 @@ from enum import Enum, IntEnum, auto
 from functools import cached_property
 
 from sundue.extraction.assignments.candidate import Evidence, TitleMention
+from sundue.extraction.assignments.due_times import DueTime
 from sundue.extraction.assignments.kinds import classify_kind
 from sundue.extraction.assignments.title_keys import (
     STAGE_WORDS,
@@ -20,9 +21,9 @@ from sundue.kinds import AssignmentKind
 ALL_WORK = "work"
 NEUTRAL_WORDS = frozenset(
     {"written", "writing", "graded", "online", "course", "major", "other", "individual", "short"}
-    | {"brief", "submitting", "late", "reading"}
+    | {"brief", "submitting", "late", "required", "assigned", "completed"}
 )
-FREQUENCY_WORDS = frozenset({"weekly", "daily"})
+SHARED_MODIFIERS = NEUTRAL_WORDS | {"weekly", "daily", "reading", "final", "team", "group"}
 
 
 class Relevance(IntEnum):
@@ -47,8 +48,7 @@ class DueRule:
     segment: Segment
     weekday: int | None
     class_offset: ClassOffset | None
-    due_time: time | None
-    is_in_class: bool
+    due_time: DueTime | None
 
     @cached_property
     def key(self) -> TitleKey:
@@ -63,17 +63,23 @@ class DueRule:
         is_narrower = (self.key.words - key.words) & (STAGE_WORDS | {"final"})
         if not self.key.words or is_narrower or not self.key.numbers <= key.numbers:
             return Relevance.NONE
-        if self.key.words <= key.words or self.key.initials in key.words:
+        if self.key.words - {"other"} <= key.words or self.key.initials in key.words:
             return Relevance.SAME_NAME
-        shared_words = self.key.words & key.words - NEUTRAL_WORDS - FREQUENCY_WORDS - {"final"}
-        if (shared_words and mention.kind is self.kind) or self.key.is_synonym(key):
+        if self._shares_noun(mention) or self.key.is_synonym(key):
             is_other_exam = "midterm" in self.key.words and "final" in key.words
             return Relevance.NONE if is_other_exam else Relevance.SAME_NOUN
         return Relevance.GENERAL if self._covers_kind(mention) else Relevance.NONE
 
+    def _shares_noun(self, mention: TitleMention) -> bool:
+        shared_words = self.key.words & mention.key.words - SHARED_MODIFIERS
+        if shared_words == {"assignment"}:
+            # "Lab assignments" may be listed as "Assignment 1", but not as "Writing assignment 1".
+            return mention.key.words == shared_words and "reading" not in self.key.words
+        return bool(shared_words) and mention.kind is self.kind
+
     def _covers_kind(self, mention: TitleMention) -> bool:
         subject_words = self.key.words - NEUTRAL_WORDS
-        if subject_words in ({ALL_WORK}, {"assignment"}):
+        if subject_words in ({ALL_WORK}, {"assignment"}, {"assessment"}, {"deliverable"}):
             is_online = subject_words == {ALL_WORK} or mention.evidence >= Evidence.DUE_COLUMN
             return not mention.is_event or (mention.kind is AssignmentKind.QUIZ and is_online)
         if subject_words == {"project"}:
@@ -88,5 +94,5 @@ class DueRule:
 def select_rules(rules: Sequence[DueRule], mention: TitleMention) -> list[DueRule]:
     """Return the rules that apply to `mention`, the most specific first."""
     ranked_rules = [(rule.measure_relevance(mention), rule) for rule in rules]
-    ranked_rules.sort(key=lambda pair: (-pair[0], pair[1].due_time is None))
+    ranked_rules.sort(key=lambda pair: (-pair[0], not isinstance(pair[1].due_time, time)))
     return [rule for relevance, rule in ranked_rules if relevance]

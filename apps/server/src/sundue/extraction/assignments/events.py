@@ -16,12 +16,12 @@ PRESENTATION_MODIFIER = (
     r"|individual|case"
 )
 EXAM = (
-    r"exam(?:ination)?|(?:mid|end)[- ]?(?:term|sem)|prelim|(?:midterm|final) assessment"
+    r"exam(?:ination)?|oral exams|(?:mid|end)[- ]?(?:term|sem)|prelim|(?:midterm|final) assessment"
     rf"|(?:{TEST_MODIFIER}) (?:test|practical|practicum)"
 )
 PRESENTATION = (
     rf"(?:{PRESENTATION_MODIFIER})(?: \w+)? presentations?|^presentations|final critique"
-    rf"|{NOUN} presentations"
+    rf"|{NOUN} presentations|(?:informative|persuasive|student|final) speeches"
 )
 EVENT_PATTERN = re.compile(
     rf"\b(?:(?:{EXAM}|quiz|[it]rat|{PRESENTATION})(?:{ITEM_NUMBER})?"

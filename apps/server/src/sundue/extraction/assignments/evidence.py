@@ -9,9 +9,13 @@ from sundue.extraction.assignments.clause_dates import select_due_mentions
 from sundue.extraction.assignments.clauses import Clause
 from sundue.extraction.assignments.non_deadlines import is_citation
 from sundue.extraction.schedule.roles import is_mixed_label
-from sundue.extraction.schedule.segment import Role
+from sundue.extraction.schedule.segment import Role, Segment
 
-DUE_WORD_PATTERN = re.compile(rf"{vocabulary.DUE_WORD}(?! dates\b)(?<!deadlines)", re.IGNORECASE)
+# "Deadlines" and "deadline scheduling" are headings or topics.
+DUE_WORD_PATTERN = re.compile(
+    rf"(?!deadline (?!for|to|is|on|at|of)[a-z]){vocabulary.DUE_WORD}(?! dates\b)(?<!deadlines)",
+    re.IGNORECASE,
+)
 SUBMISSION_PATTERN = re.compile(
     rf"(?:^|[^\w ]|\band|\bto|\bplease) *{vocabulary.SUBMIT_VERB}"
     rf"|{vocabulary.NOUN}.*{vocabulary.SUBMITTED}",
@@ -37,11 +41,13 @@ SUBTITLED_WORK_PATTERN = re.compile(
 
 def weigh_evidence(title: str, event_title: str | None, clause: Clause) -> Evidence | None:
     text, segment = clause.text, clause.segment
+    if segment.row_details.dates and segment.previous_text and _is_description(title, clause):
+        return None
     if DUE_WORD_PATTERN.search(f"{segment.row_details.masked} {text.masked}"):
         is_reading = is_citation(title, text.masked) and segment.role is Role.DUE
         return Evidence.UNKNOWN_NAME if is_reading else Evidence.DUE_WORD
-    if segment.row_details.dates and segment.row_details.weights and not clause.earlier_text:
-        return None if _is_description(title, clause) else Evidence.DUE_COLUMN
+    if _is_row_of_assignment_table(segment) and not clause.earlier_text:
+        return Evidence.DUE_COLUMN
     if SUBMISSION_PATTERN.search(text.masked):
         return Evidence.SUBMIT_VERB
     if _is_activity(title, event_title, clause) or _is_released(event_title, clause):
@@ -55,6 +61,14 @@ def weigh_evidence(title: str, event_title: str | None, clause: Clause) -> Evide
     if segment.role in (Role.DUE, Role.COURSEWORK):
         return _weigh_listed_title(title, clause)
     return _weigh_name(title, clause)
+
+
+def _is_row_of_assignment_table(segment: Segment) -> bool:
+    """Such a row has a date and either a weight or the headers "Assignment" and "Due"."""
+    label = segment.label.masked
+    has_headers = vocabulary.NOUN_PATTERN.match(label) and DUE_WORD_PATTERN.search(label)
+    is_assignment = segment.row_details.weights or (has_headers and not is_mixed_label(label))
+    return bool(segment.row_details.dates and is_assignment)
 
 
 def _is_activity(title: str, event_title: str | None, clause: Clause) -> bool:
@@ -94,11 +108,11 @@ def _weigh_listed_title(title: str, clause: Clause) -> Evidence | None:
     is_mixed = is_mixed_label(segment.label.masked)
     name = NUMBERED_NAME_PATTERN.match(title) or SHORT_NAME_PATTERN.match(title)
     if name is None or is_citation(title, clause.text.masked):
-        return None if is_mixed else Evidence.UNKNOWN_NAME
+        return Evidence.UNKNOWN_NAME
     if segment.role is Role.DUE:
         return Evidence.DUE_COLUMN
     is_class_activity = CLASS_ACTIVITY_PATTERN.match(title, name.start(1))
-    return None if is_mixed and is_class_activity else Evidence.COURSEWORK_COLUMN
+    return Evidence.UNKNOWN_NAME if is_mixed and is_class_activity else Evidence.COURSEWORK_COLUMN
 
 
 def _weigh_name(title: str, clause: Clause) -> Evidence | None:

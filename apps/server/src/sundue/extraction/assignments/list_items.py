@@ -4,13 +4,14 @@ import re
 from collections.abc import Iterator
 from dataclasses import replace
 
-from sundue.extraction.assignments.candidate import TitleMention
+from sundue.extraction.assignments.candidate import Evidence, TitleMention
 from sundue.extraction.assignments.clause_dates import select_due_mentions
 from sundue.extraction.assignments.clauses import Clause
 from sundue.extraction.assignments.column_titles import build_column_title, qualify_stage
 from sundue.extraction.assignments.events import find_event_title
 from sundue.extraction.assignments.evidence import weigh_evidence
 from sundue.extraction.assignments.non_deadlines import is_never_coursework
+from sundue.extraction.assignments.noun_phrases import PREPOSITION
 from sundue.extraction.assignments.title_phrases import select_title_phrase
 from sundue.extraction.assignments.titles import split_titles
 from sundue.extraction.dates.arithmetic import ONE_WEEK
@@ -19,6 +20,10 @@ from sundue.extraction.schedule.segment import Role
 from sundue.extraction.vocabulary import DUE_CUE, DUE_CUE_PATTERN, NOUN, NOUN_PATTERN
 
 COURSEWORK_HINT_PATTERN = re.compile(rf"\b(?=\w)(?:{NOUN}|{DUE_CUE}|final)", re.IGNORECASE)
+COMPOUND_END_PATTERN = re.compile(
+    rf" (?!(?:{PREPOSITION}|and|online)\b|cover|ch(?:apter)?s?\b|unit|module|lecture|week)[a-z]",
+    re.IGNORECASE,
+)
 NAME_PATTERN = re.compile(r"[^\W\d]{3}|[^\W\d]{2}[ -]?#?\d|[^\W\d]\d|\w\w-\w\w")
 
 
@@ -31,8 +36,22 @@ def find_list_items(clause: Clause) -> Iterator[TitleMention]:
             continue
         event_title = find_event_title(title, date_count=len(own_dates))
         if evidence := weigh_evidence(title, event_title, clause):
-            mention = TitleMention(event_title or title, evidence, clause.text, clause.segment)
+            mention = _build_mention(title, event_title, evidence, clause)
             yield from [replace(mention, own_date=own_date) for own_date in own_dates] or [mention]
+
+
+def _build_mention(
+    title: str, event_title: str | None, evidence: Evidence, clause: Clause
+) -> TitleMention:
+    """In "Exam 1 corrections due", the corrections are due and not the exam."""
+    mention = TitleMention(title, evidence, clause.text, clause.segment)
+    if event_title is None:
+        return mention
+    if not COMPOUND_END_PATTERN.match(title.partition(event_title)[2]):
+        return replace(mention, title=event_title)
+    if evidence is Evidence.DUE_WORD:
+        return mention
+    return replace(mention, title=event_title, is_excerpt=True)
 
 
 def _may_name_coursework(clause: Clause) -> bool:

@@ -9,13 +9,18 @@ from sundue.extraction.assignments.candidate import Candidate, Evidence, TitleMe
 from sundue.extraction.assignments.clauses import Clause
 from sundue.extraction.assignments.due_dates import resolve_due_date
 from sundue.extraction.assignments.due_rules import DueRule
+from sundue.extraction.assignments.due_times import (
+    DueTime,
+    prefer_clock_time,
+    select_clock_time,
+    select_due_time,
+)
 from sundue.extraction.assignments.list_items import find_list_items
 from sundue.extraction.assignments.noun_phrases import find_noun_phrases
 from sundue.extraction.assignments.sentences import find_sentence_items
 from sundue.extraction.assignments.title_phrases import select_title_phrase
 from sundue.extraction.schedule.segment import Role
 from sundue.extraction.vocabulary import (
-    IN_CLASS_PATTERN,
     NOUN_PATTERN,
     UNDECIDED_PATTERN,
     is_plural,
@@ -45,9 +50,11 @@ def _apply_row_dates(mention: TitleMention) -> list[TitleMention]:
     anchor = mention.segment.anchor
     if mention.own_date or anchor is None:
         return [mention]
+    groups = clause_dates.group_dates(mention.segment.row_details)
+    due_groups = [group for group in groups if group.purpose is clause_dates.DatePurpose.DUE]
     own_dates = [
         row_date
-        for group in clause_dates.group_dates(mention.segment.row_details)
+        for group in due_groups or groups
         if group.purpose is not clause_dates.DatePurpose.OTHER
         for row_date in group.mentions
         if row_date in anchor.mentions
@@ -58,25 +65,26 @@ def _apply_row_dates(mention: TitleMention) -> list[TitleMention]:
 def _build_candidate(
     mention: TitleMention, rules: Sequence[DueRule], class_weekdays: Collection[int]
 ) -> Candidate:
-    details, label = mention.details, mention.segment.label
+    details = mention.details
     is_one_item = len(clause_dates.select_due_mentions(details)) <= 1
     return Candidate(
         mention=mention,
         title=mention.title,
         due_date=resolve_due_date(mention, rules, class_weekdays),
         due_time=_find_own_time(mention),
-        is_in_class=IN_CLASS_PATTERN.search(f"{details.masked} {label.masked}") is not None,
         weight_pct=details.weights[0] if is_one_item and len(details.weights) == 1 else None,
     )
 
 
-def _find_own_time(mention: TitleMention) -> time | None:
+def _find_own_time(mention: TitleMention) -> DueTime | None:
     """Look in the clause, then in a paragraph about this item alone, then in the header."""
     paragraph = mention.segment.text
-    texts = [mention.details, mention.segment.label]
-    if len(paragraph.dates) <= 1 and len(find_noun_phrases(paragraph.masked)) == 1:
-        texts.insert(1, paragraph)
-    return next(filter(None, map(clause_dates.select_due_time, texts)), None)
+    is_only_item = len(paragraph.dates) <= 1 and len(find_noun_phrases(paragraph.masked)) == 1
+    return prefer_clock_time(
+        select_due_time(mention.details),
+        select_clock_time(paragraph) if is_only_item else None,
+        select_due_time(mention.segment.label),
+    )
 
 
 def _needs_date(candidate: Candidate) -> bool:
@@ -87,7 +95,8 @@ def _needs_date(candidate: Candidate) -> bool:
         return False
     if mention.evidence is Evidence.SENTENCE:
         return candidate.key.is_unique
-    has_details = candidate.weight_pct or (candidate.due_time and candidate.key.is_unique)
+    has_clock_time = isinstance(candidate.due_time, time)
+    has_details = candidate.weight_pct or (has_clock_time and candidate.key.is_unique)
     if is_exam and (has_details or mention.segment.role is Role.TOPIC):
         return True
     is_undecided = UNDECIDED_PATTERN.search(mention.details.masked)

@@ -6,6 +6,7 @@ from dataclasses import replace
 from datetime import date
 
 from sundue.extraction.assignments.candidate import Candidate, Evidence
+from sundue.extraction.assignments.due_times import prefer_clock_time
 from sundue.kinds import AssignmentKind
 
 TEST_KINDS = (AssignmentKind.EXAM, AssignmentKind.QUIZ)
@@ -38,8 +39,7 @@ def combine_candidates(kept: Candidate, other: Candidate) -> Candidate:
     return replace(
         kept,
         title=other.title if is_more_specific or is_listed_name else kept.title,
-        due_time=kept.due_time or other.due_time,
-        is_in_class=kept.is_in_class or other.is_in_class,
+        due_time=prefer_clock_time(kept.due_time, other.due_time),
         weight_pct=kept.weight_pct or other.weight_pct,
         other_keys=(*kept.other_keys, other.key),
     )
@@ -96,7 +96,9 @@ def _add_undated(merged: list[Candidate], undated: Candidate) -> None:
     for index, kept in enumerate(merged):
         is_repeated_entry = kept.due_date is None and are_in_one_list(kept, undated)
         if kept.key == undated.key and not is_repeated_entry:
-            merged[index] = replace(kept, due_time=kept.due_time or undated.due_time)
+            merged[index] = replace(
+                kept, due_time=prefer_clock_time(kept.due_time, undated.due_time)
+            )
             return
     if not any(_is_same_work(kept, undated) for kept in merged):
         merged.append(undated)

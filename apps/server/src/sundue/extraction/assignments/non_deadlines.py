@@ -5,14 +5,16 @@ import re
 from sundue.extraction import vocabulary
 from sundue.extraction.schedule.masking import DATE_MARK, WEEKDAY_MARK
 
-NOTHING_DUE = r"\b(?:nothing|none|not)(?: is)? due\b"
+NOTHING_DUE = r"\b(?:nothing|none|not)(?: is)? due\b|\bdue (?:back|from faculty)\b"
 PREVIEW_LABEL = r"coming up|upcoming|looking ahead|(?:for )?next (?:week|class|time)"
 DATELESS_PREVIEW = rf"^\W*(?:{PREVIEW_LABEL})\b[^{DATE_MARK}{WEEKDAY_MARK}]*$"
-ALL_WORK = r"^\W*(?:note\W+)?all (?:\w+ )?(?:assignments|work|quizzes|homeworks?|items)\b"
-GENERAL_RULE = rf"{ALL_WORK}|\bunless\b|\b(?:each|every) week\b"
+UNIVERSAL_SUBJECT = r"^\W*(?:note\W+)?all (?:\w+ )?(?:assignments|work|quizzes|homeworks?|items)\b"
+GENERAL_RULE = rf"{UNIVERSAL_SUBJECT}|\bunless\b|\b(?:each|every) week\b"
 WRITTEN_WORK = rf"(?!assign){vocabulary.NOUN}|question|note|guide|discussion|review|reaction"
 READING = rf"(?:(?:required|optional|no) )?(?:p?re-?)?read(?:ings?)?\b(?! (?:{WRITTEN_WORK}))"
-PREPARATION_VERB = r"(?:watch|listen|view|skim|bring|be|come|see|look|think|browse|explore)\b"
+PREPARATION_VERB = (
+    r"(?:watch|listen|view|skim|bring|be|come|see|look|think|browse|explore|wear|how to)\b"
+)
 QUOTED_TITLE = rf"[\"\u201c\u2018](?!.*[\"\u201d] {vocabulary.NOUN})"
 PUBLICATION = r"\b(?:19|20)\d\d\b|\bet al\b|\bjournal of\b"
 BOOK_PART = r"\b(?:ch(?:ap(?:ter)?)?s?|pp?|pages?|sections?)\b\.? ?\d|\d[-.]\d|§"

@@ -59,7 +59,6 @@ def _expand_rule(rule: DueRule, class_dates: Sequence[date]) -> Iterator[Candida
             title=title,
             due_date=DueDate(due_date, doubt=FlagReason.RECURRENCE_RULE),
             due_time=rule.due_time,
-            is_in_class=rule.is_in_class,
         )
 
 

@@ -1,5 +1,6 @@
 """Resolves a title that has several dates: a series, a release, a contradiction or a long event."""
 
+import re
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import replace
@@ -16,6 +17,7 @@ from sundue.kinds import AssignmentKind
 MAX_GAP_WITHIN_PRESENTATIONS = timedelta(days=14)
 # Closer dates are alternative sittings of one exam.
 MIN_GAP_WITHIN_SERIES = timedelta(days=5)
+MULTI_DAY_EVENT_PATTERN = re.compile(r"presentation|speeches|oral exams", re.IGNORECASE)
 PRESENTATIONS_KEY = build_title_key("presentations")
 
 
@@ -28,7 +30,11 @@ def resolve_repeats(candidates: Sequence[Candidate]) -> list[Candidate]:
     for candidate in candidates:
         if not _is_release(candidate, deadlines_by_numbers[candidate.key.numbers]):
             groups[_get_group_key(candidate)].append(candidate)
-    return [_number_item(item) for group in groups.values() for item in _resolve_group(group)]
+    return [
+        _number_item(item)
+        for group in groups.values()
+        for item in _resolve_group(_drop_excerpts(group))
+    ]
 
 
 def _get_group_key(candidate: Candidate) -> TitleKey:
@@ -55,13 +61,20 @@ def _is_same_item(first: TitleKey, second: TitleKey) -> bool:
     return first.is_similar(second) and not (first.words ^ second.words) & STAGE_WORDS
 
 
+def _drop_excerpts(group: Sequence[Candidate]) -> Sequence[Candidate]:
+    """Beside a plain "Exam 2" on another day, "Exam 2 formula sheet" is not the exam."""
+    plain = [item for item in group if item.other_keys or not item.mention.is_excerpt]
+    return plain if group[0].key.is_unique and any(item.due_date for item in plain) else group
+
+
 def _resolve_group(group: Sequence[Candidate]) -> list[Candidate]:
     """Within one list, a repeated title is a series. Across lists, it is a contradiction."""
+
     dated = {item.due_date.value: item for item in group if item.due_date}
     if len(dated) < 2:
         return list(group)
     best, other = group[:2]
-    if "presentation" in best.key.words:
+    if MULTI_DAY_EVENT_PATTERN.search(best.title):
         return [dated[day] for day in _list_first_days(sorted(dated))]
     is_specific = len(best.key.words) + len(best.key.numbers) > 1 and not is_plural(best.title)
     if len(group) == 2 and is_specific and other.due_date and not are_in_one_list(best, other):

@@ -5,17 +5,16 @@ from datetime import UTC, date, datetime, time
 from zoneinfo import ZoneInfo
 
 from sundue.extraction.assignments.candidate import Candidate
-from sundue.extraction.assignments.class_days import find_class_start
-from sundue.extraction.assignments.confidence import assess_confidence
+from sundue.extraction.assignments.class_days import resolve_class_start
+from sundue.extraction.assignments.confidence import Confidence
 from sundue.extraction.assignments.due_rules import DueRule, select_rules
 from sundue.extraction.casing import normalize_capitals
-from sundue.extraction.dates.course_calendar import CourseCalendar
 from sundue.extraction.dates.mention import DateMention
+from sundue.extraction.schedule.deadline_times import LAST_MINUTE
 from sundue.extraction.schemas import ExtractedAssignment, ExtractedClassSession
 from sundue.extraction.text import build_quote, collapse_whitespace, truncate_text
 from sundue.limits import MAX_TITLE_LENGTH
 
-DEFAULT_DUE_TIME = time(23, 59)
 CELL_SEPARATOR = " \u00b7 "
 EDGE_CHARACTERS = " \t:;,-\u2013\u2014"
 
@@ -25,13 +24,12 @@ def build_assignment(
     *,
     rules: Sequence[DueRule],
     sessions: Sequence[ExtractedClassSession],
-    calendar: CourseCalendar,
+    confidence: Confidence,
     time_zone: ZoneInfo,
 ) -> ExtractedAssignment:
     due_date = candidate.due_date
     due_time = _find_due_time(candidate, due_date.value, rules, sessions) if due_date else None
-    due_at = due_date and datetime.combine(due_date.value, due_time or DEFAULT_DUE_TIME, time_zone)
-    confidence, flag_reason = assess_confidence(candidate, calendar)
+    due_at = due_date and datetime.combine(due_date.value, due_time or LAST_MINUTE, time_zone)
     quote, date_text = _build_source(candidate)
     return ExtractedAssignment(
         title=_format_title(candidate.title),
@@ -39,8 +37,8 @@ def build_assignment(
         due_at=due_at.astimezone(UTC) if due_at else None,
         is_time_stated=due_time is not None,
         weight_pct=candidate.weight_pct,
-        confidence=confidence,
-        flag_reason=flag_reason,
+        confidence=confidence.value,
+        flag_reason=confidence.flag_reason,
         source_page=candidate.mention.segment.page_number,
         source_text=quote,
         source_date_text=date_text,
@@ -60,15 +58,12 @@ def _find_due_time(
     sessions: Sequence[ExtractedClassSession],
 ) -> time | None:
     """Use what the item says about itself, then the most specific general rule."""
-    sources: list[Candidate | DueRule] = [
-        candidate,
-        *select_rules(rules, candidate.mention),
-    ]
-    for source in sources:
-        if source.due_time:
-            return source.due_time
-        if source.is_in_class and (class_start := find_class_start(due_date, sessions)):
-            return class_start
+    rule_times = (rule.due_time for rule in select_rules(rules, candidate.mention))
+    for due_time in (candidate.due_time, *rule_times):
+        if isinstance(due_time, time):
+            return due_time
+        if due_time and (class_time := resolve_class_start(due_time, due_date, sessions)):
+            return class_time
     return None
 
 

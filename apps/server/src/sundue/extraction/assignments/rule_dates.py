@@ -33,8 +33,7 @@ def apply_day_rules(
     moved = {
         candidate: _move_date(due_date, rule, class_weekdays)
         for rule, listed in listed_by_rule.items()
-        if _are_class_dates(listed, rule, class_weekdays)
-        for candidate, due_date in listed.items()
+        for candidate, due_date in _select_governed(listed, rule, class_weekdays).items()
     }
     return [replace(item, due_date=moved[item]) if item in moved else item for item in candidates]
 
@@ -52,6 +51,18 @@ def _find_day_rule(candidate: Candidate, day: date, rules: Sequence[DueRule]) ->
     return rule if is_specific or (rule.weekday and mention.segment.is_in_weekly_list) else None
 
 
+def _select_governed(
+    listed: dict[Candidate, DueDate], rule: DueRule, class_weekdays: Collection[int]
+) -> dict[Candidate, DueDate]:
+    if _are_class_dates(listed, rule, class_weekdays):
+        return listed
+    return {
+        candidate: due_date
+        for candidate, due_date in listed.items()
+        if due_date.value.isoweekday() == rule.weekday
+    }
+
+
 def _are_class_dates(
     listed: dict[Candidate, DueDate], rule: DueRule, class_weekdays: Collection[int]
 ) -> bool:
@@ -67,11 +78,9 @@ def _are_class_dates(
 
 def _move_date(listed: DueDate, rule: DueRule, class_weekdays: Collection[int]) -> DueDate:
     day = _find_rule_day(listed.value, rule, class_weekdays)
-    return (
-        listed
-        if day == listed.value
-        else DueDate(day, listed.source, doubt=FlagReason.DATE_INFERRED)
-    )
+    if day == listed.value:
+        return replace(listed, is_entry_date=False)
+    return DueDate(day, listed.source, doubt=FlagReason.DATE_INFERRED)
 
 
 def _find_rule_day(day: date, rule: DueRule, class_weekdays: Collection[int]) -> date:

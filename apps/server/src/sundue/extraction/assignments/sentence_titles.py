@@ -10,13 +10,13 @@ from sundue.extraction.schedule.masking import WEIGHT_MARK
 
 MAX_EVENT_DISTANCE = 110
 MAX_COORDINATED_WORD_COUNT = 7
-PRESENTATION_TITLE = "Presentation"
+
 GENERIC_NOUNS = ("assignment", "exam", "test", "paper", "essay")
 
 DATE_PREPOSITION = r"on|by|for|before|until|than|from|between|week of"
 WORD_BEFORE_DATE = rf"due|is|are|be|held|given|place|class|lecture|{vocabulary.TIME_ZONE}"
 EVENT_VERB = r"held|given|takes? place|scheduled|administered|occurs?|it (?:is|will be)"
-SHORT_NAME = r"(?:[\w-]+ ){0,2}?[\w-]+"
+SHORT_NAME = r"(?!(?:it|they|th[ie]se?|both|all|each|which|and) )(?:[\w'\u2019-]+ ){0,3}?[\w-]+"
 
 DATE_INTRODUCTION_PATTERN = re.compile(
     rf"(?:^|\b(?:{DATE_PREPOSITION}|{WORD_BEFORE_DATE}|{vocabulary.EXAM_NOUN})|[^\w\s])\s*$",
@@ -27,7 +27,7 @@ DEADLINE_CUE_PATTERN = re.compile(
 )
 OBJECT_CUE_PATTERN = re.compile(r"(?:due dates?|deadlines?) (?:for|of)\b|submit\b", re.IGNORECASE)
 UNKNOWN_NAME_PATTERN = re.compile(
-    rf"\b(?:the|your|an?) (?P<subject>{SHORT_NAME}) (?:is|are|will be) due\b"
+    rf"(?:\b(?:the|your|an?) |^ ?)(?P<subject>{SHORT_NAME}) (?:is|are|will be) due\b"
     rf"|{vocabulary.SUBMIT_VERB} (?:the|your|an?) (?P<object>{SHORT_NAME}) (?:on|by|to|via)\b",
     re.IGNORECASE,
 )
@@ -37,7 +37,6 @@ EVENT_NOUN_PATTERN = re.compile(
     re.IGNORECASE,
 )
 EVENT_VERB_PATTERN = re.compile(rf"\b(?:{EVENT_VERB})\b|^\W*(?:date|when)?\W*$", re.IGNORECASE)
-PRESENT_VERB_PATTERN = re.compile(r"\b(?:you|student|group|team)s? will present\b", re.IGNORECASE)
 COMPOUND_END_PATTERN = re.compile(r" (?:review|period|week|schedule|polic|prep)", re.IGNORECASE)
 ELLIPSIS_PATTERN = re.compile(
     rf"\bthe (?P<ordinal>{vocabulary.ORDINAL_WORD})(?: one)?(?= (?:is|will|on|by|due|must)\b|\W*$)",
@@ -116,8 +115,6 @@ def _find_listed_title(before: str, clause: Clause) -> str | None:
 
 
 def _find_event_title(before: str, clause: Clause) -> str | None:
-    if PRESENT_VERB_PATTERN.search(before):
-        return PRESENTATION_TITLE
     events = [phrase for phrase in _list_phrases(before) if EVENT_NOUN_PATTERN.search(phrase.text)]
     if not events or len(before) - events[-1].end > MAX_EVENT_DISTANCE:
         return None

@@ -10,18 +10,18 @@ from sundue.extraction.assignments.clauses import Clause
 from sundue.extraction.assignments.sentence_titles import find_announced_title, find_date_title
 from sundue.extraction.schedule.masking import DATE_MARK
 
-CONDITION = r"if you|for example|e\.g\."
+CONDITION = r"if you|those|students (?:with|who)|for example|e\.g\."
+OTHER_SUBJECT = r"^no(?! later| class)|review sessions?"
 REQUEST = r"notify|let me know|inform|requests?|contact"
 INSTRUCTOR_ACTION = r"I will (?:return|post|send|provide|assign)"
 
-POLICY_PATTERN = re.compile(rf"\b(?:{CONDITION}|{REQUEST}|{INSTRUCTOR_ACTION})\b", re.IGNORECASE)
+POLICY_PATTERN = re.compile(
+    rf"\b(?:{CONDITION}|{OTHER_SUBJECT}|{REQUEST}|{INSTRUCTOR_ACTION})\b", re.IGNORECASE
+)
+# "Papers submitted by April 11 earn a bonus" states an early or a late date.
+REWARD_PATTERN = re.compile(r"\W*(?:will )?(?:not )?(?:earn|receive|lose|get)s?\b", re.IGNORECASE)
 TRAILING_DETAILS_PATTERN = re.compile(
     rf"(?:[^\w{DATE_MARK}]|\b(?:at|by|from)\b(?= \W))*", re.IGNORECASE
-)
-# The lines of a crowded cell run together into what looks like prose.
-EMBEDDED_ITEM_PATTERN = re.compile(
-    rf"{vocabulary.NUMBERED_NOUN}(?= due\b)|(?<!for )(?<!on )\bquiz{vocabulary.ITEM_NUMBER}$",
-    re.IGNORECASE,
 )
 SAME_DAY_PATTERN = re.compile(r"\b(?:today|tonight|this class)\b", re.IGNORECASE)
 
@@ -40,6 +40,7 @@ def _find_dated_items(clause: Clause) -> Iterator[TitleMention]:
     start = 0
     for group in groups:
         is_policy = not text.weights and _is_policy(text.masked[: group.start])
+        is_policy |= REWARD_PATTERN.match(text.masked, group.end) is not None
         if is_policy or group.purpose is DatePurpose.OTHER:
             continue
         end = len(text.masked) if group is groups[-1] else _find_details_end(text.masked, group)
@@ -54,8 +55,6 @@ def _find_dated_items(clause: Clause) -> Iterator[TitleMention]:
 def _find_dateless_title(clause: Clause) -> str | None:
     """Read "We will have a quiz today" under a date, and "The final exam is TBA" anywhere."""
     text, anchor = clause.text, clause.segment.anchor
-    if anchor and (item := EMBEDDED_ITEM_PATTERN.search(text.masked)):
-        return item[0]
     names_day = text.weekdays or text.times or SAME_DAY_PATTERN.search(text.masked)
     is_timed = (anchor and names_day) or vocabulary.UNDECIDED_PATTERN.search(text.masked)
     if not is_timed or _is_policy(text.masked):

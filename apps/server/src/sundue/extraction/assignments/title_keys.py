@@ -82,7 +82,7 @@ def build_title_key(title: str) -> TitleKey:
         tokens.update(SPELLINGS.get(singular, singular).split())
     numbers = {token for token in tokens if token[0].isdigit()}
     words = tokens - numbers - STOP_WORDS
-    if words in ({"midterm"}, {"final"}):
+    if words in ({"midterm"}, {"final"}) or text.endswith(("midterm", "midterms", " final")):
         words.add("exam")
     initials = "".join(word[0] for word in title.lower().split())
     return TitleKey(frozenset(words), frozenset(number.lstrip("0") for number in numbers), initials)

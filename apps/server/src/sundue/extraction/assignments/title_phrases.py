@@ -2,7 +2,7 @@
 
 import re
 
-from sundue.extraction.schedule.masking import ANY_MARK, WEEK_MARK, MaskedText
+from sundue.extraction.schedule.masking import ANY_MARK, DATE_MARK, TIME_MARK, WEEK_MARK, MaskedText
 from sundue.extraction.text import collapse_whitespace
 from sundue.extraction.vocabulary import (
     DUE_CUE,
@@ -11,24 +11,26 @@ from sundue.extraction.vocabulary import (
     NOUN_PATTERN,
     NUMBERED_NOUN_PATTERN,
     SUBMIT_VERB,
+    TIME_ZONE,
 )
 
 MAX_TRAILING_FILLER_LENGTH = 200
 
 FUNCTION_WORD = (
-    r"the|your|(?-i:an?|An?(?= [a-z\d]))|of|for|on|by|at|in|to|via|is|are|and|or|before|after|from"
+    r"the|y?our|(?-i:an?|An?(?= [a-z\d]))|of|for|on|by|at|in|to|via|is|are|and|or|before|after|from"
     r"|until|all|only|either"
 )
 TIMING_WORD = (
-    r"dates?|today|tonight|night|evening|morning|(?:this|next) week|no later than|tb[adc]"
-    r"|(?-i:[ECMP][SD]?T)|(?:beginning|start|end) of (?:the )?(?:class|day)|tentative(?:ly)?"
+    r"(?:closing )?dates?|today|tomorrow|tonight|night|evening|morning|(?:this|next) week"
+    rf"|(?=(?-i:[A-Z]{{2}}))(?:{TIME_ZONE})|tentative(?:ly)?|assigned|released"
+    r"|(?:beginning|start|end) of (?:the )?(?:class|lecture|day)|no later than|tb[adc]"
     r"|(?:in|before|during|by)[- ]class(?: time)?(?=\W*$)"
 )
 CHANNEL = (
     r"(?:on|in|to|via|by|through) (?:canvas|blackboard|moodle|gradescope|brightspace|d2l|e-?mail)"
     r"|online(?=\W*$)"
 )
-LABEL_WORD = r"reminder|note|please|weight|worth"
+LABEL_WORD = r"reminder|^note|please|weight|worth"
 FILLER = rf"(?<![\w-])(?:{CHANNEL}|{TIMING_WORD}|{FUNCTION_WORD}|{LABEL_WORD})(?![\w-])"
 LEADING_VERB = r"(?:complete|finish|take(?![- ]home)|prepare and|last day to)\b"
 LENGTH = r"\d+(?:-\d+)?[ -](?:page|word)s?\b"
@@ -45,12 +47,20 @@ REMARK_PATTERN = re.compile(
     r"\([^()]*\)?|\[(?!\w+ \w\])[^\[\]]*\]|\b\d+ ?(?:points|pts|marks)\b\.?", re.IGNORECASE
 )
 ENCLOSED_PATTERN = re.compile(r"[(\[]([^()\[\]]*)")
-ENCLOSED_ITEM_PATTERN = re.compile(r"(?:\w+ )?(?:quiz|exam|midterm|test \d)\b", re.IGNORECASE)
+ENCLOSED_ITEM_PATTERN = re.compile(
+    r"(?:\w+ )?(?:quiz|exam|midterm|test \d)\b|(?!both|all)(?:[a-z]{3,} ){1,3}due$", re.IGNORECASE
+)
+# "Due October 9 through the course website"
+MANNER_PATTERN = re.compile(
+    rf"(?<=[{DATE_MARK}{TIME_MARK}]),? "
+    r"(?:via|through|using|as an?|(?:in|to|on|at) (?:the|my|our|your)) "
+    r"[\w '\u2019-]+\.?$"
+)
 NAMED_WEEK_PATTERN = re.compile(rf"{WEEK_MARK}+(?= {NOUN})", re.IGNORECASE)
 PHRASE_BREAK_PATTERN = re.compile(rf"{ANY_MARK}+|\t|{DUE_CUE}", re.IGNORECASE)
 SUBMIT_VERB_PATTERN = re.compile(SUBMIT_VERB, re.IGNORECASE)
 GENERIC_LABEL_PATTERN = re.compile(
-    r"^\W*(?:assignment|assessment|evaluation|deliverable|task|item|work|what'?)"
+    r"^\W*(?:assignment|assessment|evaluation|(?:team |group )?deliverable|task|item|work|what'?)"
     r"(?:(?:s|\(s\))?(?: due)? ?(?::|\t(?=\w))|s?$|s due$)"
     r"|^homework(?::?$|: (?=read|watch|work|study|start|revise))",
     re.IGNORECASE,
@@ -80,16 +90,15 @@ def _remove_remarks(clause: MaskedText) -> str:
     text = NAMED_WEEK_PATTERN.sub(
         lambda week: clause.original[week.start() : week.end()], clause.masked
     )
-    text = GENERIC_LABEL_PATTERN.sub("", URL_PATTERN.sub("", text))
+    text = GENERIC_LABEL_PATTERN.sub("", MANNER_PATTERN.sub("", URL_PATTERN.sub("", text)))
     outer_text = REMARK_PATTERN.sub(" ", text)
     if outer_text == text or NUMBERED_NOUN_PATTERN.search(outer_text):
         return outer_text
     for enclosed in ENCLOSED_PATTERN.findall(text):
         cue = DUE_CUE_PATTERN.search(enclosed)
-        is_due = cue and NOUN_PATTERN.search(enclosed, 0, cue.start())
-        if is_due or (
-            ENCLOSED_ITEM_PATTERN.match(enclosed) and not NOUN_PATTERN.search(outer_text)
-        ):
+        if cue and NOUN_PATTERN.search(enclosed, 0, cue.start()):
+            return str(enclosed)
+        if ENCLOSED_ITEM_PATTERN.match(enclosed) and not NOUN_PATTERN.search(outer_text):
             return str(enclosed)
     return outer_text if strip_filler(outer_text) else text
 

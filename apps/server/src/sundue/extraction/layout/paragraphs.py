@@ -18,7 +18,8 @@ MAX_CENTERING_ERROR = 3.0
 MAX_HEADING_WORD_COUNT = 12
 MIN_COMPLETE_LINE_WORD_COUNT = 3
 
-NOT_AFTER_DAY = r"(?<!\d[ -])(?<!\d(?:st|nd|rd|th) )"
+# A month that follows its day, or is a heading on a line of its own, is complete.
+MONTH_WITHOUT_DAY = rf"(?<=\W)(?<!\d[ -])(?<!\d(?:st|nd|rd|th) ){MONTH}"
 
 BULLET_PATTERN = re.compile(
     r"[\u2022\u2023\u2043\u2219\u00b7\u00a7\u25a0-\u25ff\u2610-\u2612\u2700-\u27bf\ue000-\uf8ff]+"
@@ -33,7 +34,7 @@ COURSEWORK_LINE_PATTERN = re.compile(
 )
 OPEN_ENDING_PATTERN = re.compile(
     rf"(?:[,&@(/+#]|\w-|\b(?:(?-i:a)|an|the|and|or|of|on|by|at|to|for|from|with|is|are"
-    rf"|{NOT_AFTER_DAY}{MONTH}))$",
+    rf"|{MONTH_WITHOUT_DAY}))$",
     re.IGNORECASE,
 )
 MAX_OPEN_ENDING_LENGTH = 10

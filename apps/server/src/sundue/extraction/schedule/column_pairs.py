@@ -1,5 +1,6 @@
 """Decides which date column governs which text column."""
 
+import re
 from collections.abc import Sequence
 
 from sundue.extraction.schedule.segment import Role
@@ -7,6 +8,7 @@ from sundue.extraction.schedule.table_columns import Column, ColumnKind, select_
 
 ENTRY_DATE_KINDS = (ColumnKind.CLASS_DATE, ColumnKind.RELEASE_DATE)
 DATE_KINDS = (*ENTRY_DATE_KINDS, ColumnKind.DUE_DATE)
+CATEGORY_HEADER_PATTERN = re.compile(r"type|category|format|method", re.IGNORECASE)
 TITLE_ROLES = (Role.COURSEWORK, Role.DUE, Role.RELEASED)
 
 
@@ -25,7 +27,11 @@ def pair_due_columns(columns: Sequence[Column]) -> dict[Column, Column]:
     for due_column in _find_due_columns(columns, title_columns) if text_columns else ():
         preceding = [column for column in title_columns if column.index < due_column.index]
         described = [
-            column for column in text_columns if column.role is Role.NONE and column.has_words
+            column
+            for column in text_columns
+            if column.role is Role.NONE
+            and column.has_words
+            and not CATEGORY_HEADER_PATTERN.fullmatch(column.header.masked)
         ]
         pairs[due_column] = (preceding[::-1] or title_columns or described or text_columns)[0]
     return pairs

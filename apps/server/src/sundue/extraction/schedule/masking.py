@@ -9,11 +9,11 @@ from dataclasses import dataclass
 from datetime import time
 from typing import NamedTuple
 
-from sundue.extraction.clock_times import find_clock_times
 from sundue.extraction.dates import patterns
 from sundue.extraction.dates.course_calendar import CourseCalendar
 from sundue.extraction.dates.mention import DateMention
 from sundue.extraction.dates.scanner import parse_weekday
+from sundue.extraction.schedule.deadline_times import find_deadline_times
 
 DATE_MARK = "\x01"
 TIME_MARK = "\x02"
@@ -22,9 +22,6 @@ WEEK_MARK = "\x04"
 WEIGHT_MARK = "\x05"
 ANY_MARK = "[\x01-\x05]"
 
-TIME_HINT_PATTERN = re.compile(r"\d(?::\d| ?[ap]\.?m|h\d)|noon|midnight", re.IGNORECASE)
-# As a deadline, "11:55" is in the evening, and "12 am" ends the stated day.
-END_OF_DAY_PATTERN = re.compile(r"11:5[59](?::59)?|12(?::00)? ?a\.?m\.?", re.IGNORECASE)
 WEIGHT_PATTERN = re.compile(
     r"(?<![\d.])(?P<before>\d\d?(?:\.\d+)?) ?(?:%|per ?cent\b)|%(?P<after>\d\d?)\b", re.IGNORECASE
 )
@@ -114,11 +111,8 @@ def _apply_marks(text: str, marks: list[Mark]) -> str:
 
 
 def _find_other_marks(text: str) -> Iterator[Mark]:
-    if TIME_HINT_PATTERN.search(text):
-        for clock_time in find_clock_times(text):
-            is_end_of_day = END_OF_DAY_PATTERN.fullmatch(text, clock_time.start, clock_time.end)
-            value = time(23, clock_time.value.minute or 59) if is_end_of_day else clock_time.value
-            yield Mark(clock_time.start, clock_time.end, TIME_MARK, value)
+    for clock_time in find_deadline_times(text):
+        yield Mark(clock_time.start, clock_time.end, TIME_MARK, clock_time.value)
     for match in LONE_WEEKDAY_PATTERN.finditer(text):
         yield Mark(*match.span(), WEEKDAY_MARK, parse_weekday(match[0]))
     if patterns.DIGIT_PATTERN.search(text):

@@ -4,7 +4,7 @@ import re
 
 from sundue.extraction.schedule.segment import Role
 
-DUE = r"due|deadlines?|deliverables?|submi(?:t|ssions?)|(?:turn|hand)[- ]in"
+DUE = r"due|deadlines?|deliverables?|submi(?:t|ssions?)|(?:turn|hand)[- ]in|^in$"
 COURSEWORK = (
     r"assignments?|homeworks?|hws?|assessments?|evaluations?(?! criteria)|problem sets?|psets?"
     r"|quiz(?:zes)?|exams?|tests?|projects?|milestones?|tasks?|to[- ]dos?|requirements?"
@@ -19,7 +19,9 @@ TOPIC = (
     r"topics?|themes?|lectures?|subjects?|contents?|agenda|schedule|calendar|in[- ]class"
     r"|class activit(?:y|ies)"
 )
-LABEL_MODIFIER = r"required|recommended|optional|suggested|weekly|assigned|what(?:'s| is)|items?"
+LABEL_MODIFIER = (
+    r"required|recommended|optional|suggested|weekly|team|assigned|what(?:'s| is)|items?"
+)
 LABEL_WORD = rf"(?:{DUE}|{COURSEWORK}|{RELEASED}|{READING}|{TOPIC}|{LABEL_MODIFIER})\b"
 LABEL = rf"{LABEL_WORD}(?:\(s\))?(?:(?:[ /&]|and)+(?:{LABEL_WORD}|dates|today|this week)){{0,3}}"
 SINGLE_ITEM = r"(?:quiz|exam|test|project|essay)(?: due)?$"

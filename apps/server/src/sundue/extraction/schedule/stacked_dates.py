@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from sundue.extraction.dates.course_calendar import CourseCalendar
 from sundue.extraction.layout.document import Cell, Line
 from sundue.extraction.schedule.segment import Anchor
+from sundue.extraction.vocabulary import DUE_CUE_PATTERN
 
 MIN_DELIBERATE_PITCH_RATIO = 1.9
 
@@ -13,7 +14,8 @@ def list_paragraph_anchors(
     anchor: Anchor, date_cell: Cell, cell: Cell, calendar: CourseCalendar
 ) -> list[Anchor]:
     """Return one anchor for each paragraph of `cell`; `anchor` holds all dates of `date_cell`."""
-    if len(anchor.mentions) < 2 or calendar.find_dates(cell.single_line_text):
+    are_dates_labelled = DUE_CUE_PATTERN.search(date_cell.text) is not None
+    if len(anchor.mentions) < 2 or are_dates_labelled or calendar.find_dates(cell.single_line_text):
         return [anchor] * len(cell.paragraphs)
     lines = [line for paragraph in date_cell.paragraphs for line in paragraph.lines]
     date_lines = [line for line in lines if calendar.find_dates(line.text)]

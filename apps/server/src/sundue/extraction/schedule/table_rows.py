@@ -23,6 +23,8 @@ from sundue.extraction.schedule.table_columns import (
 )
 from sundue.extraction.vocabulary import NOUN_PATTERN
 
+# A due date's cell reaches its own title column only, through `_apply_due_cell`.
+OTHER_DATE_KINDS = (ColumnKind.RELEASE_DATE, ColumnKind.GRADING_DATE, ColumnKind.DUE_DATE)
 NUMBER_PATTERN = re.compile(r"\d\d?(?:\.\d+)?")
 
 
@@ -54,7 +56,11 @@ class TableReader:
 
     def _read_details(self, row: Row) -> MaskedText:
         """Return the times and weights that have cells of their own."""
-        texts = (mask_text(cell.single_line_text, self._calendar) for cell in row.cells)
+        texts = (
+            mask_text(cell.single_line_text, self._calendar)
+            for cell in row.cells
+            if self._columns[cell.column_index].kind not in OTHER_DATE_KINDS
+        )
         times = [text.remove_dates() for text in texts if _is_time_cell(text)]
         weights = [
             f"{text}%" if NUMBER_PATTERN.fullmatch(text) else text

@@ -4,6 +4,7 @@ import re
 from datetime import date, datetime, time, timedelta
 
 from sundue import limits
+from sundue.extraction.dates.arithmetic import find_monday
 from sundue.extraction.dates.course_calendar import CourseCalendar
 from sundue.extraction.layout.document import Document
 from sundue.extraction.schemas import LOW_CONFIDENCE_THRESHOLD, ExtractedClassSession, FlagReason
@@ -114,5 +115,5 @@ def _choose_term_dates(
     )
     if dates and dates[-1] - dates[0] >= MIN_TERM_LENGTH:
         return dates[0], dates[-1]
-    monday = upload_date - timedelta(days=upload_date.weekday())
+    monday = find_monday(upload_date)
     return monday, monday + DEFAULT_TERM_LENGTH

@@ -8,6 +8,7 @@ from sundue.extraction.clock_times import (
 from sundue.extraction.dates.patterns import DATE
 from sundue.extraction.labels import SpanCursor, compile_label_pattern, find_labelled_values
 from sundue.extraction.sessions.time_mentions import TimeMention
+from sundue.extraction.vocabulary import TIME_ZONE
 from sundue.extraction.weekdays import WeekdaySet, find_weekday_sets
 
 MAX_DAYS_LABEL_DISTANCE = 3
@@ -16,10 +17,11 @@ MAX_ROOM_GAP = 30
 
 PUNCTUATION = r"[\s.,:;@|/()\[\]\u00b7\u2022\u2010-\u2015-]"
 REMARK = r"(?<=\()[a-z -]{3,15}\)"
-TIME_ZONE = r"[ecmp][sd]?t|(?:eastern|central|mountain|pacific)(?: standard)?(?: time)?"
+TIME_ZONE_NAME = r"(?:eastern|central|mountain|pacific)(?: standard)?(?: time)?"
 CONNECTING_WORD = (
     r"from|at|on|every|each|other|alternat\w+|between|weekly|times?|days?|hours|class|meeting"
-    rf"|mornings?|afternoons?|evenings?|nights?|periods? \d+(?:\W+\d+)?|{TIME_ZONE}"
+    rf"|mornings?|afternoons?|evenings?|nights?|periods? \d+(?:\W+\d+)?"
+    rf"|{TIME_ZONE}|{TIME_ZONE_NAME}"
 )
 
 CONNECTOR_PATTERN = re.compile(
