@@ -29,6 +29,7 @@ const SERVERS: PlaywrightTestConfig["webServer"] = [
   {
     name: "Preview",
     command: `npm run preview -- --port ${APP_PORT}`,
+    cwd: "dev",
     env: { EXPO_PUBLIC_API_PORT: String(API_PORT) },
     url: APP_URL,
     timeout: 600_000,
