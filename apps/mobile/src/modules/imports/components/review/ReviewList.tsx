@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { ScreenList } from "@/components/layout/ScreenList";
 import { RowGroupItem } from "@/components/RowGroup";
+import { Text } from "@/components/Text";
 import { useTimeSettings } from "@/lib/ClockProvider";
 import { createId } from "@/lib/createId";
 import { space } from "@/theme";
@@ -77,6 +78,9 @@ export function ReviewList({
       }
       ListHeaderComponent={
         <View style={styles.header}>
+          <Text variant="caption" color="textSecondary" align="center">
+            We can misread a date, so look over each one.
+          </Text>
           <CourseSummary review={review} updateDraft={updateDraft} onEdit={onEditCourse} />
           <PastItemsBanner review={review} updateDraft={updateDraft} />
           <FilterChips options={filterOptions} value={filter} onChange={setChosenFilter} />
@@ -87,5 +91,5 @@ export function ReviewList({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: space.md, paddingTop: space.sm },
+  header: { gap: space.md },
 });
