@@ -81,7 +81,7 @@ export function getStoredRow<Type extends api.ResourceType>(
     : new HttpError(404, "not_found");
 }
 
-export function buildCourseNameError(): HttpError {
+function buildCourseNameError(): HttpError {
   const code = "course_name_taken";
   return new HttpError(409, code, { fieldErrors: [{ field: "name", code, message: code }] });
 }

@@ -75,7 +75,7 @@ def _build_overview_page(term: SampleTerm) -> list[Flowable]:
         ),
         *build_section(
             "What you will learn",
-            "By the end of the term you will be able to implement lists, trees, heaps, hash tables"
+            "This course teaches you to implement lists, trees, heaps, hash tables"
             " and graphs, reason about their running time, and defend a design in writing.",
         ),
         *build_section(

@@ -18,7 +18,7 @@ import { useRefreshControl } from "@/sync/useRefreshControl";
 
 import { useCoursesByStatus } from "../hooks/useCoursesByStatus";
 import { type CourseSummary, summarizeCourses } from "../model/courseSummary";
-import { CourseCard } from "./CourseCard";
+import { CourseSummaryCard } from "./CourseSummaryCard";
 
 const PAST_HEADER = "pastHeader";
 
@@ -59,7 +59,7 @@ export function CourseList(): ReactElement {
     const isImporting = badgeImports.some(({ courseId }) => courseId === item.course.id);
     return (
       <View style={styles.item}>
-        <CourseCard summary={item} isImporting={isImporting} />
+        <CourseSummaryCard summary={item} isImporting={isImporting} />
       </View>
     );
   }

@@ -71,6 +71,6 @@ export function createCourseSchema(
 }
 
 /** Ignores case and surrounding spaces, as the server does. */
-export function hasCourseName(courses: readonly Pick<Course, "name">[], name: string): boolean {
+function hasCourseName(courses: readonly Pick<Course, "name">[], name: string): boolean {
   return courses.some((course) => course.name.toLowerCase() === name.trim().toLowerCase());
 }

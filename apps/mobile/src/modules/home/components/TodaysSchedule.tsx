@@ -10,7 +10,7 @@ import { useRows } from "@/sync/hooks";
 import { space } from "@/theme";
 
 import { buildTodaysSchedule, formatItemStatus, SCHEDULE_DAY_COUNT } from "../model/todaysSchedule";
-import { ScheduleCard } from "./ScheduleCard";
+import { TimedItemCard } from "./TimedItemCard";
 
 /** Today's classes and events, the next one first. When none is left, it is on a later day. */
 export function TodaysSchedule(): ReactElement {
@@ -41,7 +41,7 @@ export function TodaysSchedule(): ReactElement {
             contentContainerStyle={styles.cards}
           >
             {items.map((item) => (
-              <ScheduleCard
+              <TimedItemCard
                 key={`${item.id} ${item.date}`}
                 item={item}
                 status={formatItemStatus(item, nowMinute, settings)}

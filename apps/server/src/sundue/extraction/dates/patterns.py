@@ -52,7 +52,6 @@ WEEK_LABEL = r"\b(?:week|wk)\.? ?#?(?P<week_number>\d\d?)(?![\d/])"
 DIGIT_PATTERN = re.compile(r"\d")
 DATE_PATTERN = re.compile(DATE, re.IGNORECASE)
 MONTH_PATTERN = re.compile(rf"\b{MONTH}", re.IGNORECASE)
-WEEKDAY_PATTERN = re.compile(rf"\b{WEEKDAY}", re.IGNORECASE)
 WEEK_LABEL_PATTERN = re.compile(WEEK_LABEL, re.IGNORECASE)
 LEADING_DATE_PATTERN = re.compile(
     rf"(?:\d\d?\.? \(|\W{{0,2}})(?:{WEEKDAY_PREFIX})?{DATE}", re.IGNORECASE

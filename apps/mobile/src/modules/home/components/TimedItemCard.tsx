@@ -9,19 +9,19 @@ import { formatItemTimes, formatItemTitle, getItemDetail } from "@/modules/calen
 import { useRow } from "@/sync/hooks";
 import { makeStyles, space, useTheme } from "@/theme";
 
-interface ScheduleCardProps {
+interface TimedItemCardProps {
   item: TimedItem;
   status: string;
   isHighlighted: boolean;
   onPress: () => void;
 }
 
-export function ScheduleCard({
+export function TimedItemCard({
   item,
   status,
   isHighlighted,
   onPress,
-}: ScheduleCardProps): ReactElement {
+}: TimedItemCardProps): ReactElement {
   const styles = useStyles();
   const { colors, getCourseTone } = useTheme();
   const settings = useTimeSettings();

@@ -14,12 +14,12 @@ import { getCardLabels } from "../model/cardLabels";
 import type { CourseSummary } from "../model/courseSummary";
 import { CourseAvatar } from "./CourseAvatar";
 
-interface CourseCardProps {
+interface CourseSummaryCardProps {
   summary: CourseSummary;
   isImporting: boolean;
 }
 
-export function CourseCard({ summary, isImporting }: CourseCardProps): ReactElement {
+export function CourseSummaryCard({ summary, isImporting }: CourseSummaryCardProps): ReactElement {
   const { course, totalCount, doneCount } = summary;
   const tone = useTheme().getCourseTone(course.color);
   const labels = getCardLabels(summary, useTimeSettings());
